@@ -1,0 +1,1026 @@
+openapi: 3.0.3
+info:
+  title: Zanat API
+  version: '1'
+  description: |
+    The contract between the Zanat app and its server.
+
+    Text is trimmed and normalized to NFC before validation, and lengths count Unicode code points.
+    Pay is monthly, in new Albanian lek (ALL). A list returns 20 items a page; pass `next_cursor`
+    as `cursor` for the following page. Errors are RFC 9457 problem details.
+security:
+  - bearerAuth: []
+
+paths:
+  # Sign-in
+
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      summary: Send a 6-digit sign-in code by SMS
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
+      responses:
+        '200':
+          description: The code was handed to the SMS gateway.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeReceipt' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a code for a session token, creating the account if the number is new
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeVerification' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      summary: Sign out, revoking the caller's token
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Account
+
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Get the caller's account
+      responses:
+        '200':
+          description: The account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the given fields of the caller's account
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UserUpdate' } } }
+      responses:
+        '200':
+          description: The updated account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Profiles and companies
+
+  /me/profile:
+    get:
+      operationId: getProfile
+      summary: Get the caller's CV, or 404 before the first save
+      responses:
+        '200':
+          description: The CV and job preferences.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SeekerProfile' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    put:
+      operationId: saveProfile
+      summary: Create or replace the caller's CV
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SeekerProfile' } } }
+      responses:
+        '200':
+          description: The stored CV.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SeekerProfile' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/company:
+    get:
+      operationId: getOwnCompany
+      summary: Get the caller's company, or 404 before the first save
+      responses:
+        '200':
+          description: The company.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    put:
+      operationId: saveCompany
+      summary: Create or replace the caller's company
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CompanyInput' } } }
+      responses:
+        '200':
+          description: The stored company.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /companies/{company_id}:
+    get:
+      operationId: getCompany
+      summary: Get a company profile
+      parameters:
+        - $ref: '#/components/parameters/CompanyID'
+      responses:
+        '200':
+          description: The company.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Jobs
+
+  /companies/{company_id}/jobs:
+    get:
+      operationId: listCompanyJobs
+      summary: List a company's open jobs, newest first
+      parameters:
+        - $ref: '#/components/parameters/CompanyID'
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of jobs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobCardPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/jobs:
+    get:
+      operationId: listEmployerJobs
+      summary: List the caller's jobs, open ones first, then drafts, then the rest
+      parameters:
+        - name: state
+          in: query
+          schema: { $ref: '#/components/schemas/JobState' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of jobs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EmployerJobPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}:
+    parameters:
+      - $ref: '#/components/parameters/JobID'
+    get:
+      operationId: getJob
+      summary: Get a job
+      description: Another user's draft gives 404, and another user's hidden job 410.
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+      responses:
+        '200':
+          description: The job.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    put:
+      operationId: saveJob
+      summary: Create a draft under a client-generated id, or edit the job with that id
+      description: A draft may be incomplete. Any other job must stay publishable.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/JobInput' } } }
+      responses:
+        '200':
+          description: The stored job.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    delete:
+      operationId: deleteJob
+      summary: Delete a draft
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/publish:
+    post:
+      operationId: publishJob
+      summary: Open a draft for 30 days
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+      responses:
+        '204': { description: The job is open. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/close:
+    post:
+      operationId: closeJob
+      summary: Close an open job
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+      responses:
+        '204': { description: The job is closed. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/reopen:
+    post:
+      operationId: reopenJob
+      summary: Start a new 30-day period for a job that is closed or expires within 3 days
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+      responses:
+        '204': { description: The job is open. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/views:
+    post:
+      operationId: recordJobView
+      summary: Record that the caller opened the job's detail screen
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+      responses:
+        '204': { description: The view is recorded. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Saved jobs
+
+  /me/saved-jobs:
+    get:
+      operationId: listSavedJobs
+      summary: List the caller's saved jobs, most recently saved first
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of jobs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobCardPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/saved-jobs/{job_id}:
+    parameters:
+      - $ref: '#/components/parameters/JobID'
+    put:
+      operationId: addSavedJob
+      summary: Save a job
+      responses:
+        '204': { description: The job is saved. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    delete:
+      operationId: removeSavedJob
+      summary: Remove a job from the saved list
+      responses:
+        '204': { description: The job is not saved. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Feed
+
+  /feed:
+    get:
+      operationId: listFeed
+      summary: List open jobs ranked for the caller
+      description: The cursor fixes the ranking inputs, so `lat` and `lng` rank the first page only.
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - name: trade_id
+          in: query
+          schema: { $ref: '#/components/schemas/TradeID' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,trade_id' }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of jobs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobCardPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Applications
+
+  /jobs/{job_id}/applications:
+    parameters:
+      - $ref: '#/components/parameters/JobID'
+    post:
+      operationId: createApplication
+      summary: Apply with a snapshot of the caller's CV
+      description: A repeated application returns the stored one, also after the job has closed.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ApplicationInput' } } }
+      responses:
+        '200':
+          description: The caller's application to this job.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    get:
+      operationId: listJobApplications
+      summary: List the applications to one of the caller's jobs, newest first
+      parameters:
+        - $ref: '#/components/parameters/StatusFilter'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of applications, and the job's count for each status.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApplicantPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/applications/stage:
+    put:
+      operationId: changeApplicationStages
+      summary: Move several applications of one job to a stage, all or none
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BulkStageChange' } } }
+      responses:
+        '204': { description: Every application is at the stage. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/applications:
+    get:
+      operationId: listOwnApplications
+      summary: List the applications that the caller sent, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of applications.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApplicationPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/applicants:
+    get:
+      operationId: listReceivedApplications
+      summary: List the applications to all of the caller's jobs, newest first
+      parameters:
+        - $ref: '#/components/parameters/StatusFilter'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of applications.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApplicationPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/hiring-summary:
+    get:
+      operationId: getHiringSummary
+      summary: Count the caller's open jobs and the applications that need attention
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/HiringSummary' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /applications/{application_id}:
+    get:
+      operationId: getApplication
+      summary: Get an application that the caller sent or received
+      parameters:
+        - $ref: '#/components/parameters/ApplicationID'
+      responses:
+        '200':
+          description: The application.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /applications/{application_id}/stage:
+    put:
+      operationId: changeApplicationStage
+      summary: Move a received application forward or to rejected
+      parameters:
+        - $ref: '#/components/parameters/ApplicationID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StageChange' } } }
+      responses:
+        '200':
+          description: The updated application.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /applications/{application_id}/views:
+    post:
+      operationId: recordApplicationView
+      summary: Record that the employer opened the CV
+      parameters:
+        - $ref: '#/components/parameters/ApplicationID'
+      responses:
+        '204': { description: The first view is recorded. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /applications/{application_id}/withdraw:
+    post:
+      operationId: withdrawApplication
+      summary: Withdraw an application that is neither hired nor rejected
+      parameters:
+        - $ref: '#/components/parameters/ApplicationID'
+      responses:
+        '200':
+          description: The withdrawn application.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    ApplicationID: { name: application_id, in: path, required: true, schema: { type: string, format: uuid } }
+    CompanyID: { name: company_id, in: path, required: true, schema: { type: string, format: uuid } }
+    JobID: { name: job_id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `next_cursor` of the previous page.
+      schema: { type: string }
+    Latitude:
+      name: lat
+      in: query
+      description: The device position. Without it, distances start at the profile city's centre.
+      schema: { type: number, format: double, minimum: -90, maximum: 90 }
+      x-oapi-codegen-extra-tags: { validate: 'required_with=Lng,omitnil,min=-90,max=90' }
+    Longitude:
+      name: lng
+      in: query
+      schema: { type: number, format: double, minimum: -180, maximum: 180 }
+      x-oapi-codegen-extra-tags: { validate: 'required_with=Lat,omitnil,min=-180,max=180' }
+    StatusFilter:
+      name: status
+      in: query
+      schema: { $ref: '#/components/schemas/ApplicationStatus' }
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+
+  responses:
+    ProblemResult:
+      description: The request failed.
+      content: { application/problem+json: { schema: { $ref: '#/components/schemas/Problem' } } }
+
+  schemas:
+    # Errors
+
+    Problem:
+      type: object
+      required: [title, status, detail, code]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        detail: { type: string, description: For developers. The app translates `code`. }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        field_errors: { type: array, items: { $ref: '#/components/schemas/FieldError' } }
+        retry_after_seconds: { type: integer }
+
+    FieldError:
+      type: object
+      required: [field, rule]
+      properties:
+        field: { type: string, example: 'experiences[0].title' }
+        rule: { type: string, description: The constraint that the value violates., example: max=80 }
+
+    ErrorCode:
+      type: string
+      enum:
+        - account_suspended
+        - application_withdrawn
+        - body_too_large
+        - code_expired
+        - code_incorrect
+        - company_required
+        - cv_incomplete
+        - id_conflict
+        - internal_error
+        - invalid_cursor
+        - invalid_job_state
+        - invalid_stage_change
+        - job_closed
+        - job_unavailable
+        - malformed_request
+        - method_not_allowed
+        - not_found
+        - open_job_limit_reached
+        - openings_filled
+        - own_job
+        - rate_limited
+        - service_unavailable
+        - sign_in_locked
+        - sms_unavailable
+        - unauthenticated
+        - user_blocked
+        - validation_failed
+
+    # Reference data
+
+    CityID: { type: integer, minimum: 1, description: An id in referencedata/cities.csv. }
+    TradeID: { type: integer, minimum: 1, description: An id in referencedata/trades.csv. }
+
+    # Sign-in
+
+    PhoneNumber: { type: string, pattern: '^\+3556[0-9]{8}$', example: '+355692123456' }
+
+    CodeRequest:
+      type: object
+      required: [phone]
+      properties:
+        phone:
+          allOf: [$ref: '#/components/schemas/PhoneNumber']
+          x-oapi-codegen-extra-tags: { validate: albanian_mobile }
+        locale:
+          description: The language of the SMS. The default is Albanian.
+          allOf: [$ref: '#/components/schemas/Locale']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+
+    CodeReceipt:
+      type: object
+      required: [resend_after_seconds]
+      properties:
+        resend_after_seconds: { type: integer }
+
+    CodeVerification:
+      type: object
+      required: [phone, code]
+      properties:
+        phone:
+          allOf: [$ref: '#/components/schemas/PhoneNumber']
+          x-oapi-codegen-extra-tags: { validate: albanian_mobile }
+        code: { type: string, pattern: '^[0-9]{6}$', x-oapi-codegen-extra-tags: { validate: 'len=6,number' } }
+        locale:
+          description: The language of a new account. The default is Albanian.
+          allOf: [$ref: '#/components/schemas/Locale']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string, description: A bearer token that lasts 90 days. }
+        user: { $ref: '#/components/schemas/User' }
+
+    # Account
+
+    Locale: { type: string, enum: [sq, en] }
+    Role: { type: string, enum: [seeker, employer] }
+
+    NotificationSettings:
+      type: object
+      required: [new_jobs, applications, messages]
+      properties:
+        new_jobs: { type: boolean }
+        applications: { type: boolean }
+        messages: { type: boolean }
+
+    User:
+      type: object
+      required: [id, phone, roles, locale, notification_settings, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        phone: { $ref: '#/components/schemas/PhoneNumber' }
+        roles:
+          description: Empty until the user chooses a role.
+          type: array
+          items: { $ref: '#/components/schemas/Role' }
+        locale: { $ref: '#/components/schemas/Locale' }
+        notification_settings: { $ref: '#/components/schemas/NotificationSettings' }
+        created_at: { type: string, format: date-time }
+
+    UserUpdate:
+      type: object
+      properties:
+        roles:
+          type: array
+          minItems: 1
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Role' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,unique,dive,validateFn=Valid' }
+        locale:
+          allOf: [$ref: '#/components/schemas/Locale']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+        notification_settings: { $ref: '#/components/schemas/NotificationSettings' }
+
+    # Profiles and companies
+
+    LanguageLevel: { type: string, enum: [basic, good, fluent] }
+    LanguageCode: { type: string, enum: [sq, en, it, el, de, fr, es, tr, mk, sr, ru, pl, nl, pt, ar, zh] }
+
+    Language:
+      type: object
+      required: [code, level]
+      properties:
+        code:
+          allOf: [$ref: '#/components/schemas/LanguageCode']
+          x-oapi-codegen-extra-tags: { validate: validateFn=Valid }
+        level:
+          allOf: [$ref: '#/components/schemas/LanguageLevel']
+          x-oapi-codegen-extra-tags: { validate: validateFn=Valid }
+
+    Experience:
+      type: object
+      required: [title, employer, start_month]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 80, x-oapi-codegen-extra-tags: { validate: 'required,max=80' } }
+        employer: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { validate: max=80 } }
+        start_month: { type: string, format: date, description: Stored as the first day of the month. }
+        end_month: { type: string, format: date, description: Absent for a current job. }
+
+    SeekerProfile:
+      type: object
+      required: [full_name, city_id, experiences, skills, languages, desired_trades, desired_types]
+      properties:
+        full_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+          x-oapi-codegen-extra-tags: { validate: 'required,max=80' }
+        birth_year:
+          description: At most the current year minus 16.
+          type: integer
+          minimum: 1920
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1920' }
+        city_id: { allOf: [$ref: '#/components/schemas/CityID'], x-oapi-codegen-extra-tags: { validate: city_id } }
+        photo_key: { $ref: '#/components/schemas/MediaKey' }
+        experiences:
+          description: Returned with current jobs first, then by start month, latest first.
+          type: array
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Experience' }
+          x-oapi-codegen-extra-tags: { validate: 'max=30,dive' }
+        skills:
+          type: array
+          maxItems: 30
+          items: { type: string, minLength: 1, maxLength: 40 }
+          x-oapi-codegen-extra-tags: { validate: 'max=30,dive,required,max=40' }
+        languages:
+          description: At most one entry for each code.
+          type: array
+          items: { $ref: '#/components/schemas/Language' }
+          x-oapi-codegen-extra-tags: { validate: 'unique=Code,dive' }
+        desired_trades:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/TradeID' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,trade_id' }
+        desired_types:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/JobType' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,validateFn=Valid' }
+        min_pay_all: { allOf: [$ref: '#/components/schemas/Pay'], x-oapi-codegen-extra-tags: { validate: 'omitnil,pay' } }
+
+    CompanyInput:
+      type: object
+      required: [name, trade_id, city_id, about]
+      properties:
+        name: { type: string, minLength: 2, maxLength: 80, x-oapi-codegen-extra-tags: { validate: 'min=2,max=80' } }
+        trade_id: { allOf: [$ref: '#/components/schemas/TradeID'], x-oapi-codegen-extra-tags: { validate: trade_id } }
+        city_id: { allOf: [$ref: '#/components/schemas/CityID'], x-oapi-codegen-extra-tags: { validate: city_id } }
+        about: { type: string, maxLength: 2000, x-oapi-codegen-extra-tags: { validate: max=2000 } }
+        logo_key: { $ref: '#/components/schemas/MediaKey' }
+        cover_key: { $ref: '#/components/schemas/MediaKey' }
+
+    ReplyStatistics:
+      description: Over the last 90 days. Absent below 5 applications that are answered or older than 3 days.
+      type: object
+      required: [reply_rate]
+      properties:
+        reply_rate: { type: number, format: double, minimum: 0, maximum: 1 }
+        median_reply_seconds: { type: integer, description: Absent when no application was answered. }
+
+    Company:
+      type: object
+      required: [id, owner_id, name, trade_id, city_id, about, created_at, hired_count]
+      properties:
+        id: { type: string, format: uuid }
+        owner_id: { type: string, format: uuid }
+        name: { type: string }
+        trade_id: { $ref: '#/components/schemas/TradeID' }
+        city_id: { $ref: '#/components/schemas/CityID' }
+        about: { type: string }
+        logo_key: { $ref: '#/components/schemas/MediaKey' }
+        cover_key: { $ref: '#/components/schemas/MediaKey' }
+        created_at: { type: string, format: date-time }
+        hired_count: { type: integer }
+        reply_statistics: { $ref: '#/components/schemas/ReplyStatistics' }
+
+    CompanySummary:
+      type: object
+      required: [id, name, replies_within_day]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        logo_key: { $ref: '#/components/schemas/MediaKey' }
+        replies_within_day:
+          description: The reply rate is at least 70% and the median reply time at most 24 hours.
+          type: boolean
+
+    # Media
+
+    MediaKey: { type: string, description: The key of an uploaded photo or video. }
+    MediaKind: { type: string, enum: [photo, video] }
+
+    Media:
+      type: object
+      required: [key, kind]
+      properties:
+        key: { $ref: '#/components/schemas/MediaKey' }
+        kind: { $ref: '#/components/schemas/MediaKind' }
+        duration_s: { type: integer, description: Present for a video. }
+
+    # Jobs
+
+    JobType: { type: string, enum: [full, part, seasonal] }
+    JobState: { type: string, enum: [draft, open, closed, hidden] }
+    CloseReason: { type: string, enum: [manual, filled, expired] }
+    Benefit: { type: string, enum: [accommodation, meals, transport, insurance] }
+    MatchReason: { type: string, enum: [nearby, desired_trade] }
+    Pay: { type: integer, minimum: 10000, maximum: 2000000 }
+
+    JobInput:
+      description: An absent trade or city is the company's, an absent type is full, and absent openings are 1.
+      type: object
+      required: [title, area, negotiable, description, requirements, benefits, media_keys]
+      properties:
+        title: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { validate: max=80 } }
+        trade_id:
+          allOf: [$ref: '#/components/schemas/TradeID']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,trade_id' }
+        type:
+          allOf: [$ref: '#/components/schemas/JobType']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+        city_id:
+          allOf: [$ref: '#/components/schemas/CityID']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,city_id' }
+        area: { type: string, maxLength: 60, x-oapi-codegen-extra-tags: { validate: max=60 } }
+        lat:
+          description: With `lng`, a map point within 50 km of the city's centre.
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+          x-oapi-codegen-extra-tags: { validate: 'required_with=Lng,omitnil,min=-90,max=90' }
+        lng:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+          x-oapi-codegen-extra-tags: { validate: 'required_with=Lat,omitnil,min=-180,max=180' }
+        pay_min: { allOf: [$ref: '#/components/schemas/Pay'], x-oapi-codegen-extra-tags: { validate: 'omitnil,pay' } }
+        pay_max: { allOf: [$ref: '#/components/schemas/Pay'], x-oapi-codegen-extra-tags: { validate: 'omitnil,pay' } }
+        negotiable: { type: boolean }
+        description: { type: string, maxLength: 5000, x-oapi-codegen-extra-tags: { validate: max=5000 } }
+        requirements: { type: string, maxLength: 5000, x-oapi-codegen-extra-tags: { validate: max=5000 } }
+        openings:
+          type: integer
+          minimum: 1
+          maximum: 99
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=99' }
+        benefits:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Benefit' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,validateFn=Valid' }
+        media_keys:
+          description: The caller's uploads in display order, at most 8 photos and 1 video. The first photo is the cover.
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/MediaKey' }
+          x-oapi-codegen-extra-tags: { validate: unique }
+
+    JobCard:
+      description: A job in a list. A hidden job has no title, area, pay or cover.
+      type: object
+      required: [id, title, trade_id, type, city_id, area, negotiable, benefits, state, company, is_saved]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        trade_id: { $ref: '#/components/schemas/TradeID' }
+        type: { $ref: '#/components/schemas/JobType' }
+        city_id: { $ref: '#/components/schemas/CityID' }
+        area: { type: string }
+        pay_min: { $ref: '#/components/schemas/Pay' }
+        pay_max: { $ref: '#/components/schemas/Pay' }
+        negotiable: { type: boolean }
+        benefits: { type: array, items: { $ref: '#/components/schemas/Benefit' } }
+        state: { $ref: '#/components/schemas/JobState' }
+        published_at: { type: string, format: date-time }
+        expires_at: { type: string, format: date-time }
+        cover_key: { $ref: '#/components/schemas/MediaKey' }
+        company: { $ref: '#/components/schemas/CompanySummary' }
+        distance_km:
+          description: Absent when the caller has no position, or both points are the same city centre.
+          type: number
+          format: double
+        match_reason: { $ref: '#/components/schemas/MatchReason' }
+        is_saved: { type: boolean }
+        application: { $ref: '#/components/schemas/ApplicationReference' }
+
+    JobCardPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/JobCard' } }
+        next_cursor: { type: string, nullable: true }
+
+    Job:
+      allOf:
+        - $ref: '#/components/schemas/JobCard'
+        - type: object
+          required: [employer_id, description, requirements, openings, media]
+          properties:
+            employer_id: { type: string, format: uuid }
+            description: { type: string }
+            requirements: { type: string }
+            openings: { type: integer }
+            lat: { type: number, format: double, description: Present when the employer set a map point. }
+            lng: { type: number, format: double }
+            media: { type: array, items: { $ref: '#/components/schemas/Media' } }
+            close_reason: { $ref: '#/components/schemas/CloseReason' }
+            hidden_reason: { $ref: '#/components/schemas/ReportReason' }
+
+    EmployerJob:
+      type: object
+      required:
+        - id
+        - title
+        - trade_id
+        - city_id
+        - state
+        - openings
+        - updated_at
+        - is_expiring
+        - applicant_count
+        - new_applicant_count
+        - hired_count
+        - view_count
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        trade_id: { $ref: '#/components/schemas/TradeID' }
+        city_id: { $ref: '#/components/schemas/CityID' }
+        state: { $ref: '#/components/schemas/JobState' }
+        close_reason: { $ref: '#/components/schemas/CloseReason' }
+        hidden_reason: { $ref: '#/components/schemas/ReportReason' }
+        cover_key: { $ref: '#/components/schemas/MediaKey' }
+        openings: { type: integer }
+        expires_at: { type: string, format: date-time }
+        updated_at: { type: string, format: date-time }
+        is_expiring: { type: boolean, description: The job expires within 3 days and `reopenJob` renews it. }
+        applicant_count: { type: integer, description: Excludes withdrawn applications. }
+        new_applicant_count: { type: integer, description: Applications at the applied stage with an unopened CV. }
+        hired_count: { type: integer }
+        view_count: { type: integer, description: Distinct users who opened the job. }
+
+    EmployerJobPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/EmployerJob' } }
+        next_cursor: { type: string, nullable: true }
+
+    # Applications
+
+    Stage: { type: string, enum: [applied, shortlisted, interview, hired, rejected] }
+
+    ApplicationStatus:
+      description: The stage, or `withdrawn` after a withdrawal.
+      type: string
+      enum: [applied, shortlisted, interview, hired, rejected, withdrawn]
+
+    ApplicationEventKind:
+      type: string
+      enum: [applied, viewed, shortlisted, interview, hired, rejected, withdrawn, job_closed]
+
+    ApplicationEvent:
+      type: object
+      required: [kind, occurred_at]
+      properties:
+        kind: { $ref: '#/components/schemas/ApplicationEventKind' }
+        occurred_at: { type: string, format: date-time }
+
+    ApplicationReference:
+      description: The caller's application to a job.
+      type: object
+      required: [id, status]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ApplicationStatus' }
+
+    ApplicationInput:
+      type: object
+      required: [id, note]
+      properties:
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        note: { type: string, maxLength: 500, x-oapi-codegen-extra-tags: { validate: max=500 } }
+
+    CvSnapshot:
+      description: The CV at the time of applying, without the seeker's job preferences.
+      type: object
+      required: [full_name, city_id, experiences, skills, languages]
+      properties:
+        full_name: { type: string }
+        birth_year: { type: integer }
+        city_id: { $ref: '#/components/schemas/CityID' }
+        photo_key: { $ref: '#/components/schemas/MediaKey' }
+        experiences: { type: array, items: { $ref: '#/components/schemas/Experience' } }
+        skills: { type: array, items: { type: string } }
+        languages: { type: array, items: { $ref: '#/components/schemas/Language' } }
+
+    Application:
+      description: The employer gets no `cv_snapshot` or `note` after a withdrawal.
+      type: object
+      required: [id, job_id, job, seeker_id, note, stage, status, events, created_at, updated_at]
+      properties:
+        id: { type: string, format: uuid }
+        job_id: { type: string, format: uuid }
+        job: { $ref: '#/components/schemas/JobCard' }
+        seeker_id: { type: string, format: uuid }
+        seeker_name: { type: string, description: Absent after the seeker deleted their account. }
+        note: { type: string }
+        stage: { $ref: '#/components/schemas/Stage' }
+        status: { $ref: '#/components/schemas/ApplicationStatus' }
+        cv_snapshot: { $ref: '#/components/schemas/CvSnapshot' }
+        events: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/ApplicationEvent' } }
+        created_at: { type: string, format: date-time }
+        updated_at: { type: string, format: date-time }
+        viewed_at: { type: string, format: date-time }
+        withdrawn_at: { type: string, format: date-time }
+
+    ApplicationPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Application' } }
+        next_cursor: { type: string, nullable: true }
+
+    StatusCounts:
+      type: object
+      required: [applied, shortlisted, interview, hired, rejected, withdrawn]
+      properties:
+        applied: { type: integer }
+        shortlisted: { type: integer }
+        interview: { type: integer }
+        hired: { type: integer }
+        rejected: { type: integer }
+        withdrawn: { type: integer }
+
+    ApplicantPage:
+      allOf:
+        - $ref: '#/components/schemas/ApplicationPage'
+        - type: object
+          required: [status_counts]
+          properties:
+            status_counts: { $ref: '#/components/schemas/StatusCounts' }
+
+    StageChange:
+      type: object
+      required: [stage]
+      properties:
+        stage: { allOf: [$ref: '#/components/schemas/Stage'], x-oapi-codegen-extra-tags: { validate: validateFn=Valid } }
+
+    BulkStageChange:
+      type: object
+      required: [application_ids, stage]
+      properties:
+        application_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=100,unique' }
+        stage: { allOf: [$ref: '#/components/schemas/Stage'], x-oapi-codegen-extra-tags: { validate: validateFn=Valid } }
+
+    HiringSummary:
+      type: object
+      required: [applied_count, interview_count, open_job_count]
+      properties:
+        applied_count: { type: integer }
+        interview_count: { type: integer }
+        open_job_count: { type: integer }
+
+    # Notifications
+
+    NotificationKind:
+      type: string
+      enum:
+        - alert_match
+        - job_closed
+        - job_expiring
+        - message
+        - new_applicant
+        - stage_change
+
+    NotificationPayload:
+      description: What a notification is about. `kind` decides which other fields are present.
+      type: object
+      required: [kind, role]
+      properties:
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        role: { $ref: '#/components/schemas/Role' }
+        job_id: { type: string, format: uuid }
+        job_title: { type: string }
+        sender_name: { type: string, description: The name of the company or seeker that caused the notification. }
+        application_id: { type: string, format: uuid }
+        stage: { $ref: '#/components/schemas/Stage' }
+        seeker_id: { type: string, format: uuid, description: 'With `job_id`, the conversation of a message.' }
+        message_preview: { type: string }
+        alert_id: { type: string, format: uuid }
+        match_count: { type: integer, description: 'Jobs in an alert firing. A count of 1 comes with `job_id`.' }
+
+    # Safety
+
+    ReportReason:
+      type: string
+      enum: [scam, asks_for_money, discrimination, harassment, wrong_pay, already_filled, other]
