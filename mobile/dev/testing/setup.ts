@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual<object>('./bottomSheetMock'),
+  __esModule: true,
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+// FlashList renders no rows without native layout measurements.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual<{ FlatList: unknown }>('react-native').FlatList,
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  jest.requireActual<object>('react-native-worklets/lib/module/mock'),
+);
+
+// Hermes lacks these constructors, so code that uses one must fail here too.
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat']) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+beforeEach(() => AsyncStorage.clear());
