@@ -1,0 +1,62 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ApplicationStatus } from '../api/schema';
+
+export type SeekerTabParamList = {
+  Feed: undefined;
+  MyJobs: undefined;
+  Profile: undefined;
+};
+
+export type EmployerTabParamList = {
+  EmployerJobs: undefined;
+  /** Never focused: its button opens `JobForm` above the tabs. */
+  Post: undefined;
+  OwnCompany: undefined;
+};
+
+export type JobFormParams = { mode: 'new' } | { mode: 'edit' | 'duplicate'; jobId: string };
+
+export type RootStackParamList = {
+  PhoneSignIn: undefined;
+  SignInCode: { phone: string };
+  RoleChoice: undefined;
+  ProfileSetup: undefined;
+
+  SeekerTabs: NavigatorScreenParams<SeekerTabParamList> | undefined;
+  Apply: { jobId: string };
+  ApplicationDetail: { applicationId: string };
+  /** With `applyJobId`, saving the CV continues to `Apply` for that job. */
+  CvEditor: { applyJobId: string } | undefined;
+  /** Without `index`, adds an entry. */
+  ExperienceEditor: { index: number } | undefined;
+  SkillsEditor: undefined;
+  LanguagesEditor: undefined;
+  JobPreferencesEditor: undefined;
+
+  CompanySetup: undefined;
+  EmployerTabs: NavigatorScreenParams<EmployerTabParamList> | undefined;
+  CompanyEditor: undefined;
+  JobForm: JobFormParams;
+  ApplicantBoard: { jobId: string };
+  ReceivedApplications: { status: ApplicationStatus };
+  ApplicantDetail: { applicationId: string };
+
+  JobDetail: { jobId: string };
+  CompanyProfile: { companyId: string };
+  Settings: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()` in every screen. */
+    interface RootParamList extends RootStackParamList {}
+  }
+}
