@@ -1,7 +1,11 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 export type ToneName = 'accent' | 'info' | 'success' | 'warning' | 'danger' | 'neutral';
+/** The color of a text or an icon. `overlay` is for use over photos and video. */
+export type ForegroundName = 'text' | 'textMuted' | 'onAccent' | 'overlay' | ToneName;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** A foreground and background pair with a contrast ratio of at least 4.5. */
 export interface ToneColors {
@@ -68,6 +72,19 @@ export const OVERLAY_COLORS = {
   opaque: '#000000',
 } as const;
 
+export function getForegroundColor(colors: Colors, name: ForegroundName): string {
+  switch (name) {
+    case 'text':
+    case 'textMuted':
+    case 'onAccent':
+      return colors[name];
+    case 'overlay':
+      return OVERLAY_COLORS.foreground;
+    default:
+      return colors.tones[name].foreground;
+  }
+}
+
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
@@ -84,9 +101,14 @@ export const TYPOGRAPHY = {
     lineHeight: 22,
     letterSpacing: -0.2,
   },
+  amount: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  button: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22 },
+  // A line height misaligns the text of a single-line TextInput on iOS.
+  input: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
+  captionMedium: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 16 },
   tabLabel: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14 },
@@ -97,3 +119,5 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 16, card:
 export const RADIUS = { input: 12, button: 14, card: 16, sheet: 24, round: 999 } as const;
 
 export const HEIGHT = { control: 52, touchTarget: 44, chip: 36, badge: 24 } as const;
+
+export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;

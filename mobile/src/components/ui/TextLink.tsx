@@ -1,0 +1,58 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { HEIGHT, OPACITY, SPACING, type ForegroundName, type IconName } from '../../theme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOUCH_PADDING = 13;
+
+interface TextLinkProps extends Action {
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  color?: ForegroundName;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers, where several links share one label. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A text button. It occupies the height of its text, and its touch target extends beyond that. */
+export function TextLink({
+  label,
+  onPress,
+  size = 'regular',
+  icon,
+  color = 'accent',
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: TextLinkProps): React.JSX.Element {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.link, isDisabled && styles.disabled, style]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant={size === 'small' ? 'label' : 'bodyStrong'} color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minWidth: HEIGHT.touchTarget,
+    paddingVertical: TOUCH_PADDING,
+    marginVertical: -TOUCH_PADDING,
+  },
+  disabled: { opacity: OPACITY.disabled },
+  label: { flexShrink: 1 },
+});

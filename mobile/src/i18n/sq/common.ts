@@ -1,0 +1,47 @@
+import type { common as en } from '../en/common';
+
+export const common: typeof en = {
+  add: 'Shto',
+  all: 'Të gjitha',
+  back: 'Kthehu',
+  cancel: 'Anulo',
+  clear: 'Pastro',
+  close: 'Mbyll',
+  continue: 'Vazhdo',
+  delete: 'Fshi',
+  dismiss: 'Largo',
+  done: 'U krye',
+  edit: 'Ndrysho',
+  loading: 'Po ngarkohet',
+  moreOptions: 'Më shumë veprime',
+  openSettings: 'Hap cilësimet',
+  optional: 'Jo e detyrueshme',
+  remove: 'Hiq',
+  removeItem: 'Hiq {{name}}',
+  retry: 'Provo përsëri',
+  save: 'Ruaj',
+  select: 'Zgjidh',
+  waitingForConnection: 'Në pritje të lidhjes',
+  offline: 'Nuk ka lidhje.',
+  offlineSince: 'Nuk ka lidhje. Përditësuar {{time}}.',
+  loadFailed: 'Nuk e ngarkuam dot',
+  loadMoreFailed: 'Nuk ngarkuam dot më shumë.',
+  crash: {
+    title: 'Diçka shkoi keq',
+    message: 'Zanat hasi një problem. Ato që ke ruajtur nuk kanë humbur.',
+  },
+  discardChanges: {
+    title: 'Të hiqen ndryshimet?',
+    message: 'Ato që shkrove këtu nuk janë ruajtur.',
+    confirm: 'Hiqi',
+    cancel: 'Vazhdo plotësimin',
+  },
+  cityPicker: {
+    title: 'Qyteti',
+    search: 'Kërko një qytet',
+    noResults: 'Nuk ka qytet me këtë emër. Provo qytetin më të afërt.',
+  },
+  tradePicker: {
+    title: 'Zanati',
+  },
+};

@@ -1,0 +1,51 @@
+/** Counts Unicode code points after NFC normalization and trimming, as the server does. */
+export function countCodePoints(text: string): number {
+  return Array.from(text.normalize('NFC').trim()).length;
+}
+
+/** Soft hyphen, Arabic letter mark, zero-width characters, direction marks and the BOM. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+
+/**
+ * Folds `text` for comparison and parsing: lower case, no diacritics or invisible characters,
+ * ASCII in place of full-width forms, and single plain spaces.
+ */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty `parts` with a middle dot: "Kafe Era · Tirana · 1.2 km". */
+export function joinDetails(parts: readonly (string | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the first letter or digit of the first two words of `name`, in upper case. */
+export function getInitials(name: string): string {
+  return name
+    .normalize('NFC')
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}
+
+/** Selects one of `items` from a hash of `key`, so that a key always gets the same item. */
+export function selectByHash<Item>(items: readonly [Item, ...Item[]], key: string): Item {
+  let hash = 0;
+  for (let index = 0; index < key.length; index += 1) {
+    hash = (hash * 31 + key.charCodeAt(index)) >>> 0;
+  }
+  return items[hash % items.length] ?? items[0];
+}
