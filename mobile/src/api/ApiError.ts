@@ -30,8 +30,10 @@ export class ApiError extends Error {
 
   /** Whether the same request can succeed later: no response, 408, 429 or 5xx. */
   get isTransient(): boolean {
-    const { status } = this;
-    return status === undefined || status === 408 || status === 429 || status >= 500;
+    if (this.status === undefined) {
+      return this.code === 'no_connection' || this.code === 'timeout';
+    }
+    return this.status === 408 || this.status === 429 || this.status >= 500;
   }
 }
 
@@ -40,7 +42,7 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
 
-export function createProblemError(problem: Problem): ApiError {
+function createProblemError(problem: Problem): ApiError {
   // A newer server can send a code for which this build has no translation.
   const code = errorCodeValues.includes(problem.code) ? problem.code : 'internal_error';
   return new ApiError(code, {

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError, parseErrorResponse } from './ApiError';
+import { ApiError, getErrorCode, parseErrorResponse } from './ApiError';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -41,6 +41,20 @@ export async function readData<Data>(request: Promise<{ data?: Data }>): Promise
     throw new ApiError('internal_error', { detail: 'the response has no body' });
   }
   return data;
+}
+
+/** Like `readData`, but returns null for a resource that does not exist yet. */
+export async function readOptionalData<Data>(
+  request: Promise<{ data?: Data }>,
+): Promise<Data | null> {
+  try {
+    return await readData(request);
+  } catch (error) {
+    if (getErrorCode(error) === 'not_found') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /** The timeout covers the body too, since a weak connection can stall after the headers. */

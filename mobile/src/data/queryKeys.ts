@@ -1,0 +1,26 @@
+/**
+ * The first element of each resource's query keys. A query appends its parameters, as in
+ * `[...queryKeys.job, jobId]`, and the key alone matches every query of that resource.
+ *
+ * Keep the device position out of keys: it changes between launches, so the stored result would
+ * not be found offline.
+ */
+export const queryKeys = {
+  account: ['account'],
+  application: ['application'],
+  company: ['company'],
+  companyJobs: ['companyJobs'],
+  employerJobs: ['employerJobs'],
+  feed: ['feed'],
+  hiringSummary: ['hiringSummary'],
+  job: ['job'],
+  jobApplications: ['jobApplications'],
+  ownApplications: ['ownApplications'],
+  ownCompany: ['ownCompany'],
+  profile: ['profile'],
+  receivedApplications: ['receivedApplications'],
+  savedJobs: ['savedJobs'],
+} as const;
+
+/** The resources whose pages hold `JobCard` items. */
+export const JOB_CARD_LIST_KEYS = [queryKeys.companyJobs, queryKeys.feed, queryKeys.savedJobs];

@@ -1,0 +1,61 @@
+import type { ApiErrorCode } from '../api/ApiError';
+import type { FieldError, JobCard, JobInput } from '../api/schema';
+
+export interface ApplicationPayload {
+  /** Generated on the device. */
+  applicationId: string;
+  /** Lets lists show the application before it is sent. */
+  job: JobCard;
+  note: string;
+}
+
+export interface JobPayload {
+  /** Generated on the device for a new job. */
+  jobId: string;
+  input: JobInput;
+  /** When false, a new job becomes a draft and an existing job keeps its state. */
+  shouldPublish: boolean;
+}
+
+/** The payload of each item kind. Payloads are stored as JSON. */
+export interface OutboxPayloads {
+  application: ApplicationPayload;
+  job: JobPayload;
+}
+
+export type OutboxKind = keyof OutboxPayloads;
+
+export interface Refusal {
+  code: ApiErrorCode;
+  fieldErrors: FieldError[];
+}
+
+export interface OutboxItem<Kind extends OutboxKind = OutboxKind> {
+  id: string;
+  kind: Kind;
+  orderingKey: string;
+  payload: OutboxPayloads[Kind];
+  createdAt: string;
+  /** A refused item is never sent again, and stays until it is dismissed or replaced. */
+  refusal: Refusal | null;
+}
+
+export type OutboxOutcome =
+  | { status: 'sent' }
+  | { status: 'waiting' }
+  | { status: 'refused'; itemId: string; refusal: Refusal };
+
+export interface OutboxSender<Payload> {
+  /** A payload replaces a queued one of the same kind and key, so repeated taps give one item. */
+  getDeduplicationKey: (payload: Payload) => string;
+  /** Items of the same kind and key are sent in order. Other items never wait for them. */
+  getOrderingKey: (payload: Payload) => string;
+  /**
+   * Sends the payload and writes the result to the caches before it resolves. It must be
+   * idempotent, since a lost response causes another call. A transient `ApiError` is retried,
+   * status 401 stops the outbox, and any other error refuses the item.
+   */
+  sendPayload: (payload: Payload) => Promise<void>;
+}
+
+export type OutboxSenders = { [Kind in OutboxKind]: OutboxSender<OutboxPayloads[Kind]> };

@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiClient } from '../api/client';
+import type { Role, Session, User } from '../api/schema';
+import { deleteUserRows, type Database } from '../db/database';
+import { CACHE_TABLES, UNSENT_INPUT_TABLES } from '../db/tables';
+import type { Dependencies } from '../dependencies';
+import { Mutex } from '../lib/mutex';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  writeStoredSession,
+  type StoredSession,
+} from '../session/storedSession';
+import { startUserServices, type UserServices } from '../session/userServices';
+
+export interface SessionState {
+  /** `session` and `services` are both null while nobody is signed in. */
+  session: StoredSession | null;
+  services: UserServices | null;
+  /** Whether the last session ended because the server rejected its token. */
+  hasExpired: boolean;
+  /** Resumes the stored session, if any, without a request. */
+  restoreSession: () => Promise<void>;
+  signIn: (session: Session) => Promise<void>;
+  /** Erases the user's local data, unsent items included. It needs no connection. */
+  signOut: () => Promise<void>;
+  updateUser: (user: User) => Promise<void>;
+  setActiveRole: (role: Role) => Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(dependencies: Dependencies, database: Database): SessionStore {
+  const { apiUrl, secureStorage } = dependencies;
+  // Each transition has several asynchronous steps, which must not interleave with another's.
+  const mutex = new Mutex();
+
+  const store = createStore<SessionState>(() => ({
+    session: null,
+    services: null,
+    hasExpired: false,
+    restoreSession: () => mutex.runExclusive(restoreSession),
+    signIn: (session) => mutex.runExclusive(() => signIn(session)),
+    signOut: () => mutex.runExclusive(signOut),
+    updateUser: (user) => mutex.runExclusive(() => updateUser(user)),
+    setActiveRole: (role) => mutex.runExclusive(() => setActiveRole(role)),
+  }));
+
+  async function restoreSession(): Promise<void> {
+    const session = await readStoredSession(secureStorage);
+    if (session) {
+      await startSession(session);
+    }
+  }
+
+  async function signIn({ token, user }: Session): Promise<void> {
+    const session = { token, user, activeRole: selectRole(user, null) };
+    await writeStoredSession(secureStorage, session);
+    await startSession(session);
+  }
+
+  async function startSession(session: StoredSession): Promise<void> {
+    store.getState().services?.dispose();
+    const services = await startUserServices({
+      dependencies,
+      database,
+      session,
+      onUnauthenticated: () => void mutex.runExclusive(() => expireSession(session.token)),
+    });
+    store.setState({ session, services, hasExpired: false });
+  }
+
+  async function signOut(): Promise<void> {
+    const { session, services } = store.getState();
+    if (!session) {
+      return;
+    }
+    await deleteStoredSession(secureStorage);
+    services?.dispose();
+    store.setState({ session: null, services: null });
+    void revokeToken(apiUrl, session.token);
+    await deleteUserRows(database, [...UNSENT_INPUT_TABLES, ...CACHE_TABLES], session.user.id);
+  }
+
+  async function expireSession(rejectedToken: string): Promise<void> {
+    const { session, services } = store.getState();
+    if (session?.token !== rejectedToken) {
+      return;
+    }
+    services?.dispose();
+    store.setState({ session: null, services: null, hasExpired: true });
+    await deleteStoredSession(secureStorage);
+    await deleteUserRows(database, CACHE_TABLES, session.user.id);
+  }
+
+  async function updateUser(user: User): Promise<void> {
+    const { session } = store.getState();
+    if (session?.user.id === user.id) {
+      await saveSession({ ...session, user, activeRole: selectRole(user, session.activeRole) });
+    }
+  }
+
+  async function setActiveRole(role: Role): Promise<void> {
+    const { session } = store.getState();
+    if (session) {
+      await saveSession({ ...session, activeRole: selectRole(session.user, role) });
+    }
+  }
+
+  async function saveSession(session: StoredSession): Promise<void> {
+    await writeStoredSession(secureStorage, session);
+    store.setState({ session });
+  }
+
+  return store;
+}
+
+/** Returns `preferredRole` if the user holds it, else their first role. */
+function selectRole(user: User, preferredRole: Role | null): Role | null {
+  return user.roles.find((role) => role === preferredRole) ?? user.roles[0] ?? null;
+}
+
+async function revokeToken(apiUrl: string, token: string): Promise<void> {
+  try {
+    await createApiClient({ apiUrl, token }).DELETE('/auth/session');
+  } catch {
+    // The only copy of the token is erased, so an unrevoked session just expires on the server.
+  }
+}
