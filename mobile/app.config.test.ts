@@ -1,0 +1,95 @@
+/// <reference types="node" />
+import { execFileSync } from 'node:child_process';
+
+import type { ExpoConfig } from 'expo/config';
+import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+
+import createAppConfig from './app.config';
+
+interface IntrospectedConfig extends ExpoConfig {
+  _internal: {
+    modResults: { android: { manifest: AndroidManifest }; ios: { infoPlist: InfoPlist } };
+  };
+}
+
+describe('the native projects', () => {
+  let config: IntrospectedConfig;
+
+  beforeAll(() => {
+    const output = execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+      { cwd: __dirname, encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1' } },
+    );
+    config = JSON.parse(output) as IntrospectedConfig;
+  });
+
+  function listIosPermissions() {
+    const keys = Object.keys(config._internal.modResults.ios.infoPlist);
+    return keys.filter((key) => key.endsWith('UsageDescription')).sort();
+  }
+
+  it('declare only the Android permissions that a feature uses', () => {
+    const { manifest } = config._internal.modResults.android.manifest;
+
+    const actual = (manifest['uses-permission'] ?? [])
+      .filter((permission) => permission.$['tools:node'] !== 'remove')
+      .map((permission) => permission.$['android:name'].replace('android.permission.', ''));
+
+    expect(actual.sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('exclude app data from Android backups', () => {
+    const { manifest } = config._internal.modResults.android.manifest;
+
+    expect(manifest.application?.[0]?.$['android:allowBackup']).toBe('false');
+  });
+
+  it('declare only the iOS permissions that a feature uses', () => {
+    expect(listIosPermissions()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  it.each(['en', 'sq'])('explain every iOS permission in "%s"', (locale) => {
+    const expected = Object.fromEntries(
+      listIosPermissions().map((key) => [key, expect.any(String)]),
+    );
+
+    expect(config.locales?.[locale]).toEqual({ ios: expected });
+  });
+});
+
+describe('EXPO_PUBLIC_API_URL', () => {
+  const originalEnvironment = { NODE_ENV: process.env.NODE_ENV, EXPO_PUBLIC_API_URL: '' };
+
+  afterEach(() => {
+    Object.assign(process.env, originalEnvironment);
+  });
+
+  it.each(['http://api.example.com', ''])('cannot be "%s" in a release build', (apiUrl) => {
+    Object.assign(process.env, { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl });
+
+    expect(createAppConfig).toThrow('EXPO_PUBLIC_API_URL');
+  });
+
+  it.each([
+    ['production', 'https://api.example.com'],
+    ['development', 'http://192.168.1.10:8080'],
+  ])('in a %s build can be %s', (mode, apiUrl) => {
+    Object.assign(process.env, { NODE_ENV: mode, EXPO_PUBLIC_API_URL: apiUrl });
+
+    expect(createAppConfig).not.toThrow();
+  });
+});
