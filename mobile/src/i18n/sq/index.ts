@@ -1,4 +1,5 @@
 export { common } from './common';
 export { errors } from './errors';
 export { format } from './format';
+export { tabs } from './tabs';
 export { terms } from './terms';

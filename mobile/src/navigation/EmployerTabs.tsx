@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenPendingLink } from './linking';
+import type { EmployerTabParamList } from './routes';
+import { createTabOptions, useTabBarOptions } from './tabOptions';
+
+const Tab = createBottomTabNavigator<EmployerTabParamList>();
+
+export function EmployerTabs(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tabBarOptions = useTabBarOptions();
+  useOpenPendingLink();
+
+  return (
+    <Tab.Navigator screenOptions={tabBarOptions}>
+      <Tab.Screen
+        name="Post"
+        options={createTabOptions(t('tabs.post'), 'add-circle')}
+        listeners={{
+          tabPress: (event) => {
+            event.preventDefault();
+            navigation.navigate('JobForm', { mode: 'new' });
+          },
+        }}
+      >
+        {() => null}
+      </Tab.Screen>
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,43 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getOutlineIcon, Icon } from '../components/ui';
+import { createStylesHook, useColors } from '../hooks/useColors';
+import { FONT_FAMILIES, TYPOGRAPHY, type IconName } from '../theme';
+
+const TAB_BAR_HEIGHT = 56;
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const colors = useColors();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: styles.badge,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+}
+
+/** `icon` is the filled icon of the focused tab. Otherwise the tab shows its outline variant. */
+export function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : getOutlineIcon(icon)}
+        size={24}
+        color={focused ? 'accent' : 'textMuted'}
+      />
+    ),
+  };
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // The tab bar's default weight would make Android look for another file of the font family.
+  label: { ...TYPOGRAPHY.tabLabel, fontWeight: 'normal' },
+  badge: { color: colors.onAccent, fontFamily: FONT_FAMILIES.semibold, fontSize: 11 },
+}));
