@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+
+export { readData } from './apiClient';
+export * from './control';
+export { test } from './fixtures';
+export * from './jobs';
+export * from './referenceIds';
+export { saveScreenshot } from './screenshot';
+export type { ServerProcess } from './serverProcess';
+export * from './users';

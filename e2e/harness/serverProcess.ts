@@ -1,0 +1,77 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { pathToFileURL } from 'node:url';
+
+import { SERVER_DIRECTORY, SERVER_EXECUTABLE } from './paths';
+import { findFreeAddress } from './ports';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/zanat_dev';
+const START_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 50;
+
+export interface ServerOptions {
+  /** Loads the sample data and the test logins. */
+  isSeeded?: boolean;
+}
+
+export interface ServerProcess {
+  apiUrl: string;
+  controlUrl: string;
+  /** Stops the server and deletes its database and media. */
+  stop: () => Promise<void>;
+}
+
+function createDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname = `/zanat_e2e_${randomBytes(6).toString('hex')}`;
+  return url.href;
+}
+
+async function isReady(apiUrl: string): Promise<boolean> {
+  const response = await fetch(`${apiUrl}/readyz`).catch(() => undefined);
+  return response?.ok ?? false;
+}
+
+/** Starts the dev server on free ports, with a new database and media directory. */
+export async function startServerProcess(options: ServerOptions = {}): Promise<ServerProcess> {
+  const [apiAddress, controlAddress] = await Promise.all([findFreeAddress(), findFreeAddress()]);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'zanat-media-'));
+  const child = spawn(SERVER_EXECUTABLE, {
+    cwd: SERVER_DIRECTORY,
+    env: {
+      ...process.env,
+      DATABASE_URL: createDatabaseUrl(),
+      HTTP_ADDRESS: apiAddress,
+      MEDIA_BUCKET_URL: pathToFileURL(mediaDirectory).href,
+      DEV_CONTROL_ADDRESS: controlAddress,
+      DEV_SEED: String(options.isSeeded ?? false),
+      DEV_DROP_DATABASE: 'true',
+    },
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+  child.stderr.on('data', (chunk) => (output += chunk));
+
+  async function stop(): Promise<void> {
+    child.kill();
+    await closed;
+    await rm(mediaDirectory, { recursive: true });
+  }
+
+  const apiUrl = `http://${apiAddress}`;
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!(await isReady(apiUrl))) {
+    if (child.exitCode !== null || Date.now() > deadline) {
+      await stop();
+      throw new Error(`the dev server did not become ready:\n${output}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  return { apiUrl, controlUrl: `http://${controlAddress}`, stop };
+}

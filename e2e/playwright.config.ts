@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './harness/chromium';
+
+export default defineConfig({
+  globalSetup: './harness/globalSetup.ts',
+  projects: [
+    { name: 'cases', testDir: './cases' },
+    { name: 'screenshots', testDir: './screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en',
+    timezoneId: 'Europe/Tirane',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
