@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/client';
 import type { Role, Session, User } from '../api/schema';
-import { deleteUserRows, type Database } from '../db/database';
+import { deleteUserRows, openDatabase } from '../db/database';
 import { CACHE_TABLES, UNSENT_INPUT_TABLES } from '../db/tables';
 import type { Dependencies } from '../dependencies';
 import { Mutex } from '../lib/mutex';
@@ -20,8 +20,6 @@ export interface SessionState {
   services: UserServices | null;
   /** Whether the last session ended because the server rejected its token. */
   hasExpired: boolean;
-  /** Resumes the stored session, if any, without a request. */
-  restoreSession: () => Promise<void>;
   signIn: (session: Session) => Promise<void>;
   /** Erases the user's local data, unsent items included. It needs no connection. */
   signOut: () => Promise<void>;
@@ -31,8 +29,10 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore(dependencies: Dependencies, database: Database): SessionStore {
-  const { apiUrl, secureStorage } = dependencies;
+/** Opens the local database and resumes the stored session, if any. It needs no connection. */
+export async function loadSessionStore(dependencies: Dependencies): Promise<SessionStore> {
+  const { apiUrl, secureStorage, executeSql } = dependencies;
+  const database = await openDatabase(executeSql);
   // Each transition has several asynchronous steps, which must not interleave with another's.
   const mutex = new Mutex();
 
@@ -40,19 +40,11 @@ export function createSessionStore(dependencies: Dependencies, database: Databas
     session: null,
     services: null,
     hasExpired: false,
-    restoreSession: () => mutex.runExclusive(restoreSession),
     signIn: (session) => mutex.runExclusive(() => signIn(session)),
     signOut: () => mutex.runExclusive(signOut),
     updateUser: (user) => mutex.runExclusive(() => updateUser(user)),
     setActiveRole: (role) => mutex.runExclusive(() => setActiveRole(role)),
   }));
-
-  async function restoreSession(): Promise<void> {
-    const session = await readStoredSession(secureStorage);
-    if (session) {
-      await startSession(session);
-    }
-  }
 
   async function signIn({ token, user }: Session): Promise<void> {
     const session = { token, user, activeRole: selectRole(user, null) };
@@ -113,6 +105,10 @@ export function createSessionStore(dependencies: Dependencies, database: Databas
     store.setState({ session });
   }
 
+  const storedSession = await readStoredSession(secureStorage);
+  if (storedSession) {
+    await startSession(storedSession);
+  }
   return store;
 }
 

@@ -1,0 +1,29 @@
+import initSqlJs from 'sql.js';
+
+import type { Dependencies, SecureStorage, SqlExecutor } from '../../src/dependencies';
+
+/** One device. Pass the same value to a second render to simulate a restart. */
+export function createFakeDependencies(): Dependencies {
+  return {
+    apiUrl: 'https://api.zanat.test',
+    secureStorage: createMemoryStorage(),
+    executeSql: createMemorySqlExecutor(),
+  };
+}
+
+function createMemoryStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+function createMemorySqlExecutor(): SqlExecutor {
+  const connection = initSqlJs().then(({ Database }) => new Database());
+  return async (sql, parameters) => {
+    const [result] = (await connection).exec(sql, parameters);
+    return result?.values ?? [];
+  };
+}
