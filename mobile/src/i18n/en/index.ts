@@ -1,4 +1,5 @@
 export { common } from './common';
+export { cv } from './cv';
 export { errors } from './errors';
 export { format } from './format';
 export { tabs } from './tabs';

@@ -1,0 +1,38 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { readData, readOptionalData } from '../api/client';
+import type { SeekerProfile } from '../api/schema';
+import { useApiClient } from '../context/SessionContext';
+import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
+
+/** The user's CV, or null before its first save. A saved CV is complete enough to apply with. */
+export function useProfile(): UseQueryResult<SeekerProfile | null> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.profile,
+    queryFn: () => readOptionalData(api.GET('/me/profile')),
+  });
+}
+
+export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, SeekerProfile> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (profile) => readData(api.PUT('/me/profile', { body: profile })),
+    onSuccess: async (profile) => {
+      await queryClient.cancelQueries({ queryKey: queryKeys.profile });
+      queryClient.setQueryData(queryKeys.profile, profile);
+      // The city, desired trades and minimum pay determine each job's distance and rank.
+      for (const queryKey of [...JOB_CARD_LIST_KEYS, queryKeys.job]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import type { cv as en } from '../en/cv';
+
+export const cv: typeof en = {
+  age: '{{age}} vjeç',
+  present: 'tani',
+  experience: 'Përvoja',
+  skills: 'Aftësitë',
+  languages: 'Gjuhët',
+  level: { basic: 'bazë', good: 'mirë', fluent: 'rrjedhshëm' },
+  languageName: {
+    sq: 'Shqip',
+    en: 'Anglisht',
+    it: 'Italisht',
+    el: 'Greqisht',
+    de: 'Gjermanisht',
+    fr: 'Frëngjisht',
+    es: 'Spanjisht',
+    tr: 'Turqisht',
+    mk: 'Maqedonisht',
+    sr: 'Serbisht',
+    ru: 'Rusisht',
+    pl: 'Polonisht',
+    nl: 'Holandisht',
+    pt: 'Portugalisht',
+    ar: 'Arabisht',
+    zh: 'Kinezisht',
+  },
+  document: {
+    title: 'Jetëshkrim',
+    phone: 'Telefoni',
+    city: 'Qyteti',
+    birthYear: 'Viti i lindjes',
+    experience: 'Përvoja e punës',
+    desiredWork: 'Puna që kërkoj',
+  },
+};
