@@ -4,3 +4,4 @@ export { errors } from './errors';
 export { format } from './format';
 export { tabs } from './tabs';
 export { terms } from './terms';
+export { validation } from './validation';

@@ -1,0 +1,85 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ImageRequireSource } from 'react-native';
+
+import { getErrorMessage } from '../../lib/errorMessage';
+import { SPACING } from '../../theme';
+import { Button, type Action } from './Button';
+import { Text } from './Text';
+
+type IllustrationName =
+  'noAlerts' | 'noApplications' | 'noMessages' | 'noResults' | 'noSavedJobs' | 'offline';
+
+const ILLUSTRATIONS: Record<IllustrationName, ImageRequireSource> = {
+  noAlerts: require('../../../assets/states/no-alerts.webp'),
+  noApplications: require('../../../assets/states/no-applications.webp'),
+  noMessages: require('../../../assets/states/no-messages.webp'),
+  noResults: require('../../../assets/states/no-results.webp'),
+  noSavedJobs: require('../../../assets/states/no-saved-jobs.webp'),
+  offline: require('../../../assets/states/offline.webp'),
+};
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): React.JSX.Element {
+  return (
+    <View style={styles.container}>
+      <Image
+        source={ILLUSTRATIONS[illustration]}
+        alt=""
+        contentFit="contain"
+        style={styles.illustration}
+      />
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textMuted" isCentered>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} size="small" style={styles.button} />}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  /** Names what failed to load. */
+  title?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, title, onRetry }: ErrorStateProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="offline"
+      title={title ?? t('common.loadFailed')}
+      message={getErrorMessage(error, t)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: '16%',
+    paddingBottom: SPACING.xl,
+  },
+  illustration: { width: 220, height: 165, marginBottom: SPACING.xs },
+  button: { marginTop: SPACING.md },
+});
