@@ -1,5 +1,3 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-
 import type { User } from '../../src/api/schema';
 import type { Dependencies } from '../../src/dependencies';
 import type { UserServices } from '../../src/session/userServices';
@@ -13,11 +11,6 @@ function stopRunningStores(): void {
     store.getState().services?.dispose();
   }
 }
-
-beforeEach(() => {
-  onlineManager.setOnline(true);
-  focusManager.setFocused(true);
-});
 
 afterEach(stopRunningStores);
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
@@ -18,6 +19,7 @@ jest.mock('@shopify/flash-list', () => ({
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
 }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
@@ -38,4 +40,8 @@ for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFo
   Reflect.deleteProperty(Intl, name);
 }
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+});

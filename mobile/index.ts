@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './App';
+import type { Dependencies } from './src/dependencies';
+import { secureStorage } from './src/native/secureStorage';
+import { createSqlExecutor } from './src/native/sqlite';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL is not set; it must be the address of the Zanat server');
+}
+
+const dependencies: Dependencies = {
+  apiUrl,
+  secureStorage,
+  executeSql: createSqlExecutor(),
+};
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { dependencies }));
