@@ -1,0 +1,27 @@
+import type { TFunction } from 'i18next';
+
+import type { CvSnapshot, Experience, Language, Locale } from '../api/schema';
+import { getCityName } from './cities';
+import { formatShortMonth } from './dateFormat';
+import { joinDetails } from './text';
+import { getLocalDateTime } from './timeZone';
+
+/** "24 years old · Tirana". The age is the one reached in the current year. */
+export function formatAgeAndCity(cv: CvSnapshot, t: TFunction, locale: Locale): string {
+  const currentYear = getLocalDateTime(Date.now()).year;
+  return joinDetails([
+    cv.birth_year !== undefined && t('cv.age', { age: currentYear - cv.birth_year }),
+    getCityName(cv.city_id, locale),
+  ]);
+}
+
+/** "May 2025 – Oct 2026" or "May 2025 – present". */
+export function formatExperiencePeriod(experience: Experience, t: TFunction): string {
+  const end = experience.end_month ? formatShortMonth(experience.end_month, t) : t('cv.present');
+  return `${formatShortMonth(experience.start_month, t)} – ${end}`;
+}
+
+/** "English · fluent". */
+export function formatLanguage({ code, level }: Language, t: TFunction): string {
+  return joinDetails([t(`cv.languageName.${code}`), t(`cv.level.${level}`)]);
+}
