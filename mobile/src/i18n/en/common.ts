@@ -22,6 +22,8 @@ export const common = {
   waitingForConnection: 'Waiting for connection',
   offline: 'You’re offline.',
   offlineSince: 'You’re offline. Last updated {{time}}.',
+  lastUpdated: 'Last updated {{time}}',
+  unavailable: 'No longer available',
   loadFailed: 'We couldn’t load this',
   loadMoreFailed: 'We couldn’t load more.',
   crash: {

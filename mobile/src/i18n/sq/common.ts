@@ -24,6 +24,8 @@ export const common: typeof en = {
   waitingForConnection: 'Në pritje të lidhjes',
   offline: 'Nuk ka lidhje.',
   offlineSince: 'Nuk ka lidhje. Përditësuar {{time}}.',
+  lastUpdated: 'Përditësuar {{time}}',
+  unavailable: 'Nuk është më e disponueshme',
   loadFailed: 'Nuk e ngarkuam dot',
   loadMoreFailed: 'Nuk ngarkuam dot më shumë.',
   crash: {

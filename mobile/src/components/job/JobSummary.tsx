@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobCard } from '../../api/schema';
+import { getJobTitle } from '../../lib/jobFormat';
+import { SPACING } from '../../theme';
+import { Text } from '../ui';
+import { JobThumbnail, type JobCoverFields } from './JobCover';
+
+const THUMBNAIL_SIZE = 48;
+/** Below this width for the title, `trailing` wraps under it. */
+const MIN_TITLE_WIDTH = 140;
+
+interface JobSummaryProps {
+  job: JobCoverFields & Pick<JobCard, 'title'>;
+  subtitle: string;
+  /** A badge or a chevron. */
+  trailing?: ReactNode;
+}
+
+/** A thumbnail, title and subtitle that identify a job inside another card or screen. */
+export function JobSummary({ job, subtitle, trailing }: JobSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <JobThumbnail job={job} size={THUMBNAIL_SIZE} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {getJobTitle(job, t)}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: 6,
+  },
+  texts: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+});

@@ -1,0 +1,73 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getErrorCode } from '../../api/ApiError';
+import { getErrorMessage } from '../../lib/errorMessage';
+import { SPACING } from '../../theme';
+import { EmptyState, ErrorState } from './EmptyState';
+import { ScreenScrollView } from './Screen';
+import { SkeletonGroup } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
+
+/** Whether the resource is deleted or hidden. Its cached copy must not be shown either. */
+export function isUnavailableError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'not_found' || code === 'job_unavailable';
+}
+
+interface QueryFallbackProps {
+  query: UseQueryResult;
+  /** Skeletons in the shape of the content. */
+  skeleton: ReactNode;
+}
+
+interface QueryStateProps<Data> extends QueryFallbackProps {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Fills a Screen under its header with the content of `query`, or with its other states. */
+export function QueryState<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryStateProps<Data>): React.JSX.Element {
+  if (query.data === undefined || isUnavailableError(query.error)) {
+    return <QueryFallback query={query} skeleton={skeleton} />;
+  }
+  return (
+    <>
+      <StaleDataBanner query={query} style={styles.banner} />
+      {children(query.data)}
+    </>
+  );
+}
+
+/** The unavailable, error or loading state alone, for a screen whose content has its own layout. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JSX.Element {
+  const { t } = useTranslation();
+
+  function renderState(): ReactNode {
+    if (isUnavailableError(query.error)) {
+      return (
+        <EmptyState
+          illustration="noResults"
+          title={t('common.unavailable')}
+          message={getErrorMessage(query.error, t)}
+        />
+      );
+    }
+    if (query.isError) {
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    }
+    return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  }
+
+  return <ScreenScrollView>{renderState()}</ScreenScrollView>;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.screen, marginBottom: SPACING.sm },
+});

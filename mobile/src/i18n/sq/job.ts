@@ -1,0 +1,25 @@
+import type { job as en } from '../en/job';
+
+export const job: typeof en = {
+  save: 'Ruaj {{title}}',
+  unsave: 'Hiq {{title}} nga të ruajturat',
+  matchReason: { nearby: 'Afër teje', desired_trade: 'Zanati yt' },
+  repliesInDay: 'Përgjigjet brenda ditës',
+  usuallyRepliesInDay: 'Zakonisht përgjigjet brenda ditës',
+  viewCompany: 'Shiko biznesin',
+  closed: 'Mbyllur',
+  closesToday: 'Mbyllet sot',
+  closesInDays_one: 'Mbyllet nesër',
+  closesInDays_other: 'Mbyllet pas {{count}} ditësh',
+  openings_one: '{{count}} vend',
+  openings_other: '{{count}} vende',
+  description: 'Përshkrimi',
+  requirements: 'Kërkesat',
+  openUntil: 'E hapur deri më {{date}}',
+  safetyNote: 'Aplikimi është falas. Mos paguaj kurrë për një vend pune.',
+  closedTitle: 'Kjo punë është mbyllur',
+  closedMessage: 'Nuk pranon më aplikime.',
+  ownJob: 'Kjo është puna jote, siç e shohin punëkërkuesit.',
+  seekerRoleRequired: 'Për të aplikuar, kalo te punëkërkuesi nga Cilësimet.',
+  detailsFailed: 'Nuk e ngarkuam dot përshkrimin',
+};
