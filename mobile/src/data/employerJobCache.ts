@@ -1,7 +1,12 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { EmployerJob, EmployerJobPage, Job, JobState } from '../api/schema';
-import { getPageItems, prependCachedItem, removeCachedItems, updateCachedItem } from './pagination';
+import type { EmployerJob, Job, JobState } from '../api/schema';
+import {
+  findCachedItem,
+  prependCachedItem,
+  removeCachedItems,
+  updateCachedItem,
+} from './pagination';
 import { queryKeys } from './queryKeys';
 
 const NEW_JOB_STATISTICS = {
@@ -17,19 +22,9 @@ export function getEmployerJobsKey(state: JobState | undefined): QueryKey {
   return [...queryKeys.employerJobs, state ?? 'all'];
 }
 
-export function findCachedEmployerJob(
-  queryClient: QueryClient,
-  jobId: string,
-): EmployerJob | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<EmployerJobPage>>({ queryKey: queryKeys.employerJobs })
-    .flatMap(([, data]) => getPageItems(data))
-    .find(({ id }) => id === jobId);
-}
-
 /** Shows a job that the server has stored in the employer's lists, even if their refetch fails. */
 export function cacheEmployerJob(queryClient: QueryClient, job: Job): void {
-  const cachedJob = findCachedEmployerJob(queryClient, job.id);
+  const cachedJob = findCachedItem<EmployerJob>(queryClient, queryKeys.employerJobs, job.id);
   const employerJob: EmployerJob = {
     ...NEW_JOB_STATISTICS,
     ...cachedJob,

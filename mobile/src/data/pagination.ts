@@ -61,6 +61,18 @@ export function getPageItems<Item>(data: InfiniteData<Page<Item>> | undefined): 
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** Returns the item with `id` from any cached list that matches `queryKey`. */
+export function findCachedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => getPageItems(data))
+    .find((item) => item.id === id);
+}
+
 /** Replaces the items of each page in every cached list that matches `queryKey`. */
 export function updateCachedPages<Item>(
   queryClient: QueryClient,

@@ -20,6 +20,7 @@ export const queryKeys = {
   profile: ['profile'],
   receivedApplications: ['receivedApplications'],
   savedJobs: ['savedJobs'],
+  statusCounts: ['statusCounts'],
 } as const;
 
 /** The resources whose pages hold `JobCard` items. */

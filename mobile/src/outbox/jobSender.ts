@@ -14,13 +14,14 @@ export function createJobSender(
     async sendPayload({ jobId, input, shouldPublish }) {
       const params = { path: { job_id: jobId } };
       const job = await readData(api.PUT('/jobs/{job_id}', { params, body: input }));
-      // On a replay the job may be published already, and even closed again.
-      const needsPublishing = shouldPublish && job.state === 'draft';
-      if (needsPublishing) {
-        await api.POST('/jobs/{job_id}/publish', { params });
-      }
+      // Cached before publishing, because the draft exists even if publishing is refused.
+      cacheEmployerJob(queryClient, job);
 
-      cacheEmployerJob(queryClient, needsPublishing ? { ...job, state: 'open' } : job);
+      // On a replay the job may be published already, and even closed again.
+      if (shouldPublish && job.state === 'draft') {
+        await api.POST('/jobs/{job_id}/publish', { params });
+        cacheEmployerJob(queryClient, { ...job, state: 'open' });
+      }
       void invalidateEmployerJob(queryClient, jobId);
     },
   };

@@ -1,8 +1,12 @@
+export { applicants } from './applicants';
 export { common } from './common';
+export { company } from './company';
 export { cv } from './cv';
+export { employerJobs } from './employerJobs';
 export { errors } from './errors';
 export { format } from './format';
 export { job } from './job';
+export { jobForm } from './jobForm';
 export { tabs } from './tabs';
 export { terms } from './terms';
 export { validation } from './validation';

@@ -1,0 +1,62 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { readData, readOptionalData } from '../api/client';
+import type { Company, CompanyInput, JobCardPage } from '../api/schema';
+import { useApiClient } from '../context/SessionContext';
+import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { queryKeys } from './queryKeys';
+
+/** The user's company, or null before its first save. */
+export function useOwnCompany(): UseQueryResult<Company | null> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.ownCompany,
+    queryFn: () => readOptionalData(api.GET('/me/company')),
+  });
+}
+
+export function useSaveCompany(): UseMutationResult<Company, Error, CompanyInput> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (input) => readData(api.PUT('/me/company', { body: input })),
+    onSuccess: async (company) => {
+      await queryClient.cancelQueries({ queryKey: queryKeys.ownCompany });
+      queryClient.setQueryData(queryKeys.ownCompany, company);
+      queryClient.setQueryData([...queryKeys.company, company.id], company);
+      // Each job carries its company's name and logo.
+      for (const queryKey of [queryKeys.companyJobs, queryKeys.job]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}
+
+export function useCompany(companyId: string): UseQueryResult<Company> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: [...queryKeys.company, companyId],
+    queryFn: () =>
+      readData(api.GET('/companies/{company_id}', { params: { path: { company_id: companyId } } })),
+  });
+}
+
+export function useCompanyJobs(companyId: string): PaginatedQuery<JobCardPage> {
+  const api = useApiClient();
+  return usePaginatedQuery({
+    queryKey: [...queryKeys.companyJobs, companyId],
+    fetchPage: (cursor) =>
+      readData(
+        api.GET('/companies/{company_id}/jobs', {
+          params: { path: { company_id: companyId }, query: { cursor } },
+        }),
+      ),
+  });
+}
