@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import type { Dependencies } from './src/dependencies';
+import { sharePdf } from './src/native/pdfSharing';
 import { secureStorage } from './src/native/secureStorage';
 import { createSqlExecutor } from './src/native/sqlite';
 
@@ -16,6 +17,7 @@ const dependencies: Dependencies = {
   apiUrl,
   secureStorage,
   executeSql: createSqlExecutor(),
+  sharePdf,
 };
 
 void preventAutoHideAsync();

@@ -8,6 +8,7 @@ export function createFakeDependencies(): Dependencies {
     apiUrl: 'https://api.zanat.test',
     secureStorage: createMemoryStorage(),
     executeSql: createMemorySqlExecutor(),
+    sharePdf: jest.fn(),
   };
 }
 

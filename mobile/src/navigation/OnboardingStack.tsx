@@ -1,5 +1,10 @@
+import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function OnboardingStack(): React.JSX.Element {
-  return <Stack.Navigator screenOptions={STACK_OPTIONS}>{null}</Stack.Navigator>;
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+    </Stack.Navigator>
+  );
 }

@@ -1,4 +1,11 @@
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Stack } from './Stack';
 
 /** The screens that both roles can open. */
-export const commonScreens = <Stack.Group>{null}</Stack.Group>;
+export const commonScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+  </Stack.Group>
+);

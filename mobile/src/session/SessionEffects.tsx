@@ -1,5 +1,6 @@
 import { useSessionStore } from '../context/SessionContext';
 import { useAccountRefresh } from '../data/account';
+import { useAccountLocaleSync } from '../data/accountLocale';
 
 /** Runs the hooks that are active for a whole session, whichever screen is shown. */
 export function SessionEffects(): React.JSX.Element | null {
@@ -9,5 +10,6 @@ export function SessionEffects(): React.JSX.Element | null {
 
 function SignedInEffects(): null {
   useAccountRefresh();
+  useAccountLocaleSync();
   return null;
 }

@@ -1,4 +1,5 @@
 export { applicants } from './applicants';
+export { auth } from './auth';
 export { common } from './common';
 export { company } from './company';
 export { cv } from './cv';
@@ -7,6 +8,7 @@ export { errors } from './errors';
 export { format } from './format';
 export { job } from './job';
 export { jobForm } from './jobForm';
+export { settings } from './settings';
 export { tabs } from './tabs';
 export { terms } from './terms';
 export { validation } from './validation';

@@ -1,0 +1,20 @@
+import { App } from '@zanat/mobile/App';
+import type { Dependencies } from '@zanat/mobile/src/dependencies';
+import { createSqlExecutor } from '@zanat/mobile/src/native/sqlite';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { getApiUrl } from './apiUrl';
+import { sharePdf } from './standIns/pdfSharing';
+import { secureStorage } from './standIns/secureStorage';
+import { installTextInputState } from './standIns/textInputState';
+
+const dependencies: Dependencies = {
+  apiUrl: getApiUrl(),
+  secureStorage,
+  executeSql: createSqlExecutor(),
+  sharePdf,
+};
+
+installTextInputState();
+registerRootComponent(() => createElement(App, { dependencies }));

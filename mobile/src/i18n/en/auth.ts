@@ -1,0 +1,27 @@
+export const auth = {
+  phone: {
+    title: 'Find work near you',
+    subtitle: 'Sign in with your phone number. No password, and always free.',
+    label: 'Phone number',
+    sendCode: 'Send code',
+  },
+  code: {
+    title: 'Enter the code',
+    sentTo: 'We sent it by SMS to {{phone}}.',
+    changeNumber: 'Change number',
+    label: '6-digit code',
+    checking: 'Checking the code',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{duration}}',
+    resent: 'We sent you a new code.',
+    locked: 'The code was wrong 5 times.',
+  },
+  rateLimited: 'Too many codes were requested.',
+  retryIn: 'Try again in <bold>{{duration}}</bold>.',
+  role: {
+    title: 'What are you looking for?',
+    subtitle: 'You can change this any time in Settings.',
+    seeker: { title: 'I’m looking for work', description: 'Make your CV once, apply anywhere' },
+    employer: { title: 'I’m hiring', description: 'Post a job in a minute' },
+  },
+};

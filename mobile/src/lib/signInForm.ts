@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { parsePhoneNumber } from './phone';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+/** Returns the digits of a typed code, or the code within a pasted SMS. */
+export function extractSignInCode(text: string): string {
+  const completeCode = /\b\d{6}\b/.exec(text)?.[0];
+  return completeCode ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/** The output's `phone` is in E.164. */
+export function createPhoneFormSchema(
+  t: TFunction,
+): z.ZodType<{ phone: string }, { phone: string }> {
+  return z.object({
+    phone: z.string().transform((text, context) => {
+      const result = parsePhoneNumber(text);
+      if (!result.isValid) {
+        context.addIssue(t(`validation.phone.${result.cause}`));
+        return z.NEVER;
+      }
+      return result.value;
+    }),
+  });
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, Screen, ScreenScrollView, StackHeader } from '../../components/ui';
+import { AboutRow } from './rows/AboutRow';
+import { AppearanceRow } from './rows/AppearanceRow';
+import { LanguageRow } from './rows/LanguageRow';
+import { RoleSwitchRow } from './rows/RoleSwitchRow';
+import { SignOutRow } from './rows/SignOutRow';
+
+export function SettingsScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <StackHeader title={t('settings.title')} />
+      <ScreenScrollView>
+        <ListGroup>
+          <RoleSwitchRow />
+        </ListGroup>
+        <ListGroup>
+          <LanguageRow />
+          <AppearanceRow />
+        </ListGroup>
+        <ListGroup>
+          <AboutRow />
+        </ListGroup>
+        <ListGroup>
+          <SignOutRow />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

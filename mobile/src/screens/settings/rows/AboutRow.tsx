@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components/ui';
+
+export function AboutRow(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon="information-circle"
+      title={t('settings.about.title')}
+      subtitle={t('settings.about.version', { version: Constants.expoConfig?.version })}
+      onPress={() => navigation.navigate('About')}
+    />
+  );
+}

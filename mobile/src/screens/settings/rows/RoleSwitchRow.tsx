@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ListRow } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useSwitchRole } from '../../../data/account';
+import { useColors } from '../../../hooks/useColors';
+import { showErrorToast } from '../../../stores/toastStore';
+
+export function RoleSwitchRow(): React.JSX.Element {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const switchRole = useSwitchRole();
+  const otherRole = useSession().activeRole === 'seeker' ? 'employer' : 'seeker';
+
+  return (
+    <ListRow
+      icon="swap-horizontal"
+      title={t(`settings.switchTo.${otherRole}.title`)}
+      subtitle={t(`settings.switchTo.${otherRole}.description`)}
+      trailing={switchRole.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+      onPress={
+        switchRole.isPending
+          ? undefined
+          : () => switchRole.mutate(otherRole, { onError: showErrorToast })
+      }
+    />
+  );
+}
