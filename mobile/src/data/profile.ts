@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { readData, readOptionalData } from '../api/client';
 import type { SeekerProfile } from '../api/schema';
@@ -18,6 +19,21 @@ export function useProfile(): UseQueryResult<SeekerProfile | null> {
     queryKey: queryKeys.profile,
     queryFn: () => readOptionalData(api.GET('/me/profile')),
   });
+}
+
+/**
+ * The CV as it was when the screen opened, for an editor that only a saved CV leads to. A refetch
+ * therefore cannot change the entry that an index refers to.
+ */
+export function useInitialProfile(): SeekerProfile {
+  const queryClient = useQueryClient();
+  const [profile] = useState(() =>
+    queryClient.getQueryData<SeekerProfile | null>(queryKeys.profile),
+  );
+  if (!profile) {
+    throw new Error('useInitialProfile requires a cached profile');
+  }
+  return profile;
 }
 
 export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, SeekerProfile> {

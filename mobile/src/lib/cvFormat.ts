@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { CvSnapshot, Experience, Language, Locale } from '../api/schema';
+import type { CvSnapshot, Experience, Language, Locale, SeekerProfile } from '../api/schema';
 import { getCityName } from './cities';
 import { formatShortMonth } from './dateFormat';
+import { formatMinimumPay } from './pay';
 import { joinDetails } from './text';
 import { getLocalDateTime } from './timeZone';
+import { getTradeName } from './trades';
 
 /** "24 years old · Tirana". The age is the one reached in the current year. */
 export function formatAgeAndCity(cv: CvSnapshot, t: TFunction, locale: Locale): string {
@@ -24,4 +26,13 @@ export function formatExperiencePeriod(experience: Experience, t: TFunction): st
 /** "English · fluent". */
 export function formatLanguage({ code, level }: Language, t: TFunction): string {
   return joinDetails([t(`cv.languageName.${code}`), t(`cv.level.${level}`)]);
+}
+
+/** "Barista, Shop and retail · Full time · 60,000+ ALL", or an empty string without preferences. */
+export function formatJobPreferences(profile: SeekerProfile, t: TFunction, locale: Locale): string {
+  return joinDetails([
+    profile.desired_trades.map((tradeId) => getTradeName(tradeId, locale)).join(', '),
+    profile.desired_types.map((type) => t(`terms.jobType.${type}`)).join(', '),
+    profile.min_pay_all !== undefined && formatMinimumPay(profile.min_pay_all, t),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -5,6 +6,7 @@ export function OnboardingStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
     </Stack.Navigator>
   );
 }

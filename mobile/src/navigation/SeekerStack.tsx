@@ -1,11 +1,23 @@
+import { CvEditorScreen } from '../screens/profile/CvEditorScreen';
+import { ExperienceEditorScreen } from '../screens/profile/ExperienceEditorScreen';
+import { JobPreferencesEditorScreen } from '../screens/profile/JobPreferencesEditorScreen';
+import { LanguagesEditorScreen } from '../screens/profile/LanguagesEditorScreen';
+import { SkillsEditorScreen } from '../screens/profile/SkillsEditorScreen';
 import { commonScreens } from './commonScreens';
 import { SeekerTabs } from './SeekerTabs';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 
 export function SeekerStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SeekerTabs" component={SeekerTabs} />
+      <Stack.Group screenOptions={FORM_OPTIONS}>
+        <Stack.Screen name="CvEditor" component={CvEditorScreen} />
+        <Stack.Screen name="ExperienceEditor" component={ExperienceEditorScreen} />
+        <Stack.Screen name="JobPreferencesEditor" component={JobPreferencesEditorScreen} />
+        <Stack.Screen name="LanguagesEditor" component={LanguagesEditorScreen} />
+        <Stack.Screen name="SkillsEditor" component={SkillsEditorScreen} />
+      </Stack.Group>
       {commonScreens}
     </Stack.Navigator>
   );

@@ -1,14 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
 
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { useOpenPendingLink } from './linking';
 import type { SeekerTabParamList } from './routes';
-import { useTabBarOptions } from './tabOptions';
+import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tab = createBottomTabNavigator<SeekerTabParamList>();
 
 export function SeekerTabs(): React.JSX.Element {
+  const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
   useOpenPendingLink();
 
-  return <Tab.Navigator screenOptions={tabBarOptions}>{null}</Tab.Navigator>;
+  return (
+    <Tab.Navigator screenOptions={tabBarOptions}>
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions(t('tabs.profile'), 'person-circle')}
+      />
+    </Tab.Navigator>
+  );
 }

@@ -29,6 +29,5 @@ export const cv = {
     city: 'City',
     birthYear: 'Year of birth',
     experience: 'Work experience',
-    desiredWork: 'Looking for',
   },
 };

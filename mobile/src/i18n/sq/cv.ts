@@ -31,6 +31,5 @@ export const cv: typeof en = {
     city: 'Qyteti',
     birthYear: 'Viti i lindjes',
     experience: 'Përvoja e punës',
-    desiredWork: 'Puna që kërkoj',
   },
 };

@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { TradeId } from '../api/schema';
+import { countCodePoints, normalizeText } from './text';
+
+const MAX_SKILL_COUNT = 30;
+const MAX_SKILL_LENGTH = 40;
+const MAX_SUGGESTION_COUNT = 12;
+
+export interface SkillsFormValues {
+  skills: string[];
+  /** Typed text that is not a tag yet. Commas separate several skills. */
+  draft: string;
+}
+
+function splitSkills(text: string): string[] {
+  return text
+    .split(/[,;\n]/)
+    .map((skill) => skill.trim())
+    .filter(Boolean);
+}
+
+/** Keeps the first of the skills that differ only in case or diacritics. */
+function removeDuplicateSkills(skills: string[]): string[] {
+  const keys = skills.map(normalizeText);
+  return skills.filter((skill, index) => keys.indexOf(normalizeText(skill)) === index);
+}
+
+/** The output includes the draft's skills, so a save never loses typed text. */
+export function createSkillsFormSchema(
+  t: TFunction,
+): z.ZodType<{ skills: string[] }, SkillsFormValues> {
+  const draftSchema = z
+    .string()
+    .refine(
+      (draft) => splitSkills(draft).every((skill) => countCodePoints(skill) <= MAX_SKILL_LENGTH),
+      t('validation.tooLong', { maxLength: MAX_SKILL_LENGTH }),
+    );
+
+  return z
+    .object({ skills: z.array(z.string()), draft: draftSchema })
+    .transform(({ skills, draft }) => ({
+      skills: removeDuplicateSkills([...skills, ...splitSkills(draft)]),
+    }))
+    .refine(({ skills }) => skills.length <= MAX_SKILL_COUNT, {
+      path: ['draft'],
+      error: t('profile.skills.tooMany', { maxCount: MAX_SKILL_COUNT }),
+    });
+}
+
+/** Suggests the skills of `tradeIds`, then general ones. A draft searches those of every trade. */
+export function suggestSkills(
+  { skills, draft }: SkillsFormValues,
+  tradeIds: readonly TradeId[],
+  t: TFunction,
+): string[] {
+  if (skills.length >= MAX_SKILL_COUNT) {
+    return [];
+  }
+  const { general, byTrade } = t('skillSuggestions', { returnObjects: true });
+  const query = normalizeText(draft);
+  const candidates = [
+    ...tradeIds.flatMap((tradeId) => byTrade[tradeId - 1] ?? []),
+    ...general,
+    ...(query === '' ? [] : byTrade.flat()),
+  ];
+  const ownKeys = skills.map(normalizeText);
+
+  return removeDuplicateSkills(candidates)
+    .filter((skill) => normalizeText(skill).includes(query))
+    .filter((skill) => !ownKeys.includes(normalizeText(skill)))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}

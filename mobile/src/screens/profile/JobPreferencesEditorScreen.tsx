@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  DesiredTradesField,
+  DesiredTypesField,
+  MinimumPayField,
+} from '../../components/cv/ProfileFields';
+import { useInitialProfile } from '../../data/profile';
+import {
+  applyProfileDetails,
+  createProfileFormSchema,
+  createProfileFormValues,
+} from '../../lib/profileForm';
+import { ProfileEditorLayout } from './ProfileEditorLayout';
+import { useProfileEditor } from './useProfileEditor';
+
+export function JobPreferencesEditorScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useInitialProfile();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createProfileFormSchema(t)),
+    defaultValues: createProfileFormValues(profile, t),
+  });
+  const editor = useProfileEditor({ isDirty: formState.isDirty, onSaved: navigation.goBack });
+
+  return (
+    <ProfileEditorLayout
+      title={t('profile.preferences.title')}
+      editor={editor}
+      onSubmit={handleSubmit((details) =>
+        editor.saveProfile(applyProfileDetails(profile, details)),
+      )}
+    >
+      <DesiredTradesField control={control} />
+      <DesiredTypesField control={control} />
+      <MinimumPayField control={control} />
+    </ProfileEditorLayout>
+  );
+}
