@@ -1017,7 +1017,7 @@ components:
         seeker_id: { type: string, format: uuid, description: 'With `job_id`, the conversation of a message.' }
         message_preview: { type: string }
         alert_id: { type: string, format: uuid }
-        match_count: { type: integer, description: 'Jobs in an alert firing. A count of 1 comes with `job_id`.' }
+        count: { type: integer, description: 'New applicants, or jobs in an alert firing. One job comes with `job_id`.' }
 
     # Safety
 

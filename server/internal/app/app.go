@@ -1,0 +1,68 @@
+// Package app composes the services into the server that every entry point runs.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"golang.org/x/sync/errgroup"
+
+	"zanat/server/internal/auth"
+	"zanat/server/internal/clock"
+	"zanat/server/internal/config"
+	"zanat/server/internal/httpserver"
+	"zanat/server/internal/postgres"
+)
+
+// Dependencies are the parts that differ between production, development and tests.
+type Dependencies struct {
+	Clock        clock.Clock
+	SmsSender    auth.SmsSender
+	GenerateCode auth.CodeGenerator
+}
+
+// App is one server instance.
+type App struct {
+	// Handler serves the public listener. An entry point may wrap it before calling Run.
+	Handler http.Handler
+
+	settings config.Server
+	database *postgres.Database
+	tasks    []task
+}
+
+// New opens and migrates the database and builds the server. The caller must call Close.
+func New(ctx context.Context, settings config.Server, dependencies Dependencies) (*App, error) {
+	database, err := postgres.Open(ctx, settings.Database.URL)
+	if err != nil {
+		return nil, err
+	}
+	if err := database.Migrate(ctx); err != nil {
+		database.Close()
+		return nil, err
+	}
+
+	services := newServices(database, settings, dependencies)
+	handler := httpserver.NewRouter(httpserver.Options{
+		Operations:     services,
+		Authenticator:  services.authService,
+		CheckReadiness: database.Pool.Ping,
+		TrustedProxies: settings.TrustedProxies,
+	})
+	return &App{Handler: handler, settings: settings, database: database, tasks: listTasks(services)}, nil
+}
+
+// Run serves requests and runs the scheduled tasks until ctx is done, then drains both.
+func (a *App) Run(ctx context.Context) error {
+	slog.InfoContext(ctx, "server starting", "address", a.settings.HTTPAddress)
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return httpserver.Serve(ctx, a.settings.HTTPAddress, a.Handler) })
+	group.Go(func() error { return a.runScheduler(ctx) })
+	return group.Wait()
+}
+
+// Close releases the database connections.
+func (a *App) Close() {
+	a.database.Close()
+}

@@ -1,0 +1,48 @@
+package app
+
+import (
+	"zanat/server/internal/account"
+	"zanat/server/internal/application"
+	"zanat/server/internal/auth"
+	"zanat/server/internal/company"
+	"zanat/server/internal/config"
+	"zanat/server/internal/feed"
+	"zanat/server/internal/job"
+	"zanat/server/internal/postgres"
+	"zanat/server/internal/profile"
+)
+
+// An embedded field takes its type's name, so each Service needs an alias to be embedded.
+type (
+	accountService     = account.Service
+	applicationService = application.Service
+	authService        = auth.Service
+	companyService     = company.Service
+	feedService        = feed.Service
+	jobService         = job.Service
+	profileService     = profile.Service
+)
+
+// services implements api.StrictServerInterface through the methods of its embedded services.
+type services struct {
+	*accountService
+	*applicationService
+	*authService
+	*companyService
+	*feedService
+	*jobService
+	*profileService
+}
+
+func newServices(database *postgres.Database, settings config.Server, dependencies Dependencies) services {
+	clock := dependencies.Clock
+	return services{
+		accountService:     account.NewService(database),
+		applicationService: application.NewService(database, clock),
+		authService:        auth.NewService(database, clock, settings, dependencies.SmsSender, dependencies.GenerateCode),
+		companyService:     company.NewService(database, clock),
+		feedService:        feed.NewService(database, clock),
+		jobService:         job.NewService(database, clock),
+		profileService:     profile.NewService(database, clock),
+	}
+}

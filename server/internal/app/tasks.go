@@ -1,0 +1,55 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/robfig/cron/v3"
+)
+
+// task is scheduled work. It finds what is due from the database and the injected clock, so it is
+// safe to run at any time and on every replica at once.
+type task struct {
+	name     string
+	interval time.Duration
+	run      func(context.Context) error
+}
+
+// listTasks orders the tasks so that one pass of RunTasks completes the work that they queue.
+func listTasks(services services) []task {
+	return []task{
+		{"close expired jobs", time.Minute, services.CloseExpiredJobs},
+		{"announce expiring jobs", 10 * time.Minute, services.AnnounceExpiringJobs},
+		{"announce new applicants", 2 * time.Second, services.AnnounceNewApplicants},
+		{"refresh reply badges", 15 * time.Minute, services.RefreshReplyBadges},
+		{"delete expired sign-in data", time.Hour, services.DeleteExpiredSignInData},
+	}
+}
+
+// RunTasks runs every scheduled task once.
+func (a *App) RunTasks(ctx context.Context) error {
+	for _, task := range a.tasks {
+		if err := task.run(ctx); err != nil {
+			return fmt.Errorf("%s: %w", task.name, err)
+		}
+	}
+	return nil
+}
+
+func (a *App) runScheduler(ctx context.Context) error {
+	logger := cron.PrintfLogger(slog.NewLogLogger(slog.Default().Handler(), slog.LevelError))
+	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)))
+	for _, task := range a.tasks {
+		scheduler.Schedule(cron.Every(task.interval), cron.FuncJob(func() {
+			if err := task.run(ctx); err != nil && ctx.Err() == nil {
+				slog.ErrorContext(ctx, "task failed", "task", task.name, "error", err)
+			}
+		}))
+	}
+	scheduler.Start()
+	<-ctx.Done()
+	<-scheduler.Stop().Done()
+	return nil
+}

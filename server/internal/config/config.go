@@ -1,0 +1,62 @@
+// Package config declares the server's settings and reads them from the environment.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"reflect"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/go-playground/validator/v10"
+)
+
+// Database holds the settings of commands that only open PostgreSQL.
+type Database struct {
+	URL string `env:"DATABASE_URL" validate:"required"`
+}
+
+// Server holds the settings that app.New needs.
+type Server struct {
+	Database            Database
+	HTTPAddress         string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	JWTSecret           string   `env:"JWT_SECRET" validate:"required,min=32"`
+	TrustedProxies      []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`
+	SmsHourlyLimitPerIP int      `env:"SMS_HOURLY_LIMIT_PER_IP" envDefault:"60" validate:"min=1"`
+	SmsDailyBudget      int      `env:"SMS_DAILY_BUDGET" envDefault:"10000" validate:"min=1"`
+}
+
+// Kannel holds the settings of the SMS gateway.
+type Kannel struct {
+	URL      string `env:"KANNEL_URL" validate:"required,http_url"`
+	Username string `env:"KANNEL_USERNAME" validate:"required"`
+	Password string `env:"KANNEL_PASSWORD" validate:"required"`
+	Sender   string `env:"KANNEL_SENDER" envDefault:"Zanat"`
+}
+
+// Load reads Settings from environment. The error names every variable that is missing or invalid.
+func Load[Settings any](environment map[string]string) (Settings, error) {
+	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: environment})
+	if err != nil {
+		return settings, err
+	}
+	return settings, validateSettings(settings)
+}
+
+func validateSettings(settings any) error {
+	validate := validator.New()
+	validate.RegisterTagNameFunc(func(field reflect.StructField) string { return field.Tag.Get("env") })
+
+	var violations validator.ValidationErrors
+	if err := validate.Struct(settings); !errors.As(err, &violations) {
+		return err
+	}
+	errs := make([]error, len(violations))
+	for index, violation := range violations {
+		rule := violation.Tag()
+		if violation.Param() != "" {
+			rule += "=" + violation.Param()
+		}
+		errs[index] = fmt.Errorf("environment variable %s violates the rule %q", violation.Field(), rule)
+	}
+	return errors.Join(errs...)
+}

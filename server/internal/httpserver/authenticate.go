@@ -1,0 +1,32 @@
+package httpserver
+
+import (
+	"net/http"
+	"strings"
+
+	"zanat/server/internal/session"
+)
+
+// publicRoutes lists the operations with `security: []` in openapi.yaml. All others need a session.
+var publicRoutes = map[string]bool{
+	"POST /auth/code":   true,
+	"POST /auth/verify": true,
+}
+
+func authenticate(authenticator session.Authenticator) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			if publicRoutes[getRoute(request)] {
+				next.ServeHTTP(writer, request)
+				return
+			}
+			token := strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
+			callerSession, err := authenticator.AuthenticateToken(request.Context(), token)
+			if err != nil {
+				writeError(writer, request, err)
+				return
+			}
+			next.ServeHTTP(writer, request.WithContext(session.NewContext(request.Context(), callerSession)))
+		})
+	}
+}

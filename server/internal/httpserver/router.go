@@ -1,0 +1,65 @@
+// Package httpserver routes HTTP requests to the services and applies the shared middleware.
+package httpserver
+
+import (
+	"compress/gzip"
+	"context"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+
+	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
+	"zanat/server/internal/session"
+)
+
+// Options holds what the router serves.
+type Options struct {
+	Operations     api.StrictServerInterface
+	Authenticator  session.Authenticator
+	CheckReadiness func(context.Context) error
+	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header names the client.
+	TrustedProxies []string
+}
+
+// NewRouter returns the handler of the public listener.
+func NewRouter(options Options) http.Handler {
+	router := chi.NewRouter()
+	router.Use(resolveClientIP(options.TrustedProxies), logRequests, recoverPanics, middleware.Compress(gzip.DefaultCompression))
+	router.Use(middleware.SetHeader("X-Content-Type-Options", "nosniff"))
+
+	router.NotFound(func(writer http.ResponseWriter, request *http.Request) {
+		writeError(writer, request, apierror.New(api.ErrorCodeNotFound, "no route matches the path"))
+	})
+	router.MethodNotAllowed(func(writer http.ResponseWriter, request *http.Request) {
+		writeError(writer, request, apierror.New(api.ErrorCodeMethodNotAllowed, "the route does not accept this method"))
+	})
+	mountProbes(router, options.CheckReadiness)
+	router.Group(func(apiRouter chi.Router) {
+		apiRouter.Use(limitRequest, authenticate(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))
+		mountOperations(apiRouter, options.Operations)
+	})
+	return router
+}
+
+func mountProbes(router chi.Router, checkReadiness func(context.Context) error) {
+	reportAlive := func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusNoContent) }
+	router.Get("/healthz", reportAlive)
+	router.Head("/healthz", reportAlive)
+	router.With(limitRequest).Get("/readyz", func(writer http.ResponseWriter, request *http.Request) {
+		if err := checkReadiness(request.Context()); err != nil {
+			writeError(writer, request, apierror.New(api.ErrorCodeServiceUnavailable, "the database is unreachable"))
+			return
+		}
+		writer.WriteHeader(http.StatusNoContent)
+	})
+}
+
+func mountOperations(router chi.Router, operations api.StrictServerInterface) {
+	handler := api.NewStrictHandlerWithOptions(operations, []api.StrictMiddlewareFunc{validateRequest}, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	api.HandlerWithOptions(handler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: writeDecodingError})
+}

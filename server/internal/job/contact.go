@@ -1,0 +1,35 @@
+package job
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
+	"zanat/server/internal/db"
+)
+
+// CheckOpenToSeeker returns nil if seekerID may apply to job or start a conversation about it.
+func CheckOpenToSeeker(ctx context.Context, queries *db.Queries, job db.LockJobRow, seekerID uuid.UUID) error {
+	switch {
+	case job.EmployerID == seekerID:
+		return apierror.New(api.ErrorCodeOwnJob, "the job belongs to the caller")
+	case job.PublishedAt == nil:
+		return pgx.ErrNoRows
+	case job.State == db.JobStateHidden:
+		return newUnavailableError()
+	case job.State == db.JobStateClosed:
+		return apierror.New(api.ErrorCodeJobClosed, "the job is closed")
+	}
+
+	isBlocked, err := queries.HasBlockBetween(ctx, db.HasBlockBetweenParams{FirstUserID: seekerID, SecondUserID: job.EmployerID})
+	if err != nil {
+		return err
+	}
+	if isBlocked {
+		return apierror.New(api.ErrorCodeUserBlocked, "a block exists between the seeker and the employer")
+	}
+	return nil
+}

@@ -1,0 +1,58 @@
+// Package postgres opens, migrates and runs transactions on the database.
+package postgres
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"zanat/server/internal/db"
+)
+
+// Database runs the generated queries on a connection pool.
+type Database struct {
+	*db.Queries
+
+	Pool *pgxpool.Pool
+}
+
+// Open connects to the database at databaseURL.
+func Open(ctx context.Context, databaseURL string) (*Database, error) {
+	pool, err := pgxpool.New(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return &Database{Queries: db.New(pool), Pool: pool}, nil
+}
+
+// RunInTransaction commits if operation returns nil, and rolls back otherwise.
+func (d *Database) RunInTransaction(ctx context.Context, operation func(*db.Queries) error) error {
+	return pgx.BeginFunc(ctx, d.Pool, func(transaction pgx.Tx) error {
+		return operation(d.WithTx(transaction))
+	})
+}
+
+// RunInBatches calls processBatch, each time in a new transaction, until it reports 0 rows.
+func (d *Database) RunInBatches(ctx context.Context, processBatch func(*db.Queries) (rowCount int, err error)) error {
+	for {
+		var rowCount int
+		err := d.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
+			rowCount, err = processBatch(queries)
+			return err
+		})
+		if err != nil || rowCount == 0 {
+			return err
+		}
+	}
+}
+
+// Close releases every connection.
+func (d *Database) Close() {
+	d.Pool.Close()
+}

@@ -1,0 +1,2 @@
+DROP FUNCTION compute_distance_km;
+DROP TABLE trades, cities;

@@ -1,0 +1,2 @@
+DROP TABLE sms_sends, sign_in_codes, sessions, users;
+DROP TYPE locale;

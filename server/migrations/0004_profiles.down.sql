@@ -1,0 +1,2 @@
+DROP TABLE companies, languages, experiences, seeker_profiles;
+DROP TYPE language_level;

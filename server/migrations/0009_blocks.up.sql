@@ -1,0 +1,6 @@
+CREATE TABLE blocks (
+  blocker_id uuid NOT NULL REFERENCES users,
+  blocked_id uuid NOT NULL REFERENCES users CHECK (blocked_id <> blocker_id),
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (blocker_id, blocked_id)
+);
