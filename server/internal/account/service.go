@@ -23,7 +23,10 @@ func NewService(database *postgres.Database) *Service {
 }
 
 // GetCurrentUser returns the caller's account.
-func (s *Service) GetCurrentUser(ctx context.Context, _ api.GetCurrentUserRequestObject) (api.GetCurrentUserResponseObject, error) {
+func (s *Service) GetCurrentUser(
+	ctx context.Context,
+	_ api.GetCurrentUserRequestObject,
+) (api.GetCurrentUserResponseObject, error) {
 	user, err := s.database.GetUser(ctx, session.GetUserID(ctx))
 	if err != nil {
 		return nil, fmt.Errorf("get user: %w", err)

@@ -29,12 +29,20 @@ func (s *Service) AnnounceNewApplicants(ctx context.Context) error {
 	})
 }
 
-func announceJobApplicants(ctx context.Context, queries *db.Queries, claimedJob db.ClaimJobsWithUnannouncedApplicationsRow, now time.Time) error {
+func announceJobApplicants(
+	ctx context.Context,
+	queries *db.Queries,
+	claimedJob db.ClaimJobsWithUnannouncedApplicationsRow,
+	now time.Time,
+) error {
 	newApplicantCount, err := queries.MarkApplicationsAnnounced(ctx, claimedJob.ID)
 	if err != nil || newApplicantCount == 0 {
 		return err
 	}
-	if err := queries.RecordApplicantAnnouncement(ctx, db.RecordApplicantAnnouncementParams{ID: claimedJob.ID, Now: now}); err != nil {
+	if err := queries.RecordApplicantAnnouncement(
+		ctx,
+		db.RecordApplicantAnnouncementParams{ID: claimedJob.ID, Now: now},
+	); err != nil {
 		return err
 	}
 	return notification.Enqueue(ctx, queries, now, notification.Notification{

@@ -35,7 +35,10 @@ func (s *Service) CreateApplication(
 		if err != nil {
 			return err
 		}
-		row, err = queries.GetApplicationByJobAndSeeker(ctx, db.GetApplicationByJobAndSeekerParams{JobID: lockedJob.ID, SeekerID: seekerID})
+		row, err = queries.GetApplicationByJobAndSeeker(
+			ctx,
+			db.GetApplicationByJobAndSeekerParams{JobID: lockedJob.ID, SeekerID: seekerID},
+		)
 		if !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
@@ -57,12 +60,20 @@ func (s *Service) CreateApplication(
 
 func checkDailyLimit(ctx context.Context, queries *db.Queries, seekerID uuid.UUID, now time.Time) error {
 	dayStart, dayEnd := clock.GetDayBounds(now)
-	applicationCount, err := queries.CountRecentApplications(ctx, db.CountRecentApplicationsParams{SeekerID: seekerID, Since: dayStart})
+	applicationCount, err := queries.CountRecentApplications(
+		ctx,
+		db.CountRecentApplicationsParams{SeekerID: seekerID, Since: dayStart},
+	)
 	if err != nil {
 		return err
 	}
 	if applicationCount >= maxDailyApplicationCount {
-		return apierror.NewRetryable(api.ErrorCodeRateLimited, dayEnd.Sub(now), "the limit is %d applications a day", maxDailyApplicationCount)
+		return apierror.NewRetryable(
+			api.ErrorCodeRateLimited,
+			dayEnd.Sub(now),
+			"the limit is %d applications a day",
+			maxDailyApplicationCount,
+		)
 	}
 	return nil
 }

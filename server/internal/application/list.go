@@ -15,7 +15,10 @@ import (
 )
 
 // GetApplication returns an application that the caller sent or received.
-func (s *Service) GetApplication(ctx context.Context, request api.GetApplicationRequestObject) (api.GetApplicationResponseObject, error) {
+func (s *Service) GetApplication(
+	ctx context.Context,
+	request api.GetApplicationRequestObject,
+) (api.GetApplicationResponseObject, error) {
 	application, err := s.loadApplication(ctx, request.ApplicationID)
 	return api.GetApplication200JSONResponse(application), err
 }
@@ -94,7 +97,10 @@ func (s *Service) ListJobApplications(
 }
 
 // GetHiringSummary returns the counts behind the employer's tiles, which are 0 without a company.
-func (s *Service) GetHiringSummary(ctx context.Context, _ api.GetHiringSummaryRequestObject) (api.GetHiringSummaryResponseObject, error) {
+func (s *Service) GetHiringSummary(
+	ctx context.Context,
+	_ api.GetHiringSummaryRequestObject,
+) (api.GetHiringSummaryResponseObject, error) {
 	company, err := s.database.GetCompanyByOwner(ctx, session.GetUserID(ctx))
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.GetHiringSummary200JSONResponse{}, nil

@@ -24,7 +24,10 @@ func NewService(database *postgres.Database, clock clock.Clock) *Service {
 }
 
 func recordEvent(ctx context.Context, queries *db.Queries, kind db.ApplicationEventKind, now time.Time, ids ...uuid.UUID) error {
-	return queries.CreateApplicationEvents(ctx, db.CreateApplicationEventsParams{ApplicationIDs: ids, Kind: kind, OccurredAt: now})
+	return queries.CreateApplicationEvents(
+		ctx,
+		db.CreateApplicationEventsParams{ApplicationIDs: ids, Kind: kind, OccurredAt: now},
+	)
 }
 
 func listIDs(applications []db.Application) []uuid.UUID {

@@ -54,7 +54,14 @@ func (s *Service) ChangeApplicationStages(
 }
 
 // changeStages skips the applications that are already at stage, so a repeated request notifies no one.
-func changeStages(ctx context.Context, queries *db.Queries, jobID uuid.UUID, ids []uuid.UUID, stage api.Stage, now time.Time) error {
+func changeStages(
+	ctx context.Context,
+	queries *db.Queries,
+	jobID uuid.UUID,
+	ids []uuid.UUID,
+	stage api.Stage,
+	now time.Time,
+) error {
 	lockedJob, err := job.LockOwned(ctx, queries, jobID, now)
 	if err != nil {
 		return err
@@ -72,7 +79,10 @@ func changeStages(ctx context.Context, queries *db.Queries, jobID uuid.UUID, ids
 	}
 
 	changedIDs := listIDs(changedRows)
-	err = queries.UpdateApplicationStages(ctx, db.UpdateApplicationStagesParams{IDs: changedIDs, Stage: db.ApplicationStatus(stage), Now: now})
+	err = queries.UpdateApplicationStages(
+		ctx,
+		db.UpdateApplicationStagesParams{IDs: changedIDs, Stage: db.ApplicationStatus(stage), Now: now},
+	)
 	if err != nil {
 		return err
 	}
@@ -93,7 +103,13 @@ func selectRowsToChange(rows []db.Application, stage api.Stage) ([]db.Applicatio
 		case row.WithdrawnAt != nil:
 			return nil, apierror.New(api.ErrorCodeApplicationWithdrawn, "application %s is withdrawn", row.ID)
 		case slices.Index(stageOrder, stage) < slices.Index(stageOrder, currentStage):
-			return nil, apierror.New(api.ErrorCodeInvalidStageChange, "application %s cannot move from %s to %s", row.ID, currentStage, stage)
+			return nil, apierror.New(
+				api.ErrorCodeInvalidStageChange,
+				"application %s cannot move from %s to %s",
+				row.ID,
+				currentStage,
+				stage,
+			)
 		case stage != currentStage:
 			changedRows = append(changedRows, row)
 		}

@@ -49,7 +49,10 @@ func (s *Service) RefreshReplyBadges(ctx context.Context) error {
 }
 
 // computeReplyStatistics omits the companies that have too few due applications.
-func (s *Service) computeReplyStatistics(ctx context.Context, companyIDs []uuid.UUID) (map[uuid.UUID]*api.ReplyStatistics, error) {
+func (s *Service) computeReplyStatistics(
+	ctx context.Context,
+	companyIDs []uuid.UUID,
+) (map[uuid.UUID]*api.ReplyStatistics, error) {
 	now := s.clock.Now()
 	rows, err := s.database.ListReplyCounts(ctx, db.ListReplyCountsParams{
 		CompanyIDs: companyIDs,

@@ -57,9 +57,13 @@ func mountProbes(router chi.Router, checkReadiness func(context.Context) error) 
 }
 
 func mountOperations(router chi.Router, operations api.StrictServerInterface) {
-	handler := api.NewStrictHandlerWithOptions(operations, []api.StrictMiddlewareFunc{validateRequest}, api.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  writeDecodingError,
-		ResponseErrorHandlerFunc: writeError,
-	})
+	handler := api.NewStrictHandlerWithOptions(
+		operations,
+		[]api.StrictMiddlewareFunc{validateRequest},
+		api.StrictHTTPServerOptions{
+			RequestErrorHandlerFunc:  writeDecodingError,
+			ResponseErrorHandlerFunc: writeError,
+		},
+	)
 	api.HandlerWithOptions(handler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: writeDecodingError})
 }

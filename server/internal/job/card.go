@@ -64,7 +64,10 @@ func buildCard(row db.ListJobCardsRow, viewer Viewer) api.JobCard {
 		},
 	}
 	if row.ApplicationID != nil {
-		card.Application = &api.ApplicationReference{ID: *row.ApplicationID, Status: api.ApplicationStatus(*row.ApplicationStatus)}
+		card.Application = &api.ApplicationReference{
+			ID:     *row.ApplicationID,
+			Status: api.ApplicationStatus(*row.ApplicationStatus),
+		}
 	}
 	if row.State == db.JobStateHidden && row.EmployerID != viewer.UserID {
 		return card

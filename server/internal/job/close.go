@@ -38,7 +38,12 @@ func EnforceOpenings(ctx context.Context, queries *db.Queries, job db.LockJobRow
 		return err
 	}
 	if hiredCount > job.Openings {
-		return apierror.New(api.ErrorCodeOpeningsFilled, "the hire count (%d) would exceed openings (%d)", hiredCount, job.Openings)
+		return apierror.New(
+			api.ErrorCodeOpeningsFilled,
+			"the hire count (%d) would exceed openings (%d)",
+			hiredCount,
+			job.Openings,
+		)
 	}
 	if hiredCount == job.Openings && job.State == db.JobStateOpen {
 		return Close(ctx, queries, job, db.CloseReasonFilled, now)
@@ -57,13 +62,22 @@ func Close(ctx context.Context, queries *db.Queries, job db.LockJobRow, reason d
 	}
 	notifications := make([]notification.Notification, len(applications))
 	for index, application := range applications {
-		notifications[index] = BuildApplicantNotification(api.NotificationKindJobClosed, job, application.ID, application.SeekerID)
+		notifications[index] = BuildApplicantNotification(
+			api.NotificationKindJobClosed,
+			job,
+			application.ID,
+			application.SeekerID,
+		)
 	}
 	return notification.Enqueue(ctx, queries, now, notifications...)
 }
 
 // BuildApplicantNotification returns a notification from job's employer to one of its applicants.
-func BuildApplicantNotification(kind api.NotificationKind, job db.LockJobRow, applicationID, seekerID uuid.UUID) notification.Notification {
+func BuildApplicantNotification(
+	kind api.NotificationKind,
+	job db.LockJobRow,
+	applicationID, seekerID uuid.UUID,
+) notification.Notification {
 	return notification.Notification{
 		RecipientID: seekerID,
 		SenderID:    &job.EmployerID,

@@ -22,7 +22,10 @@ func (s *Service) GetJob(ctx context.Context, request api.GetJobRequestObject) (
 }
 
 // RecordJobView counts an opened job in the caller's ranking and in the job's views.
-func (s *Service) RecordJobView(ctx context.Context, request api.RecordJobViewRequestObject) (api.RecordJobViewResponseObject, error) {
+func (s *Service) RecordJobView(
+	ctx context.Context,
+	request api.RecordJobViewRequestObject,
+) (api.RecordJobViewResponseObject, error) {
 	job, err := s.getReadableJob(ctx, request.JobID)
 	if err != nil {
 		return nil, fmt.Errorf("get job %s: %w", request.JobID, err)

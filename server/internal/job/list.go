@@ -52,7 +52,10 @@ func (s *Service) ListCompanyJobs(
 func (s *Service) ListEmployerJobs(
 	ctx context.Context, request api.ListEmployerJobsRequestObject,
 ) (api.ListEmployerJobsResponseObject, error) {
-	cursor, err := pagination.DecodeCursor(request.Params.Cursor, employerJobCursor{State: api.JobStateOpen, Key: pagination.FirstKey})
+	cursor, err := pagination.DecodeCursor(
+		request.Params.Cursor,
+		employerJobCursor{State: api.JobStateOpen, Key: pagination.FirstKey},
+	)
 	if err != nil {
 		return nil, err
 	}

@@ -24,7 +24,10 @@ func (s *Service) AddSavedJob(ctx context.Context, request api.AddSavedJobReques
 		return nil, apierror.New(api.ErrorCodeOwnJob, "the job belongs to the caller")
 	}
 	err = s.database.RunInTransaction(ctx, func(queries *db.Queries) error {
-		if err := queries.CreateSavedJob(ctx, db.CreateSavedJobParams{UserID: userID, JobID: request.JobID, SavedAt: now}); err != nil {
+		if err := queries.CreateSavedJob(
+			ctx,
+			db.CreateSavedJobParams{UserID: userID, JobID: request.JobID, SavedAt: now},
+		); err != nil {
 			return err
 		}
 		return queries.RecordInteraction(ctx, db.RecordInteractionParams{
@@ -41,7 +44,10 @@ func (s *Service) AddSavedJob(ctx context.Context, request api.AddSavedJobReques
 }
 
 // RemoveSavedJob removes a job from the caller's saved list, if it is there.
-func (s *Service) RemoveSavedJob(ctx context.Context, request api.RemoveSavedJobRequestObject) (api.RemoveSavedJobResponseObject, error) {
+func (s *Service) RemoveSavedJob(
+	ctx context.Context,
+	request api.RemoveSavedJobRequestObject,
+) (api.RemoveSavedJobResponseObject, error) {
 	err := s.database.DeleteSavedJob(ctx, db.DeleteSavedJobParams{UserID: session.GetUserID(ctx), JobID: request.JobID})
 	if err != nil {
 		return nil, fmt.Errorf("remove saved job %s: %w", request.JobID, err)
@@ -50,7 +56,10 @@ func (s *Service) RemoveSavedJob(ctx context.Context, request api.RemoveSavedJob
 }
 
 // ListSavedJobs returns the caller's saved jobs in any state, most recently saved first.
-func (s *Service) ListSavedJobs(ctx context.Context, request api.ListSavedJobsRequestObject) (api.ListSavedJobsResponseObject, error) {
+func (s *Service) ListSavedJobs(
+	ctx context.Context,
+	request api.ListSavedJobsRequestObject,
+) (api.ListSavedJobsResponseObject, error) {
 	cursor, err := pagination.DecodeCursor(request.Params.Cursor, pagination.FirstKey)
 	if err != nil {
 		return nil, err

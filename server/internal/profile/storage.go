@@ -47,7 +47,11 @@ func loadExperiences(ctx context.Context, queries *db.Queries, userID uuid.UUID)
 	}
 	experiences := make([]api.Experience, len(rows))
 	for index, row := range rows {
-		experiences[index] = api.Experience{Title: row.Title, Employer: row.Employer, StartMonth: types.Date{Time: row.StartMonth}}
+		experiences[index] = api.Experience{
+			Title:      row.Title,
+			Employer:   row.Employer,
+			StartMonth: types.Date{Time: row.StartMonth},
+		}
 		if row.EndMonth != nil {
 			experiences[index].EndMonth = &types.Date{Time: *row.EndMonth}
 		}
@@ -115,7 +119,11 @@ func replaceLanguages(ctx context.Context, queries *db.Queries, userID uuid.UUID
 	}
 	rows := make([]db.CreateLanguagesParams, len(languages))
 	for index, language := range languages {
-		rows[index] = db.CreateLanguagesParams{UserID: userID, Code: string(language.Code), Level: db.LanguageLevel(language.Level)}
+		rows[index] = db.CreateLanguagesParams{
+			UserID: userID,
+			Code:   string(language.Code),
+			Level:  db.LanguageLevel(language.Level),
+		}
 	}
 	_, err := queries.CreateLanguages(ctx, rows)
 	return err

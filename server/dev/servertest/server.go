@@ -1,0 +1,74 @@
+// Package servertest runs the real server for one test, on a database of its own.
+package servertest
+
+import (
+	"maps"
+	"net/http/httptest"
+	"sync/atomic"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"zanat/server/dev/apiclient"
+	"zanat/server/dev/devconfig"
+	"zanat/server/dev/fake"
+	"zanat/server/internal/app"
+	"zanat/server/internal/auth"
+	"zanat/server/internal/config"
+)
+
+// Server is a running server with its fakes. Scheduled tasks run only through RunTasks.
+type Server struct {
+	// Anonymous calls the server without a token.
+	Anonymous Client
+	Clock     *fake.Clock
+	Sms       *fake.SmsSender
+	Settings  config.Server
+
+	app       *app.App
+	userCount *atomic.Int64
+}
+
+// Start runs a server until the test ends. The test fails if a response violates openapi.yaml.
+func Start(t testing.TB) *Server {
+	t.Helper()
+	return StartWithEnvironment(t, nil)
+}
+
+// StartWithEnvironment is Start with some environment variables overridden.
+func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
+	t.Helper()
+	environment := devconfig.GetEnvironment()
+	environment["DATABASE_URL"] = CreateMigratedDatabase(t)
+	maps.Copy(environment, overrides)
+	settings, err := config.Load[config.Server](environment)
+	require.NoError(t, err)
+
+	prototype := Server{Clock: &fake.Clock{}, Sms: &fake.SmsSender{}, Settings: settings, userCount: &atomic.Int64{}}
+	return prototype.StartReplica(t)
+}
+
+// StartReplica runs another server instance with the same database and fakes.
+func (s *Server) StartReplica(t testing.TB) *Server {
+	t.Helper()
+	instance, err := app.New(t.Context(), s.Settings, app.Dependencies{
+		Clock:        s.Clock,
+		SmsSender:    s.Sms,
+		GenerateCode: auth.GenerateRandomCode,
+	})
+	require.NoError(t, err)
+	t.Cleanup(instance.Close)
+	listener := httptest.NewServer(instance.Handler)
+	t.Cleanup(listener.Close)
+
+	replica := *s
+	replica.app = instance
+	replica.Anonymous = Client{API: apiclient.Client{HTTPClient: listener.Client(), BaseURL: listener.URL}}
+	return &replica
+}
+
+// RunTasks runs every scheduled task once.
+func (s *Server) RunTasks(t testing.TB) {
+	t.Helper()
+	require.NoError(t, s.app.RunTasks(t.Context()))
+}
