@@ -3,6 +3,8 @@ import { ExperienceEditorScreen } from '../screens/profile/ExperienceEditorScree
 import { JobPreferencesEditorScreen } from '../screens/profile/JobPreferencesEditorScreen';
 import { LanguagesEditorScreen } from '../screens/profile/LanguagesEditorScreen';
 import { SkillsEditorScreen } from '../screens/profile/SkillsEditorScreen';
+import { ApplicationDetailScreen } from '../screens/seeker/ApplicationDetailScreen';
+import { ApplyScreen } from '../screens/seeker/ApplyScreen';
 import { commonScreens } from './commonScreens';
 import { SeekerTabs } from './SeekerTabs';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
@@ -11,6 +13,8 @@ export function SeekerStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SeekerTabs" component={SeekerTabs} />
+      <Stack.Screen name="Apply" component={ApplyScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="CvEditor" component={CvEditorScreen} />
         <Stack.Screen name="ExperienceEditor" component={ExperienceEditorScreen} />

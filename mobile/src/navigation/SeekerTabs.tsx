@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { FeedScreen } from '../screens/seeker/FeedScreen';
+import { MyJobsScreen } from '../screens/seeker/MyJobsScreen';
 import { useOpenPendingLink } from './linking';
 import type { SeekerTabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
@@ -16,6 +18,14 @@ export function SeekerTabs(): React.JSX.Element {
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={createTabOptions(t('feed.tab'), 'briefcase')}
+      />
+      <Tab.Screen
+        name="MyJobs"
+        component={MyJobsScreen}
+        options={createTabOptions(t('myJobs.tab'), 'bookmark')}
         name="Profile"
         component={ProfileScreen}
         options={createTabOptions(t('tabs.profile'), 'person-circle')}

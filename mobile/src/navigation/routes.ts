@@ -3,9 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApplicationStatus } from '../api/schema';
 
+export const MY_JOBS_SEGMENTS = ['applications', 'saved'] as const;
+
+export type MyJobsSegment = (typeof MY_JOBS_SEGMENTS)[number];
+
 export type SeekerTabParamList = {
   Feed: undefined;
-  MyJobs: undefined;
+  MyJobs: { segment: MyJobsSegment } | undefined;
   Profile: undefined;
 };
 

@@ -12,7 +12,7 @@ import {
 } from '../../lib/jobFormat';
 import { joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
-import { Avatar, Badge, BadgeGroup, Card, Icon, IconText, Text } from '../ui';
+import { Avatar, Badge, BadgeGroup, Card, Icon, IconText, Section, Text } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
 import { JobPay } from './JobPay';
 
@@ -39,16 +39,14 @@ export function JobDetailBody({
 
   return (
     <View style={styles.body}>
-      <View style={styles.overview}>
-        <View style={styles.section}>
-          <Text role="heading" variant="title">
-            {getJobTitle(job, t)}
-          </Text>
-          <IconText icon="location-outline" text={joinDetails([location, formatJobAge(job, t)])} />
-        </View>
-        <JobPay job={job} size="large" />
-        <JobDetailBadges job={job} />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {getJobTitle(job, t)}
+        </Text>
+        <IconText icon="location-outline" text={joinDetails([location, formatJobAge(job, t)])} />
       </View>
+      <JobPay job={job} size="large" />
+      <JobDetailBadges job={job} />
       <CompanyLink company={job.company} onPress={onCompanyPress} />
       <TextSection title={t('job.description')} text={job.description} />
       <TextSection title={t('job.requirements')} text={job.requirements} />
@@ -111,19 +109,15 @@ function TextSection({ title, text }: TextSectionProps): React.JSX.Element | nul
     return null;
   }
   return (
-    <View style={styles.section}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
+    <Section title={title}>
       <Text selectable>{text}</Text>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.lg },
-  overview: { gap: SPACING.md },
-  section: { gap: SPACING.xs },
+  body: { gap: SPACING.md },
+  titles: { gap: SPACING.xs },
   company: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
   companyTexts: { flex: 1 },
 });

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
+import { useLocale } from '../../hooks/useLocale';
+import { getCityName } from '../../lib/cities';
 import { getJobTitle } from '../../lib/jobFormat';
+import { joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { Text } from '../ui';
 import { JobThumbnail, type JobCoverFields } from './JobCover';
@@ -38,6 +41,17 @@ export function JobSummary({ job, subtitle, trailing }: JobSummaryProps): React.
       </View>
     </View>
   );
+}
+
+interface JobWithCompanyProps {
+  job: JobCard;
+  trailing?: ReactNode;
+}
+
+/** A JobSummary whose subtitle is the company and the city. */
+export function JobWithCompany({ job, trailing }: JobWithCompanyProps): React.JSX.Element {
+  const subtitle = joinDetails([job.company.name, getCityName(job.city_id, useLocale())]);
+  return <JobSummary job={job} subtitle={subtitle} trailing={trailing} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { HEIGHT, OPACITY, SPACING, type ForegroundName, type IconName } from '../../theme';
+import { OPACITY, SPACING, type ForegroundName, type IconName } from '../../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface TextLinkProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A text button. It occupies the height of its text, and its touch target extends beyond that. */
+/** A text button. It occupies the size of its text, and its touch target extends beyond that. */
 export function TextLink({
   label,
   onPress,
@@ -49,9 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minWidth: HEIGHT.touchTarget,
-    paddingVertical: TOUCH_PADDING,
-    marginVertical: -TOUCH_PADDING,
+    padding: TOUCH_PADDING,
+    margin: -TOUCH_PADDING,
   },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1 },

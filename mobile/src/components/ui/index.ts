@@ -29,6 +29,7 @@ export { isUnavailableError, QueryFallback, QueryState } from './QueryState';
 export { ResultScreen } from './ResultScreen';
 export { Screen, ScreenFooter, ScreenScrollView } from './Screen';
 export { SearchField } from './SearchField';
+export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';

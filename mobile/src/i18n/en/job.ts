@@ -17,6 +17,7 @@ export const job = {
   safetyNote: 'Applying is free. Never pay anyone to get a job.',
   closedTitle: 'This job is closed',
   closedMessage: 'It no longer takes applications.',
+  browseOpenJobs: 'See open jobs',
   ownJob: 'This is your job, as job seekers see it.',
   seekerRoleRequired: 'Switch to job seeker in Settings to apply.',
   detailsFailed: 'We couldn’t load the description',

@@ -19,6 +19,7 @@ export const job: typeof en = {
   safetyNote: 'Aplikimi është falas. Mos paguaj kurrë për një vend pune.',
   closedTitle: 'Kjo punë është mbyllur',
   closedMessage: 'Nuk pranon më aplikime.',
+  browseOpenJobs: 'Shiko punë të tjera',
   ownJob: 'Kjo është puna jote, siç e shohin punëkërkuesit.',
   seekerRoleRequired: 'Për të aplikuar, kalo te punëkërkuesi nga Cilësimet.',
   detailsFailed: 'Nuk e ngarkuam dot përshkrimin',

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { CvSnapshot, JobCard } from '../../api/schema';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { createApplicationSchema, MAX_NOTE_LENGTH } from '../../lib/applicationForm';
+import type { OutboxItem } from '../../outbox/types';
+import { CvCard } from '../cv/CvCard';
+import { JobWithCompany } from '../job/JobSummary';
+import {
+  Banner,
+  Button,
+  ConfirmationSheet,
+  Field,
+  FormScreen,
+  FormTextField,
+  StackHeader,
+  TextLink,
+} from '../ui';
+
+interface ApplicationFormProps {
+  job: JobCard;
+  cv: CvSnapshot;
+  /** An earlier attempt, whose note and refusal the form shows. */
+  queuedItem: OutboxItem<'application'> | undefined;
+  isSubmitting: boolean;
+  onEditCv: () => void;
+  onSubmit: (note: string) => void;
+}
+
+export function ApplicationForm({
+  job,
+  cv,
+  queuedItem,
+  isSubmitting,
+  onEditCv,
+  onSubmit,
+}: ApplicationFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const storedNote = queuedItem?.payload.note ?? '';
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createApplicationSchema(t)),
+    defaultValues: { note: storedNote },
+    mode: 'onChange',
+  });
+  const note = useWatch({ control, name: 'note' });
+  const discardConfirmation = useDiscardConfirmation(note.trim() !== storedNote);
+  const submitForm = handleSubmit((values) => onSubmit(values.note));
+
+  return (
+    <FormScreen
+      header={<StackHeader navigationIcon="close" title={t('apply.title')} />}
+      footer={
+        <>
+          {queuedItem?.refusal && (
+            <Banner
+              tone="danger"
+              icon="alert-circle"
+              title={t('application.notSent')}
+              message={t(`errors.${queuedItem.refusal.code}`)}
+            />
+          )}
+          <Button
+            label={t('apply.submit')}
+            icon="paper-plane"
+            isSubmitting={isSubmitting}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <JobWithCompany job={job} />
+      <Field
+        label={t('apply.cvLabel')}
+        labelAction={
+          <TextLink
+            size="small"
+            label={t('common.edit')}
+            accessibilityLabel={t('apply.editCv')}
+            onPress={onEditCv}
+          />
+        }
+      >
+        <CvCard cv={cv} />
+      </Field>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('apply.noteLabel')}
+        placeholder={t('apply.notePlaceholder')}
+        characterLimit={MAX_NOTE_LENGTH}
+        multiline
+      />
+      <ConfirmationSheet {...discardConfirmation.sheetProps} />
+    </FormScreen>
+  );
+}

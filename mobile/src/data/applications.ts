@@ -1,0 +1,73 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { readData } from '../api/client';
+import type { Application, ApplicationPage } from '../api/schema';
+import { useApiClient } from '../context/SessionContext';
+import type { OutboxItem } from '../outbox/types';
+import { updateCachedJob } from './jobCache';
+import { useOutboxItems } from './outbox';
+import {
+  getPageItems,
+  updateCachedItem,
+  usePaginatedQuery,
+  type PaginatedQuery,
+} from './pagination';
+import { queryKeys } from './queryKeys';
+
+/** The applications that the user sent, newest first. */
+export function useOwnApplications(): PaginatedQuery<ApplicationPage> {
+  const api = useApiClient();
+  return usePaginatedQuery({
+    queryKey: queryKeys.ownApplications,
+    fetchPage: (cursor) => readData(api.GET('/me/applications', { params: { query: { cursor } } })),
+  });
+}
+
+/** One application. It starts from the copy in the list of own applications, if there is one. */
+export function useApplication(applicationId: string): UseQueryResult<Application> {
+  const api = useApiClient();
+  const listState = useQueryClient().getQueryState<InfiniteData<ApplicationPage>>(
+    queryKeys.ownApplications,
+  );
+  const params = { path: { application_id: applicationId } };
+
+  return useQuery({
+    queryKey: [...queryKeys.application, applicationId],
+    queryFn: () => readData(api.GET('/applications/{application_id}', { params })),
+    initialData: () => getPageItems(listState?.data).find(({ id }) => id === applicationId),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
+  });
+}
+
+/** The waiting or refused application to a job. */
+export function useQueuedApplication(jobId: string): OutboxItem<'application'> | undefined {
+  return useOutboxItems('application').find(({ payload }) => payload.job.id === jobId);
+}
+
+export function useWithdrawApplication(
+  applicationId: string,
+): UseMutationResult<Application, Error, void> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const queryKey = [...queryKeys.application, applicationId];
+  const params = { path: { application_id: applicationId } };
+
+  return useMutation({
+    mutationFn: () => readData(api.POST('/applications/{application_id}/withdraw', { params })),
+    onSuccess: (application) => {
+      const { id, status } = application;
+      queryClient.setQueryData(queryKey, application);
+      updateCachedItem(queryClient, queryKeys.ownApplications, id, application);
+      updateCachedJob(queryClient, application.job_id, { application: { id, status } });
+    },
+    // The employer may have hired or rejected the user in the meantime.
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
+  });
+}

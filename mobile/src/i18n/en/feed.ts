@@ -1,0 +1,10 @@
+export const feed = {
+  tab: 'Jobs',
+  title: 'Jobs for you',
+  allTrades: 'For you',
+  loadFailed: 'We couldn’t load the jobs',
+  emptyTitle: 'No jobs match yet — widen your filters.',
+  emptyMessage: 'New jobs arrive every day.',
+  showAllTrades: 'Show all trades',
+  refresh: 'Refresh',
+};

@@ -1,0 +1,16 @@
+export const myJobs = {
+  tab: 'My jobs',
+  title: 'My jobs',
+  segments: { applications: 'Applications', saved: 'Saved' },
+  browseJobs: 'Browse jobs',
+  applications: {
+    loadFailed: 'We couldn’t load your applications',
+    emptyTitle: 'No applications yet',
+    emptyMessage: 'Apply with your CV, then follow each step here.',
+  },
+  saved: {
+    loadFailed: 'We couldn’t load your saved jobs',
+    emptyTitle: 'No saved jobs yet',
+    emptyMessage: 'Tap the bookmark on a job to keep it for later.',
+  },
+};

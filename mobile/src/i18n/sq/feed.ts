@@ -1,0 +1,12 @@
+import type { feed as en } from '../en/feed';
+
+export const feed: typeof en = {
+  tab: 'Punë',
+  title: 'Punë për ty',
+  allTrades: 'Për ty',
+  loadFailed: 'Nuk i ngarkuam dot punët',
+  emptyTitle: 'Ende asnjë punë e përshtatshme — zgjero filtrat.',
+  emptyMessage: 'Punë të reja shtohen çdo ditë.',
+  showAllTrades: 'Shfaq të gjitha zanatet',
+  refresh: 'Rifresko',
+};

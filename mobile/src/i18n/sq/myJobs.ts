@@ -1,0 +1,18 @@
+import type { myJobs as en } from '../en/myJobs';
+
+export const myJobs: typeof en = {
+  tab: 'Të miat',
+  title: 'Punët e mia',
+  segments: { applications: 'Aplikimet', saved: 'Të ruajtura' },
+  browseJobs: 'Shiko punët',
+  applications: {
+    loadFailed: 'Nuk i ngarkuam dot aplikimet e tua',
+    emptyTitle: 'Ende asnjë aplikim',
+    emptyMessage: 'Apliko me CV-në tënde dhe ndiq çdo hap këtu.',
+  },
+  saved: {
+    loadFailed: 'Nuk i ngarkuam dot punët e ruajtura',
+    emptyTitle: 'Ende asnjë punë e ruajtur',
+    emptyMessage: 'Prek faqeshënuesin te një punë që ta ruash për më vonë.',
+  },
+};

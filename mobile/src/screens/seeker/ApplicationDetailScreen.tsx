@@ -1,0 +1,129 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '../../api/ApiError';
+import type { Application } from '../../api/schema';
+import { ApplicationOverview } from '../../components/application/ApplicationOverview';
+import { ApplicationTimeline } from '../../components/application/ApplicationTimeline';
+import { CvCard } from '../../components/cv/CvCard';
+import {
+  Card,
+  ConfirmationSheet,
+  ListGroup,
+  ListRow,
+  QueryState,
+  RowSkeleton,
+  Screen,
+  ScreenScrollView,
+  Section,
+  Skeleton,
+  StackHeader,
+  Text,
+} from '../../components/ui';
+import { useApplication, useWithdrawApplication } from '../../data/applications';
+import { useOpenJob } from '../../hooks/useOpenJob';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useSheet } from '../../hooks/useSheet';
+import { isApplicationPending } from '../../lib/applicationProgress';
+import type { RootScreenProps } from '../../navigation/routes';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+import { RADIUS } from '../../theme';
+
+export function ApplicationDetailScreen({
+  route,
+}: RootScreenProps<'ApplicationDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const applicationQuery = useApplication(route.params.applicationId);
+  useRefetchOnFocus(applicationQuery);
+
+  return (
+    <Screen>
+      <StackHeader title={t('application.title')} />
+      <QueryState
+        query={applicationQuery}
+        skeleton={
+          <>
+            <RowSkeleton />
+            <Skeleton height={96} radius={RADIUS.card} />
+            <Skeleton height={180} radius={RADIUS.card} />
+          </>
+        }
+      >
+        {(application) => <ApplicationDetailContent application={application} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ApplicationDetailContent({
+  application,
+}: {
+  application: Application;
+}): React.JSX.Element {
+  const { t } = useTranslation();
+  const openJob = useOpenJob();
+
+  return (
+    <ScreenScrollView>
+      <ApplicationOverview application={application} onJobPress={() => openJob(application.job)} />
+      <Section title={t('application.history')}>
+        <ApplicationTimeline events={application.events} />
+      </Section>
+      {application.note !== '' && (
+        <Section title={t('application.note')}>
+          <Card>
+            <Text selectable>{application.note}</Text>
+          </Card>
+        </Section>
+      )}
+      {application.cv_snapshot && (
+        <Section title={t('application.sentCv')}>
+          <CvCard cv={application.cv_snapshot} />
+        </Section>
+      )}
+      <WithdrawAction application={application} />
+    </ScreenScrollView>
+  );
+}
+
+function WithdrawAction({ application }: { application: Application }): React.JSX.Element {
+  const { t } = useTranslation();
+  const confirmation = useSheet();
+  const withdrawMutation = useWithdrawApplication(application.id);
+
+  function withdrawApplication(): void {
+    withdrawMutation.mutate(undefined, {
+      onSuccess: () => showToast(t('application.withdraw.done')),
+      onError: (error) =>
+        getErrorCode(error) === 'invalid_stage_change'
+          ? showToast(t('application.withdraw.alreadyDecided'), 'info')
+          : showErrorToast(error),
+      onSettled: confirmation.close,
+    });
+  }
+
+  return (
+    <>
+      {isApplicationPending(application) && (
+        <ListGroup>
+          <ListRow
+            title={t('application.withdraw.action')}
+            icon="arrow-undo"
+            tone="danger"
+            trailing={null}
+            onPress={confirmation.open}
+          />
+        </ListGroup>
+      )}
+      <ConfirmationSheet
+        {...confirmation.sheetProps}
+        title={t('application.withdraw.title')}
+        message={t('application.withdraw.message', { company: application.job.company.name })}
+        confirmLabel={t('application.withdraw.confirm')}
+        cancelLabel={t('application.withdraw.cancel')}
+        isDestructive
+        isSubmitting={withdrawMutation.isPending}
+        onConfirm={withdrawApplication}
+      />
+    </>
+  );
+}

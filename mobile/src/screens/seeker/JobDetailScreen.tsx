@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Job } from '../../api/schema';
+import { JobCover } from '../../components/job/JobCover';
+import { JobDetailBody, type PartialJob } from '../../components/job/JobDetailBody';
+import { JobDetailSkeleton, JobTextFallback } from '../../components/job/JobDetailFallback';
+import { JobFootnotes } from '../../components/job/JobFootnotes';
+import {
+  Banner,
+  CoverHeader,
+  isUnavailableError,
+  QueryFallback,
+  Screen,
+  StackHeader,
+  StaleDataBanner,
+  useCoverScroll,
+} from '../../components/ui';
+import { useCachedJobCard, useJob, useRecordJobView } from '../../data/jobs';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { RootScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme';
+import { JobDetailFooter } from './JobDetailFooter';
+
+const COVER_HEIGHT_BELOW_STATUS_BAR = 208;
+
+export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>): React.JSX.Element {
+  const { jobId } = route.params;
+  const jobQuery = useJob(jobId);
+  const cachedCard = useCachedJobCard(jobId);
+  useRefetchOnFocus(jobQuery);
+
+  // The card of a hidden job has no content to show.
+  const job = jobQuery.data ?? (cachedCard?.state === 'hidden' ? undefined : cachedCard);
+  if (!job || isUnavailableError(jobQuery.error)) {
+    return (
+      <Screen>
+        <StackHeader />
+        <QueryFallback query={jobQuery} skeleton={<JobDetailSkeleton />} />
+      </Screen>
+    );
+  }
+  return <JobDetailContent key={jobId} job={job} jobQuery={jobQuery} />;
+}
+
+interface JobDetailContentProps {
+  job: PartialJob;
+  jobQuery: UseQueryResult<Job>;
+}
+
+function JobDetailContent({ job, jobQuery }: JobDetailContentProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const coverHeight = useSafeAreaInsets().top + COVER_HEIGHT_BELOW_STATUS_BAR;
+  const coverScroll = useCoverScroll(coverHeight);
+  useRecordJobView(job.id);
+
+  return (
+    <Screen isEdgeToEdge>
+      <CoverHeader title={job.title} isSolid={coverScroll.isSolid} />
+      <ScrollView onScroll={coverScroll.onScroll} scrollEventThrottle={16}>
+        <JobCover job={job} style={{ height: coverHeight }} />
+        <View style={styles.content}>
+          <StaleDataBanner query={jobQuery} />
+          {job.state === 'closed' && (
+            <Banner
+              tone="neutral"
+              icon="lock-closed"
+              title={t('job.closedTitle')}
+              message={t('job.closedMessage')}
+            />
+          )}
+          <JobDetailBody
+            job={job}
+            onCompanyPress={() =>
+              navigation.navigate('CompanyProfile', { companyId: job.company.id })
+            }
+          >
+            {jobQuery.data ? <JobFootnotes job={job} /> : <JobTextFallback query={jobQuery} />}
+          </JobDetailBody>
+        </View>
+      </ScrollView>
+      <JobDetailFooter job={job} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.screen, paddingBottom: SPACING.xl },
+});
