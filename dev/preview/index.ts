@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { getApiUrl } from './apiUrl';
+import { installAppearance } from './standIns/appearance';
 import { sharePdf } from './standIns/pdfSharing';
 import { secureStorage } from './standIns/secureStorage';
 import { installTextInputState } from './standIns/textInputState';
@@ -16,5 +17,6 @@ const dependencies: Dependencies = {
   sharePdf,
 };
 
+installAppearance();
 installTextInputState();
 registerRootComponent(() => createElement(App, { dependencies }));
