@@ -26,6 +26,8 @@ export function SeekerTabs(): React.JSX.Element {
         name="MyJobs"
         component={MyJobsScreen}
         options={createTabOptions(t('myJobs.tab'), 'bookmark')}
+      />
+      <Tab.Screen
         name="Profile"
         component={ProfileScreen}
         options={createTabOptions(t('tabs.profile'), 'person-circle')}
