@@ -72,7 +72,7 @@ export function buildCompany(overrides: Partial<Company> = {}): Company {
   };
 }
 
-export function buildJobInput(overrides: Partial<JobInput> = {}): JobInput {
+export function buildJobInput(overrides: Partial<JobInput> = {}): JobPayload['input'] {
   return {
     title: 'Kamarier/e',
     trade_id: 1,

@@ -1,6 +1,7 @@
 import {
   skipToken,
   useMutation,
+  useMutationState,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -29,6 +30,7 @@ import {
 import { queryKeys } from './queryKeys';
 
 const APPLICANT_LIST_KEYS = [queryKeys.jobApplications, queryKeys.receivedApplications];
+const STAGE_CHANGE_KEY = ['stageChange'];
 
 export function useJobApplications(
   jobId: string,
@@ -121,6 +123,7 @@ export function useChangeStage(): UseMutationResult<void, Error, StageChangeRequ
   const queryClient = useQueryClient();
 
   return useMutation({
+    mutationKey: STAGE_CHANGE_KEY,
     mutationFn: async ({ applications, stage }) => {
       const [firstApplication] = applications;
       if (applications.length === 1) {
@@ -147,6 +150,14 @@ export function useChangeStage(): UseMutationResult<void, Error, StageChangeRequ
       }
       void invalidateEmployerJob(queryClient, applications[0].job_id);
     },
+  });
+}
+
+/** The stage changes in flight. An employer can start one for each card without waiting. */
+export function usePendingStageChanges(): StageChangeRequest[] {
+  return useMutationState({
+    filters: { mutationKey: STAGE_CHANGE_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as StageChangeRequest,
   });
 }
 

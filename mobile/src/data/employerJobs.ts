@@ -7,18 +7,28 @@ import {
 } from '@tanstack/react-query';
 
 import { readData } from '../api/client';
-import type { EmployerJobPage, HiringSummary, Job, JobState } from '../api/schema';
+import type { EmployerJob, EmployerJobPage, HiringSummary, JobState } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import { convertJobToInput } from '../lib/jobFormValues';
 import { getEmployerJobsKey, invalidateEmployerJob } from './employerJobCache';
+import { useOutboxItems } from './outbox';
 import { removeCachedItems, usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 
+/** Omits a draft that has a newer version in the outbox, which screens show in its place. */
 export function useEmployerJobs(state: JobState | undefined): PaginatedQuery<EmployerJobPage> {
   const api = useApiClient();
+  const queuedJobIds = useOutboxItems('job').map(({ payload }) => payload.jobId);
+  const isListed = (job: EmployerJob): boolean =>
+    job.state !== 'draft' || !queuedJobIds.includes(job.id);
+
   return usePaginatedQuery({
     queryKey: getEmployerJobsKey(state),
     fetchPage: (cursor) => readData(api.GET('/me/jobs', { params: { query: { state, cursor } } })),
+    select: (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isListed) })),
+    }),
   });
 }
 
@@ -27,16 +37,6 @@ export function useHiringSummary(): UseQueryResult<HiringSummary> {
   return useQuery({
     queryKey: queryKeys.hiringSummary,
     queryFn: () => readData(api.GET('/me/hiring-summary')),
-  });
-}
-
-/** Refetched on every mount, so that an edit does not start from an outdated copy. */
-export function useOwnJob(jobId: string): UseQueryResult<Job> {
-  const api = useApiClient();
-  return useQuery({
-    queryKey: [...queryKeys.job, jobId],
-    queryFn: () => readData(api.GET('/jobs/{job_id}', { params: { path: { job_id: jobId } } })),
-    refetchOnMount: 'always',
   });
 }
 

@@ -5,6 +5,7 @@ import { benefitValues, jobTypeValues } from '../api/schema';
 import { readPayRange, type JobFormValues } from './jobFormValues';
 import { parsePay } from './pay';
 import { countCodePoints } from './text';
+import { createTextSchema } from './textSchema';
 
 const MIN_TITLE_LENGTH = 3;
 const MAX_TITLE_LENGTH = 80;
@@ -46,10 +47,6 @@ export function createJobFormSchema(t: TFunction): z.ZodType<JobFormValues, JobF
         context.addIssue({ code: 'custom', path: [field], message });
       }
     });
-}
-
-function createTextSchema(maxLength: number, t: TFunction): z.ZodString {
-  return z.string().normalize().trim().max(maxLength, t('validation.tooLong', { maxLength }));
 }
 
 function createOptionalPaySchema(t: TFunction): z.ZodString {

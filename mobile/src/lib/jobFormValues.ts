@@ -76,8 +76,7 @@ export function convertInputToValues(
     area: input.area,
     lat: input.lat,
     lng: input.lng,
-    payMin: input.pay_min === undefined ? '' : formatInteger(input.pay_min, t),
-    payMax: input.pay_max === undefined ? '' : formatInteger(input.pay_max, t),
+    ...formatPayValues(input, t),
     isNegotiable: input.negotiable,
     benefits: input.benefits,
     description: input.description,
@@ -87,7 +86,9 @@ export function convertInputToValues(
   };
 }
 
-export function convertValuesToInput(values: JobFormValues): JobInput {
+type DefaultedField = 'trade_id' | 'type' | 'city_id' | 'openings';
+
+export function convertValuesToInput(values: JobFormValues): JobInput & Pick<Job, DefaultedField> {
   return {
     title: values.title.trim(),
     trade_id: values.tradeId,
@@ -106,8 +107,17 @@ export function convertValuesToInput(values: JobFormValues): JobInput {
   };
 }
 
+type PayValues = Pick<JobFormValues, 'payMin' | 'payMax'>;
+
+export function formatPayValues(range: PayRange, t: TFunction): PayValues {
+  return {
+    payMin: range.pay_min === undefined ? '' : formatInteger(range.pay_min, t),
+    payMax: range.pay_max === undefined ? '' : formatInteger(range.pay_max, t),
+  };
+}
+
 /** An empty or invalid amount is undefined. */
-export function readPayRange(values: Pick<JobFormValues, 'payMin' | 'payMax'>): PayRange {
+export function readPayRange(values: PayValues): PayRange {
   return { pay_min: readPayAmount(values.payMin), pay_max: readPayAmount(values.payMax) };
 }
 

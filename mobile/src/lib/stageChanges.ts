@@ -1,4 +1,10 @@
-import type { Application, ApplicationStatus, Stage } from '../api/schema';
+import {
+  stageValues,
+  type Application,
+  type ApplicationStatus,
+  type Stage,
+  type StatusCounts,
+} from '../api/schema';
 
 /** No application moves back to `applied`. */
 export type TargetStage = Exclude<Stage, 'applied'>;
@@ -14,23 +20,32 @@ const TARGET_STAGES_BY_STATUS: Record<ApplicationStatus, TargetStage[]> = {
 
 /** Returns the stages to which every one of `applications` can move, in process order. */
 export function listTargetStages(applications: Application[]): TargetStage[] {
+  if (applications.length === 0) {
+    return [];
+  }
   return TARGET_STAGES_BY_STATUS.applied.filter((stage) =>
     applications.every((application) => canMoveToStage(application, stage)),
   );
 }
 
 /** The application of a deleted user can only be rejected, which clears it from the board. */
-export function canMoveToStage(application: Application, stage: TargetStage): boolean {
+function canMoveToStage(application: Application, stage: TargetStage): boolean {
   if (application.seeker_name === undefined && stage !== 'rejected') {
     return false;
   }
   return TARGET_STAGES_BY_STATUS[application.status].includes(stage);
 }
 
-export function getNextStage(application: Application): TargetStage | undefined {
-  return listTargetStages([application]).find((stage) => stage !== 'rejected');
+/** Whether the application is neither hired, rejected nor withdrawn. */
+export function isAwaitingDecision({ status }: Application): boolean {
+  return TARGET_STAGES_BY_STATUS[status].includes('hired');
 }
 
 export function isNewApplication(application: Application): boolean {
   return application.status === 'applied' && application.viewed_at === undefined;
+}
+
+/** Withdrawn applications do not count. */
+export function countApplicants(counts: StatusCounts): number {
+  return stageValues.reduce((total, stage) => total + counts[stage], 0);
 }

@@ -1,11 +1,21 @@
+import { CompanyEditorScreen } from '../screens/company/CompanyEditorScreen';
+import { ApplicantBoardScreen } from '../screens/employer/ApplicantBoardScreen';
+import { ApplicantDetailScreen } from '../screens/employer/ApplicantDetailScreen';
+import { ReceivedApplicationsScreen } from '../screens/employer/ReceivedApplicationsScreen';
+import { JobFormScreen } from '../screens/jobForm/JobFormScreen';
 import { commonScreens } from './commonScreens';
 import { EmployerTabs } from './EmployerTabs';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 
 export function EmployerStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="EmployerTabs" component={EmployerTabs} />
+      <Stack.Screen name="JobForm" component={JobFormScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="ApplicantBoard" component={ApplicantBoardScreen} />
+      <Stack.Screen name="ReceivedApplications" component={ReceivedApplicationsScreen} />
+      <Stack.Screen name="ApplicantDetail" component={ApplicantDetailScreen} />
+      <Stack.Screen name="CompanyEditor" component={CompanyEditorScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

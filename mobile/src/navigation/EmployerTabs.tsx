@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { OwnCompanyScreen } from '../screens/company/OwnCompanyScreen';
+import { EmployerJobsScreen } from '../screens/employer/EmployerJobsScreen';
 import { useOpenPendingLink } from './linking';
 import type { EmployerTabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
@@ -17,6 +19,11 @@ export function EmployerTabs(): React.JSX.Element {
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen
+        name="EmployerJobs"
+        component={EmployerJobsScreen}
+        options={createTabOptions(t('tabs.jobs'), 'briefcase')}
+      />
+      <Tab.Screen
         name="Post"
         options={createTabOptions(t('tabs.post'), 'add-circle')}
         listeners={{
@@ -28,6 +35,11 @@ export function EmployerTabs(): React.JSX.Element {
       >
         {() => null}
       </Tab.Screen>
+      <Tab.Screen
+        name="OwnCompany"
+        component={OwnCompanyScreen}
+        options={createTabOptions(t('tabs.company'), 'storefront')}
+      />
     </Tab.Navigator>
   );
 }

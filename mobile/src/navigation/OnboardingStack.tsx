@@ -1,5 +1,6 @@
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
+import { CompanySetupScreen } from '../screens/company/CompanySetupScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function OnboardingStack(): React.JSX.Element {
@@ -7,6 +8,7 @@ export function OnboardingStack(): React.JSX.Element {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import type { ApiErrorCode } from '../api/ApiError';
-import type { FieldError, JobCard, JobInput } from '../api/schema';
+import type { FieldError, JobCard, JobInput, TradeId } from '../api/schema';
 
 export interface ApplicationPayload {
   /** Generated on the device. */
@@ -12,7 +12,8 @@ export interface ApplicationPayload {
 export interface JobPayload {
   /** Generated on the device for a new job. */
   jobId: string;
-  input: JobInput;
+  /** The trade selects the cover that lists show before the job is sent. */
+  input: JobInput & { trade_id: TradeId };
   /** When false, a new job becomes a draft and an existing job keeps its state. */
   shouldPublish: boolean;
 }

@@ -1,5 +1,6 @@
 export const applicants = {
   title: 'Applicants',
+  acrossJobs: 'Across all your jobs',
   detailTitle: 'Applicant',
   loadFailed: 'We couldn’t load the applicants',
   statusFilter: 'Stage',
@@ -24,7 +25,7 @@ export const applicants = {
     withdrawn: 'No one has withdrawn',
     noApplicants: 'No applicants yet',
     noApplicantsMessage: 'They’ll appear here as soon as they apply.',
-    showStatus: 'Show {{status}}',
+    showStatus: 'Go to “{{status}}”',
   },
   moveTo: {
     shortlisted: 'Shortlist',

@@ -4,7 +4,7 @@ export const employerJobs = {
   untitled: 'Untitled job',
   postJob: 'Post a job',
   tiles: { applied: 'To review', interview: 'Interviews', open: 'Open jobs' },
-  filters: { label: 'Job state', open: 'Open', draft: 'Drafts', closed: 'Closed' },
+  filters: { label: 'Job state', all: 'All', open: 'Open', draft: 'Drafts', closed: 'Closed' },
   state: { draft: 'Draft', open: 'Open', closed: 'Closed', hidden: 'Hidden' },
   empty: {
     all: 'Post your first job',
@@ -26,7 +26,7 @@ export const employerJobs = {
   views_other: '{{count}} views',
   hired: '{{hiredCount}} of {{openings}} hired',
   finishDraft: 'Finish and publish',
-  expiryNotice: 'This job closes {{day}}.',
+  expiryNotice: 'This job closes soon. Still hiring?',
   renew: 'Renew for 30 days',
   hiddenTitle: 'A moderator hid this job',
   hiddenReason: {
@@ -69,6 +69,7 @@ export const employerJobs = {
     title: 'Add openings to reopen',
     message: 'Every opening is filled. How many more people do you need?',
     additionalOpenings: 'New openings',
+    confirm: 'Add and reopen',
     done: 'The job is open for 30 days',
   },
 };

@@ -11,7 +11,7 @@ export const jobForm = {
   title: 'Job title',
   titlePlaceholder: 'Waiter, driver, receptionist…',
   trade: 'Trade',
-  tradeSuggested: 'We picked the trade from the title. You can change it.',
+  tradeSuggested: 'Picked from the title',
   city: 'City',
   type: 'Type',
   pay: 'Monthly pay, in new lek',

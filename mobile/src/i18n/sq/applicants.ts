@@ -2,6 +2,7 @@ import type { applicants as en } from '../en/applicants';
 
 export const applicants: typeof en = {
   title: 'Kandidatët',
+  acrossJobs: 'Nga të gjitha punët e tua',
   detailTitle: 'Kandidati',
   loadFailed: 'Nuk i ngarkuam dot kandidatët',
   statusFilter: 'Faza',
@@ -26,7 +27,7 @@ export const applicants: typeof en = {
     withdrawn: 'Askush nuk është tërhequr',
     noApplicants: 'Ende nuk ka kandidatë',
     noApplicantsMessage: 'Do të shfaqen këtu sapo të aplikojnë.',
-    showStatus: 'Shiko: {{status}}',
+    showStatus: 'Shko te “{{status}}”',
   },
   moveTo: {
     shortlisted: 'Përzgjidh',

@@ -6,7 +6,13 @@ export const employerJobs: typeof en = {
   untitled: 'Punë pa titull',
   postJob: 'Publiko një punë',
   tiles: { applied: 'Për t’u parë', interview: 'Intervista', open: 'Të hapura' },
-  filters: { label: 'Gjendja e punës', open: 'Hapur', draft: 'Drafte', closed: 'Mbyllur' },
+  filters: {
+    label: 'Gjendja e punës',
+    all: 'Të gjitha',
+    open: 'Hapur',
+    draft: 'Drafte',
+    closed: 'Mbyllur',
+  },
   state: { draft: 'Draft', open: 'Hapur', closed: 'Mbyllur', hidden: 'Fshehur' },
   empty: {
     all: 'Publiko punën tënde të parë',
@@ -28,7 +34,7 @@ export const employerJobs: typeof en = {
   views_other: '{{count}} shikime',
   hired: '{{hiredCount}} nga {{openings}} punësuar',
   finishDraft: 'Plotësoje dhe publikoje',
-  expiryNotice: 'Afati i kësaj pune mbaron: {{day}}.',
+  expiryNotice: 'Kjo punë mbyllet së shpejti. Kërkon ende?',
   renew: 'Rinovoje për 30 ditë',
   hiddenTitle: 'Një moderator e fshehu këtë punë',
   hiddenReason: {
@@ -71,6 +77,7 @@ export const employerJobs: typeof en = {
     title: 'Shto vende për ta rihapur',
     message: 'Të gjitha vendet janë plotësuar. Edhe sa veta të duhen?',
     additionalOpenings: 'Vende të reja',
+    confirm: 'Shto dhe rihap',
     done: 'Puna është e hapur për 30 ditë',
   },
 };

@@ -13,7 +13,7 @@ export const jobForm: typeof en = {
   title: 'Titulli i punës',
   titlePlaceholder: 'Kamarier, shofer, recepsioniste…',
   trade: 'Zanati',
-  tradeSuggested: 'Zanatin e zgjodhëm nga titulli. Mund ta ndryshosh.',
+  tradeSuggested: 'Zgjedhur nga titulli',
   city: 'Qyteti',
   type: 'Lloji i punës',
   pay: 'Paga mujore, në lekë të rinj',

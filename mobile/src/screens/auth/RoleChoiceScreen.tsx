@@ -6,23 +6,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { roleValues, type Role } from '../../api/schema';
 import { RoleCard } from '../../components/auth/RoleCard';
 import { Button, Screen, ScreenFooter, Text } from '../../components/ui';
-import { useSwitchRole } from '../../data/account';
-import { showErrorToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
 
 export function RoleChoiceScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const switchRole = useSwitchRole();
   const [selectedRole, setSelectedRole] = useState<Role>('seeker');
 
   function confirmRole(): void {
-    if (selectedRole === 'seeker') {
-      // Profile setup stores the role when it ends, so that its back button can return here.
-      navigation.navigate('ProfileSetup');
-    } else {
-      switchRole.mutate(selectedRole, { onError: showErrorToast });
-    }
+    // Each setup screen stores the role when it ends, so that its back button can return here.
+    navigation.navigate(selectedRole === 'seeker' ? 'ProfileSetup' : 'CompanySetup');
   }
 
   return (
@@ -46,7 +39,7 @@ export function RoleChoiceScreen(): React.JSX.Element {
       <ScreenFooter>
         <Button
           label={t('common.continue')}
-          isSubmitting={switchRole.isPending}
+
           onPress={confirmRole}
         />
       </ScreenFooter>

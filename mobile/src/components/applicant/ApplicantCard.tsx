@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+
+import type { Application } from '../../api/schema';
+import { createStylesHook } from '../../hooks/useColors';
+import { isAwaitingDecision } from '../../lib/stageChanges';
+import { HEIGHT, RADIUS, SPACING } from '../../theme';
+import { Card, Icon, Skeleton, Text, Touchable } from '../ui';
+import { ApplicantSummary } from './ApplicantSummary';
+import { StageButtons, type StageControlProps } from './StageButtons';
+
+interface ApplicantCardProps {
+  application: Application;
+  stageControl: StageControlProps;
+  /** For a list that spans several jobs. */
+  isJobShown?: boolean;
+  onPress: () => void;
+}
+
+export function ApplicantCard({
+  application,
+  stageControl,
+  isJobShown = false,
+  onPress,
+}: ApplicantCardProps): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Card isPadded={false}>
+      <Touchable onPress={onPress} style={styles.summary}>
+        {isJobShown && (
+          <Text variant="label" color="textMuted" numberOfLines={1}>
+            {application.job.title}
+          </Text>
+        )}
+        <ApplicantSummary
+          application={application}
+          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+        />
+      </Touchable>
+      {isAwaitingDecision(application) && (
+        <View style={styles.buttons}>
+          <StageButtons {...stageControl} size="small" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+interface SelectableApplicantCardProps {
+  application: Application;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function SelectableApplicantCard({
+  application,
+  isSelected,
+  onToggle,
+}: SelectableApplicantCardProps): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Card isPadded={false} style={isSelected && styles.selected}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={onToggle}
+        style={styles.summary}
+      >
+        <ApplicantSummary
+          application={application}
+          trailing={
+            <Icon
+              name={isSelected ? 'checkbox' : 'square-outline'}
+              size={24}
+              color={isSelected ? 'accent' : 'textMuted'}
+            />
+          }
+        />
+      </Touchable>
+    </Card>
+  );
+}
+
+export function ApplicantCardSkeleton(): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Card>
+      <View style={styles.skeletonRow}>
+        <Skeleton width={48} height={48} />
+        <Skeleton width="50%" height={18} />
+      </View>
+      <Skeleton width="75%" height={12} />
+      <Skeleton height={HEIGHT.touchTarget} radius={RADIUS.input} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  summary: { gap: SPACING.sm, padding: SPACING.card },
+  buttons: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
+  selected: { borderColor: colors.accent },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+}));

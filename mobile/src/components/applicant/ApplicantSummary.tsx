@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Application, CvSnapshot } from '../../api/schema';
+import { useLocale } from '../../hooks/useLocale';
+import { formatExperienceSummary, getApplicantName } from '../../lib/applicantFormat';
+import { getCityName } from '../../lib/cities';
+import { formatLanguage } from '../../lib/cvFormat';
+import { formatRelativeTime } from '../../lib/dateFormat';
+import { isNewApplication } from '../../lib/stageChanges';
+import { capitalizeText, joinDetails } from '../../lib/text';
+import { SPACING } from '../../theme';
+import { Avatar, Badge, BadgeGroup, IconText, Text } from '../ui';
+
+const AVATAR_SIZE = 48;
+const MAX_LANGUAGE_BADGES = 3;
+
+interface ApplicantSummaryProps {
+  application: Application;
+  trailing: ReactNode;
+}
+
+/** The name, latest experience and languages of an applicant, as rows of a card. */
+export function ApplicantSummary({
+  application,
+  trailing,
+}: ApplicantSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const cv = application.cv_snapshot;
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <Avatar name={application.seeker_name} size={AVATAR_SIZE} />
+        <View style={styles.texts}>
+          <View style={styles.nameRow}>
+            <Text variant="heading" numberOfLines={2} style={styles.name}>
+              {getApplicantName(application, t)}
+            </Text>
+            {isNewApplication(application) && <Badge tone="accent" label={t('applicants.new')} />}
+          </View>
+          <Text variant="caption" color="textMuted">
+            {joinDetails([
+              cv && getCityName(cv.city_id, locale),
+              capitalizeText(formatRelativeTime(application.created_at, t)),
+            ])}
+          </Text>
+        </View>
+        {trailing}
+      </View>
+      {cv && <CvHighlights cv={cv} />}
+    </>
+  );
+}
+
+function CvHighlights({ cv }: { cv: CvSnapshot }): React.JSX.Element {
+  const { t } = useTranslation();
+  const [latestExperience] = cv.experiences;
+  // Nearly every applicant speaks Albanian, so it does not help to compare them.
+  const foreignLanguages = cv.languages.filter(({ code }) => code !== 'sq');
+
+  return (
+    <>
+      <IconText
+        icon="briefcase-outline"
+        color="text"
+        text={
+          latestExperience ? formatExperienceSummary(latestExperience, t) : t('applicants.firstJob')
+        }
+      />
+      {foreignLanguages.length > 0 && (
+        <BadgeGroup>
+          {foreignLanguages.slice(0, MAX_LANGUAGE_BADGES).map((language) => (
+            <Badge key={language.code} tone="info" label={formatLanguage(language, t)} />
+          ))}
+        </BadgeGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Job, StatusCounts } from '../../api/schema';
+import { countApplicants } from '../../lib/stageChanges';
+import { joinDetails } from '../../lib/text';
+import { HeaderIconButton, StackHeader, TextLink } from '../ui';
+
+interface BoardHeaderProps {
+  job: Job | undefined;
+  counts: StatusCounts | undefined;
+  /** Undefined hides the link. */
+  onSelectPress: (() => void) | undefined;
+  onMenuPress: (job: Job) => void;
+}
+
+export function BoardHeader({
+  job,
+  counts,
+  onSelectPress,
+  onMenuPress,
+}: BoardHeaderProps): React.JSX.Element {
+  const { t } = useTranslation();
+
+  if (!job) {
+    return <StackHeader title={t('applicants.title')} />;
+  }
+  return (
+    <StackHeader
+      title={job.title}
+      subtitle={joinDetails([
+        job.state !== 'open' && t(`employerJobs.state.${job.state}`),
+        counts && t('employerJobs.applicants', { count: countApplicants(counts) }),
+        counts && t('employerJobs.hired', { hiredCount: counts.hired, openings: job.openings }),
+      ])}
+      action={
+        <>
+          {onSelectPress && <TextLink label={t('applicants.select')} onPress={onSelectPress} />}
+          <HeaderIconButton
+            icon="ellipsis-vertical"
+            label={t('common.moreOptions')}
+            onPress={() => onMenuPress(job)}
+          />
+        </>
+      }
+    />
+  );
+}

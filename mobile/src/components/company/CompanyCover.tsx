@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Company } from '../../api/schema';
+import { createStylesHook } from '../../hooks/useColors';
+import { getTradeCover } from '../../lib/tradeCovers';
+import { RADIUS, SPACING } from '../../theme';
+import { Avatar } from '../ui';
+
+const COVER_ASPECT_RATIO = 1.95;
+const LOGO_SIZE = 72;
+
+export function useCompanyCoverHeight(): number {
+  return useWindowDimensions().width / COVER_ASPECT_RATIO;
+}
+
+/** The full-width cover, with the logo over its lower edge. */
+export function CompanyCover({ company }: { company: Company }): React.JSX.Element {
+  const styles = useStyles();
+  const height = useCompanyCoverHeight();
+  return (
+    <View aria-hidden>
+      <Image
+        source={getTradeCover(company.trade_id, company.id)}
+        style={[styles.cover, { height }]}
+      />
+      <View style={styles.logo}>
+        <Avatar name={company.name} shape="square" size={LOGO_SIZE} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cover: { backgroundColor: colors.tones.neutral.background },
+  logo: {
+    alignSelf: 'flex-start',
+    marginTop: -LOGO_SIZE / 2 - SPACING.xs,
+    marginBottom: SPACING.sm,
+    marginLeft: SPACING.screen - SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,19 @@
+import { Fragment } from 'react';
+
+import { HEIGHT, RADIUS } from '../../theme';
+import { Skeleton } from '../ui';
+
+const FIELD_COUNT = 4;
+
+export function FormSkeleton(): React.JSX.Element {
+  return (
+    <>
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
+        <Fragment key={index}>
+          <Skeleton width="30%" />
+          <Skeleton height={HEIGHT.control} radius={RADIUS.input} />
+        </Fragment>
+      ))}
+    </>
+  );
+}

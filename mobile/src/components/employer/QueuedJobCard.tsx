@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSheet } from '../../hooks/useSheet';
+import { formatRelativeTime } from '../../lib/dateFormat';
+import { getOwnJobTitle } from '../../lib/employerJobFormat';
+import type { OutboxItem } from '../../outbox/types';
+import { SPACING } from '../../theme';
+import { JobSummary } from '../job/JobSummary';
+import { Banner, Button, Card, ConfirmationSheet, IconText } from '../ui';
+
+interface QueuedJobCardProps {
+  item: OutboxItem<'job'>;
+  onEdit: () => void;
+  onDiscard: () => void;
+}
+
+/** A job, or an edit of one, that is waiting in the outbox or that the server refused. */
+export function QueuedJobCard({ item, onEdit, onDiscard }: QueuedJobCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const discardSheet = useSheet();
+  const { jobId, input, shouldPublish } = item.payload;
+  const title = getOwnJobTitle(input, t);
+  const summary = (
+    <JobSummary
+      job={{ id: jobId, title, trade_id: input.trade_id, state: 'draft' }}
+      subtitle={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
+    />
+  );
+
+  if (!item.refusal) {
+    return (
+      <Card onPress={onEdit}>
+        {summary}
+        <IconText
+          icon="time-outline"
+          variant="label"
+          color="warning"
+          text={t('common.waitingForConnection')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      {summary}
+      <Banner
+        tone="danger"
+        icon="alert-circle"
+        title={t(
+          shouldPublish ? 'employerJobs.queued.notPublished' : 'employerJobs.queued.notSaved',
+        )}
+        message={t(`errors.${item.refusal.code}`)}
+      />
+      <View style={styles.buttons}>
+        <Button
+          label={t('employerJobs.queued.discard')}
+          variant="secondary"
+          size="small"
+          onPress={discardSheet.open}
+        />
+        <Button
+          label={t('employerJobs.queued.edit')}
+          size="small"
+          onPress={onEdit}
+          style={styles.mainButton}
+        />
+      </View>
+      <ConfirmationSheet
+        {...discardSheet.sheetProps}
+        title={t('employerJobs.queued.discardTitle')}
+        message={t('employerJobs.queued.discardMessage', { title })}
+        confirmLabel={t('employerJobs.queued.discard')}
+        isDestructive
+        onConfirm={onDiscard}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  mainButton: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { Controller, useController, useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobFormValues } from '../../lib/jobFormValues';
+import { listBenefitOptions } from '../../lib/jobOptions';
+import { formatInteger } from '../../lib/numberFormat';
+import { parsePay } from '../../lib/pay';
+import { SPACING } from '../../theme';
+import { ChipGroup, Field, MultiSelectChips, SwitchRow, Text, TextField } from '../ui';
+
+/** The pay rules span several fields, so a change to one revalidates both amounts. */
+const PAY_RULES = { deps: ['payMin', 'payMax'] satisfies (keyof JobFormValues)[] };
+
+/** The pay range, whether it is negotiable, and the benefits. */
+export function PaySection(): React.JSX.Element {
+  const { t } = useTranslation();
+  const { control } = useFormContext<JobFormValues>();
+  const { errors } = useFormState({ control });
+
+  return (
+    <>
+      <View style={styles.pay}>
+        <Field label={t('jobForm.pay')} error={errors.payMin?.message ?? errors.payMax?.message}>
+          <View style={styles.range}>
+            <PayAmountField name="payMin" />
+            <Text aria-hidden>–</Text>
+            <PayAmountField name="payMax" />
+          </View>
+        </Field>
+        <Controller
+          control={control}
+          name="isNegotiable"
+          rules={PAY_RULES}
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow label={t('jobForm.negotiable')} value={value} onChange={onChange} />
+          )}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="benefits"
+        render={({ field: { value, onChange } }) => (
+          <Field label={t('jobForm.benefits')}>
+            <ChipGroup label={t('jobForm.benefits')}>
+              <MultiSelectChips
+                options={listBenefitOptions(t)}
+                values={value}
+                onChange={onChange}
+              />
+            </ChipGroup>
+          </Field>
+        )}
+      />
+    </>
+  );
+}
+
+function PayAmountField({ name }: { name: 'payMin' | 'payMax' }): React.JSX.Element {
+  const { t } = useTranslation();
+  const { control } = useFormContext<JobFormValues>();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name, rules: PAY_RULES });
+
+  /** Shows how the typed text was understood: "60 mijë" becomes "60 000". */
+  function formatAmount(): void {
+    const result = parsePay(value);
+    if (result.isValid) {
+      onChange(formatInteger(result.value, t));
+    }
+  }
+
+  return (
+    <TextField
+      ref={ref}
+      label={t(`jobForm.${name}`)}
+      isLabelHidden
+      placeholder={t(`jobForm.${name}Placeholder`)}
+      suffix={t('format.currency')}
+      value={value}
+      isInvalid={fieldState.invalid}
+      inputMode="numeric"
+      autoComplete="off"
+      returnKeyType="done"
+      onChangeText={onChange}
+      onBlur={formatAmount}
+      style={styles.amount}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pay: { gap: SPACING.xs, marginBottom: -SPACING.sm },
+  range: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  amount: { flex: 1 },
+});

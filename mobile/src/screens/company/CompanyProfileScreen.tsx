@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { CompanySkeleton } from '../../components/company/CompanyOverview';
+import { isUnavailableError, QueryFallback, Screen, StackHeader } from '../../components/ui';
+import { useCompany } from '../../data/company';
+import type { RootScreenProps } from '../../navigation/routes';
+import { CompanyProfile } from './CompanyProfile';
+
+export function CompanyProfileScreen({
+  route,
+}: RootScreenProps<'CompanyProfile'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const companyQuery = useCompany(route.params.companyId);
+
+  if (!companyQuery.data || isUnavailableError(companyQuery.error)) {
+    return (
+      <Screen>
+        <StackHeader title={t('company.title')} />
+        <QueryFallback query={companyQuery} skeleton={<CompanySkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <CompanyProfile
+      company={companyQuery.data}
+      navigationIcon="back"
+      onRefresh={() => void companyQuery.refetch()}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Application } from '../../api/schema';
+import { ApplicantSummary } from '../../components/applicant/ApplicantSummary';
+import { ApplicantCardSkeleton } from '../../components/applicant/ApplicantCard';
+import { StageFooter } from '../../components/applicant/StageFooter';
+import { ApplicationStatusBadge } from '../../components/application/ApplicationStatusBadge';
+import { CvCard } from '../../components/cv/CvCard';
+import { JobSummary } from '../../components/job/JobSummary';
+import {
+  Banner,
+  Card,
+  ConfirmationSheet,
+  QueryState,
+  RowSkeleton,
+  Screen,
+  ScreenScrollView,
+  StackHeader,
+  Text,
+} from '../../components/ui';
+import { useReceivedApplication, useRecordApplicationView } from '../../data/applicants';
+import { useOpenJob } from '../../hooks/useOpenJob';
+import { formatRelativeTime } from '../../lib/dateFormat';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useStageChange } from './useStageChange';
+
+export function ApplicantDetailScreen({
+  route,
+}: RootScreenProps<'ApplicantDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const applicationQuery = useReceivedApplication(route.params.applicationId);
+
+  return (
+    <Screen>
+      <StackHeader title={t('applicants.detailTitle')} />
+      <QueryState
+        query={applicationQuery}
+        skeleton={
+          <>
+            <RowSkeleton />
+            <ApplicantCardSkeleton />
+          </>
+        }
+      >
+        {(application) => <ApplicantDetail application={application} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ApplicantDetail({ application }: { application: Application }): React.JSX.Element {
+  const { t } = useTranslation();
+  const openJob = useOpenJob();
+  const stageChange = useStageChange();
+  const { mutate: recordView } = useRecordApplicationView();
+  const isUnviewed = application.viewed_at === undefined && application.status !== 'withdrawn';
+
+  useEffect(() => {
+    if (isUnviewed) {
+      recordView(application.id);
+    }
+  }, [isUnviewed, recordView, application.id]);
+
+  return (
+    <>
+      <ScreenScrollView>
+        <Card onPress={() => openJob(application.job)}>
+          <JobSummary
+            job={application.job}
+            subtitle={t('applicants.applied', {
+              time: formatRelativeTime(application.created_at, t),
+            })}
+            trailing={<ApplicationStatusBadge status={application.status} />}
+          />
+        </Card>
+        {application.cv_snapshot ? (
+          <CvCard cv={application.cv_snapshot} />
+        ) : (
+          <MissingCvCard application={application} />
+        )}
+        {application.note !== '' && (
+          <Card>
+            <Text role="heading" variant="heading">
+              {t('applicants.note')}
+            </Text>
+            <Text selectable>{application.note}</Text>
+          </Card>
+        )}
+      </ScreenScrollView>
+      <StageFooter {...stageChange.getControlProps([application])} />
+      {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
+    </>
+  );
+}
+
+function MissingCvCard({ application }: { application: Application }): React.JSX.Element {
+  const { t } = useTranslation();
+  const isUserDeleted = application.seeker_name === undefined;
+  return (
+    <Card>
+      <ApplicantSummary application={application} trailing={null} />
+      <Banner
+        tone="neutral"
+        icon="information-circle"
+        message={t(isUserDeleted ? 'applicants.deleted' : 'applicants.withdrawn')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Application } from '../../api/schema';
+import type { StageControlProps } from '../../components/applicant/StageButtons';
+import type { ConfirmationSheetProps } from '../../components/ui';
+import {
+  useChangeStage,
+  usePendingStageChanges,
+  type StageChangeRequest,
+} from '../../data/applicants';
+import { playSuccessHaptic } from '../../haptics';
+import { useSheet } from '../../hooks/useSheet';
+import { describeApplicants } from '../../lib/applicantFormat';
+import type { TargetStage } from '../../lib/stageChanges';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+
+type FinalStageRequest = StageChangeRequest & { stage: 'hired' | 'rejected' };
+
+interface StageChange {
+  /** The props of the buttons that move `applications` together. */
+  getControlProps: (applications: Application[]) => StageControlProps;
+  /** Spread onto a ConfirmationSheet. Undefined until a change first needs confirming. */
+  confirmationProps: ConfirmationSheetProps | undefined;
+}
+
+/** Moves applications to a stage, after a confirmation for hiring and rejecting. */
+export function useStageChange(onChanged?: () => void): StageChange {
+  const { t } = useTranslation();
+  const changeStage = useChangeStage();
+  const pendingChanges = usePendingStageChanges();
+  const confirmationSheet = useSheet();
+  const [unconfirmedRequest, setUnconfirmedRequest] = useState<FinalStageRequest>();
+
+  async function sendRequest(request: StageChangeRequest): Promise<void> {
+    try {
+      await changeStage.mutateAsync(request);
+      const subject = describeApplicants(request.applications, t);
+      showToast(t(`applicants.moved.${request.stage}`, { subject }));
+      playSuccessHaptic();
+      onChanged?.();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function selectStage([first, ...others]: Application[], stage: TargetStage): void {
+    if (!first) {
+      return;
+    }
+    if (stage === 'hired' || stage === 'rejected') {
+      setUnconfirmedRequest({ applications: [first, ...others], stage });
+      confirmationSheet.open();
+    } else {
+      void sendRequest({ applications: [first, ...others], stage });
+    }
+  }
+
+  function getControlProps(applications: Application[]): StageControlProps {
+    const pendingChange = pendingChanges.find((change) =>
+      change.applications.some(({ id }) => id === applications[0]?.id),
+    );
+    return {
+      applications,
+      pendingStage: pendingChange?.stage,
+      onStageSelect: (stage) => selectStage(applications, stage),
+    };
+  }
+
+  return {
+    getControlProps,
+    confirmationProps: unconfirmedRequest && {
+      ...confirmationSheet.sheetProps,
+      title: t(`applicants.confirmation.${unconfirmedRequest.stage}.title`, {
+        subject: describeApplicants(unconfirmedRequest.applications, t),
+      }),
+      message: t(`applicants.confirmation.${unconfirmedRequest.stage}.message`),
+      confirmLabel: t(`applicants.moveTo.${unconfirmedRequest.stage}`),
+      isDestructive: unconfirmedRequest.stage === 'rejected',
+      onConfirm: () => {
+        confirmationSheet.close();
+        void sendRequest(unconfirmedRequest);
+      },
+    },
+  };
+}
