@@ -45,15 +45,13 @@ func (s *Server) OpenDatabase(t testing.TB) *postgres.Database {
 	return database
 }
 
-// createTemplate migrates the database that every test copies. Its name contains a hash of the
-// migrations, so test processes share it until a migration changes.
+// createTemplate migrates the database that every test copies.
 func createTemplate() (string, error) {
 	ctx := context.Background()
-	migrationsHash, err := hashMigrations()
+	templateName, err := computeTemplateName()
 	if err != nil {
 		return "", err
 	}
-	templateName := "zanat_template_" + migrationsHash
 	templateURL, err := devconfig.ReplaceDatabaseName(baseDatabaseURL, templateName)
 	if err != nil {
 		return "", err
@@ -79,12 +77,15 @@ func migrateTemplate(ctx context.Context, templateURL string) error {
 	return database.Migrate(ctx)
 }
 
-func hashMigrations() (string, error) {
+// computeTemplateName changes with the migrations, and with DATABASE_URL because only the role that
+// owns a database may copy it.
+func computeTemplateName() (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", err
 	}
 	hash := sha256.New()
+	hash.Write([]byte(baseDatabaseURL))
 	for _, fileName := range fileNames {
 		content, err := migrations.Files.ReadFile(fileName)
 		if err != nil {
@@ -92,5 +93,5 @@ func hashMigrations() (string, error) {
 		}
 		hash.Write(content)
 	}
-	return fmt.Sprintf("%.6x", hash.Sum(nil)), nil
+	return fmt.Sprintf("zanat_template_%.6x", hash.Sum(nil)), nil
 }

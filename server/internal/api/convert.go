@@ -1,3 +1,4 @@
+// Package api holds the types and the server interface generated from openapi.yaml.
 package api
 
 // ConvertStrings converts between text arrays and the API's enum arrays. The result is never nil,
