@@ -43,7 +43,7 @@ export function CodeInput({
         onChangeText={(text) => onChange(extractSignInCode(text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        readOnly={isDisabled}
+        editable={!isDisabled}
         autoFocus
         caretHidden
         inputMode="numeric"
