@@ -7,4 +7,5 @@ export * from './jobs';
 export * from './referenceIds';
 export { saveScreenshot } from './screenshot';
 export type { ServerProcess } from './serverProcess';
+export * from './signIn';
 export * from './users';

@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+import { createSeeker, expect, readData, test } from '../harness';
+
+async function openSetting(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+test('the chosen language survives a restart', async ({ server, openApp }) => {
+  const page = await openApp(await createSeeker(server));
+  await openSetting(page, 'Language');
+  await page.getByRole('radio', { name: 'Shqip' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Profili' })).toBeVisible();
+});
+
+test('the account takes the language of the device', async ({ server, openApp }) => {
+  const seeker = await createSeeker(server);
+
+  await openApp(seeker, { locale: 'sq' });
+
+  await expect.poll(() => readData(seeker.api.GET('/me'))).toMatchObject({ locale: 'sq' });
+});
+
+test('signing out returns to the sign-in screen', async ({ server, openApp }) => {
+  const page = await openApp(await createSeeker(server));
+  await openSetting(page, 'Sign out');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByLabel('Phone number')).toBeVisible();
+});
