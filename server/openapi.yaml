@@ -72,6 +72,70 @@ paths:
           description: The updated account.
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/ProblemResult' }
+    delete:
+      operationId: deleteCurrentUser
+      summary: Delete the caller's account and erase their personal data
+      description: With open jobs the answer is 409 `open_jobs_exist`, unless `close_open_jobs` is true.
+      parameters:
+        - { name: close_open_jobs, in: query, schema: { type: boolean } }
+      responses:
+        '204': { description: The account is deleted and its tokens are revoked. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/export:
+    get:
+      operationId: exportCurrentUser
+      summary: Get a copy of the caller's data
+      responses:
+        '200':
+          description: The data.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DataExport' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Safety
+
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report another user's job, or a message that the caller received
+      description: |
+        A repeated id, or a second report while the caller's first on that target is open, succeeds
+        and changes nothing. The limit is 20 reports a day.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
+      responses:
+        '204': { description: The report is stored. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/blocks:
+    get:
+      operationId: listBlocks
+      summary: List the users whom the caller blocked, most recent first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of blocks.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BlockPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/blocks/{user_id}:
+    parameters:
+      - { name: user_id, in: path, required: true, schema: { type: string, format: uuid } }
+    put:
+      operationId: addBlock
+      summary: Block an employer who has published a job, or a seeker who contacted the caller
+      description: Any other id gives 404, whether or not it is a user's.
+      responses:
+        '204': { description: The user is blocked. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    delete:
+      operationId: removeBlock
+      summary: Unblock a user
+      responses:
+        '204': { description: The caller does not block the user. }
+        default: { $ref: '#/components/responses/ProblemResult' }
 
   # Profiles and companies
 
@@ -492,6 +556,7 @@ components:
         - method_not_allowed
         - not_found
         - open_job_limit_reached
+        - open_jobs_exist
         - openings_filled
         - own_job
         - rate_limited
@@ -589,6 +654,39 @@ components:
           allOf: [$ref: '#/components/schemas/Locale']
           x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
         notification_settings: { $ref: '#/components/schemas/NotificationSettings' }
+
+    ExportRecord: { type: object, additionalProperties: true, description: The stored fields of one item. }
+    ExportRecords: { type: array, items: { $ref: '#/components/schemas/ExportRecord' } }
+
+    DataExport:
+      description: What the user entered or did. It holds nothing that another user wrote in private.
+      type: object
+      required:
+        - exported_at
+        - user
+        - jobs
+        - applications
+        - saved_jobs
+        - interactions
+        - alerts
+        - messages
+        - uploads
+        - blocks
+        - reports
+      properties:
+        exported_at: { type: string, format: date-time }
+        user: { $ref: '#/components/schemas/User' }
+        profile: { $ref: '#/components/schemas/SeekerProfile' }
+        company: { $ref: '#/components/schemas/CompanyInput' }
+        jobs: { $ref: '#/components/schemas/ExportRecords' }
+        applications: { $ref: '#/components/schemas/ExportRecords' }
+        saved_jobs: { $ref: '#/components/schemas/ExportRecords' }
+        interactions: { $ref: '#/components/schemas/ExportRecords' }
+        alerts: { $ref: '#/components/schemas/ExportRecords' }
+        messages: { $ref: '#/components/schemas/ExportRecords' }
+        uploads: { $ref: '#/components/schemas/ExportRecords' }
+        blocks: { $ref: '#/components/schemas/ExportRecords' }
+        reports: { $ref: '#/components/schemas/ExportRecords' }
 
     # Profiles and companies
 
@@ -1024,3 +1122,37 @@ components:
     ReportReason:
       type: string
       enum: [scam, asks_for_money, discrimination, harassment, wrong_pay, already_filled, other]
+
+    ReportTargetKind: { type: string, enum: [job, message] }
+
+    ReportInput:
+      type: object
+      required: [id, target_kind, target_id, reason]
+      properties:
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        target_kind:
+          allOf: [$ref: '#/components/schemas/ReportTargetKind']
+          x-oapi-codegen-extra-tags: { validate: validateFn=Valid }
+        target_id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        reason:
+          allOf: [$ref: '#/components/schemas/ReportReason']
+          x-oapi-codegen-extra-tags: { validate: validateFn=Valid }
+        note: { type: string, maxLength: 500, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=500' } }
+
+    Block:
+      type: object
+      required: [user_id, name, role, created_at]
+      properties:
+        user_id: { type: string, format: uuid }
+        name:
+          description: The company's or seeker's name at the time of the block. Empty for a seeker without a CV.
+          type: string
+        role: { $ref: '#/components/schemas/Role' }
+        created_at: { type: string, format: date-time }
+
+    BlockPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Block' } }
+        next_cursor: { type: string, nullable: true }

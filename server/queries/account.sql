@@ -15,3 +15,10 @@ RETURNING *;
 -- name: LockUser :exec
 -- Serializes one user's writes, so that concurrent requests cannot exceed a per-user limit.
 SELECT FROM users WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: LockExistingUser :one
+-- LockUser that returns no row for a deleted account, so that a write cannot follow the erasure.
+SELECT * FROM users WHERE id = @id AND deleted_at IS NULL FOR NO KEY UPDATE;
+
+-- name: GetUserByPhone :one
+SELECT * FROM users WHERE phone = @phone::text;

@@ -1,5 +1,6 @@
 -- name: GetCompany :one
-SELECT * FROM companies WHERE id = @id;
+SELECT companies.* FROM companies JOIN users ON users.id = companies.owner_id
+WHERE companies.id = @id AND users.deleted_at IS NULL AND users.suspended_at IS NULL;
 
 -- name: GetCompanyByOwner :one
 SELECT * FROM companies WHERE owner_id = @owner_id;

@@ -7,6 +7,7 @@ import (
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/auth"
+	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/session"
@@ -15,11 +16,12 @@ import (
 // Service implements the account operations.
 type Service struct {
 	database *postgres.Database
+	clock    clock.Clock
 }
 
 // NewService returns the account service.
-func NewService(database *postgres.Database) *Service {
-	return &Service{database: database}
+func NewService(database *postgres.Database, clock clock.Clock) *Service {
+	return &Service{database: database, clock: clock}
 }
 
 // GetCurrentUser returns the caller's account.

@@ -31,6 +31,7 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeMethodNotAllowed:     http.StatusMethodNotAllowed,
 	api.ErrorCodeNotFound:             http.StatusNotFound,
 	api.ErrorCodeOpenJobLimitReached:  http.StatusConflict,
+	api.ErrorCodeOpenJobsExist:        http.StatusConflict,
 	api.ErrorCodeOpeningsFilled:       http.StatusConflict,
 	api.ErrorCodeOwnJob:               http.StatusForbidden,
 	api.ErrorCodeRateLimited:          http.StatusTooManyRequests,

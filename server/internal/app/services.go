@@ -8,6 +8,7 @@ import (
 	"zanat/server/internal/config"
 	"zanat/server/internal/feed"
 	"zanat/server/internal/job"
+	"zanat/server/internal/moderation"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/profile"
 )
@@ -20,6 +21,7 @@ type (
 	companyService     = company.Service
 	feedService        = feed.Service
 	jobService         = job.Service
+	moderationService  = moderation.Service
 	profileService     = profile.Service
 )
 
@@ -31,18 +33,20 @@ type services struct {
 	*companyService
 	*feedService
 	*jobService
+	*moderationService
 	*profileService
 }
 
 func newServices(database *postgres.Database, settings config.Server, dependencies Dependencies) services {
 	clock := dependencies.Clock
 	return services{
-		accountService:     account.NewService(database),
+		accountService:     account.NewService(database, clock),
 		applicationService: application.NewService(database, clock),
 		authService:        auth.NewService(database, clock, settings, dependencies.SmsSender, dependencies.GenerateCode),
 		companyService:     company.NewService(database, clock),
 		feedService:        feed.NewService(database, clock),
 		jobService:         job.NewService(database, clock),
+		moderationService:  moderation.NewService(database, clock),
 		profileService:     profile.NewService(database, clock),
 	}
 }

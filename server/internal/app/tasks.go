@@ -20,9 +20,11 @@ type task struct {
 // listTasks orders the tasks so that one pass of RunTasks completes the work that they queue.
 func listTasks(services services) []task {
 	return []task{
+		{"repeat recent erasures", time.Minute, services.RepeatRecentErasures},
 		{"close expired jobs", time.Minute, services.CloseExpiredJobs},
 		{"announce expiring jobs", 10 * time.Minute, services.AnnounceExpiringJobs},
 		{"announce new applicants", 2 * time.Second, services.AnnounceNewApplicants},
+		{"delete old reports", time.Hour, services.DeleteOldReports},
 		{"refresh reply badges", 15 * time.Minute, services.RefreshReplyBadges},
 		{"delete expired sign-in data", time.Hour, services.DeleteExpiredSignInData},
 	}

@@ -54,6 +54,9 @@ func (s *Service) SaveCompany(ctx context.Context, request api.SaveCompanyReques
 	input := request.Body
 	var row db.Company
 	err := s.database.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
+		if _, err := queries.LockExistingUser(ctx, session.GetUserID(ctx)); err != nil {
+			return err
+		}
 		if err := media.LockOwnPhoto(ctx, queries, "logo_key", input.LogoKey); err != nil {
 			return err
 		}

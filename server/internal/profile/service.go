@@ -41,6 +41,9 @@ func (s *Service) SaveProfile(ctx context.Context, request api.SaveProfileReques
 	userID := session.GetUserID(ctx)
 	var stored api.SeekerProfile
 	err := s.database.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
+		if _, err := queries.LockExistingUser(ctx, userID); err != nil {
+			return err
+		}
 		if err := media.LockOwnPhoto(ctx, queries, "photo_key", request.Body.PhotoKey); err != nil {
 			return err
 		}

@@ -20,6 +20,7 @@ export const errors: Record<ErrorCode | 'no_connection' | 'timeout', string> = {
   no_connection: 'Check your connection and try again.',
   not_found: 'We couldn’t find this. It may have been removed.',
   open_job_limit_reached: 'You already have 50 open jobs. Close one first.',
+  open_jobs_exist: 'You have open jobs. Close them first.',
   openings_filled: 'All openings are filled. Add an opening to the job first.',
   own_job: 'This is your own job.',
   rate_limited: 'Too many tries. Wait a little and try again.',

@@ -20,6 +20,7 @@ export const errors: typeof en = {
   no_connection: 'Kontrollo lidhjen dhe provo përsëri.',
   not_found: 'Nuk e gjetëm. Mund të jetë hequr.',
   open_job_limit_reached: 'Ke tashmë 50 punë të hapura. Mbyll një më parë.',
+  open_jobs_exist: 'Ke punë të hapura. Mbylli më parë.',
   openings_filled: 'Të gjitha vendet janë plotësuar. Shto më parë një vend të lirë.',
   own_job: 'Këtë punë e ke publikuar vetë.',
   rate_limited: 'Shumë përpjekje. Prit pak dhe provo përsëri.',

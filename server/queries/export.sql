@@ -1,0 +1,51 @@
+-- name: ExportUserData :one
+-- Returns the company and the lists of the API's DataExport schema.
+SELECT jsonb_build_object(
+  'company', (
+    SELECT to_jsonb(item) FROM (
+      SELECT name, trade_id, city_id, about, logo_key, cover_key FROM companies WHERE companies.owner_id = @user_id
+    ) AS item
+  ),
+  'jobs', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT jobs.id, title, jobs.trade_id, type, jobs.city_id, area, lat, lng, pay_min, pay_max, negotiable, description,
+             requirements, openings, benefits, state, hidden_reason, jobs.created_at, published_at, expires_at
+      FROM jobs JOIN companies ON companies.id = jobs.company_id
+      WHERE companies.owner_id = @user_id ORDER BY jobs.created_at
+    ) AS item
+  ),
+  'applications', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT id, job_id, note, status, cv_snapshot, created_at, updated_at, viewed_at
+      FROM applications WHERE applications.seeker_id = @user_id ORDER BY created_at
+    ) AS item
+  ),
+  'saved_jobs', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT job_id, saved_at FROM saved_jobs WHERE saved_jobs.user_id = @user_id ORDER BY saved_at
+    ) AS item
+  ),
+  'interactions', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT job_id, kind, occurred_at FROM interactions WHERE interactions.user_id = @user_id ORDER BY occurred_at
+    ) AS item
+  ),
+  'alerts', '[]'::jsonb,
+  'messages', '[]'::jsonb,
+  'uploads', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT key, kind, created_at FROM uploads WHERE uploads.owner_id = @user_id ORDER BY created_at
+    ) AS item
+  ),
+  'blocks', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT blocked_id, blocked_name, created_at FROM blocks WHERE blocks.blocker_id = @user_id ORDER BY created_at
+    ) AS item
+  ),
+  'reports', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT target_kind, target_id, reason, note, created_at, resolved_at
+      FROM reports WHERE reports.reporter_id = @user_id ORDER BY created_at
+    ) AS item
+  )
+)::jsonb;
