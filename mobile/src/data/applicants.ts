@@ -6,7 +6,6 @@ import {
   useQueryClient,
   type QueryClient,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { readData } from '../api/client';
@@ -21,15 +20,13 @@ import { useApiClient } from '../context/SessionContext';
 import type { TargetStage } from '../lib/stageChanges';
 import { invalidateEmployerJob } from './employerJobCache';
 import {
-  findCachedItem,
   removeCachedItems,
   updateCachedItem,
   usePaginatedQuery,
   type PaginatedQuery,
 } from './pagination';
-import { queryKeys } from './queryKeys';
+import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
 
-const APPLICANT_LIST_KEYS = [queryKeys.jobApplications, queryKeys.receivedApplications];
 const STAGE_CHANGE_KEY = ['stageChange'];
 
 export function useJobApplications(
@@ -70,27 +67,6 @@ export function useReceivedApplications(
     staleTime: 0,
     fetchPage: (cursor) =>
       readData(api.GET('/me/applicants', { params: { query: { status, cursor } } })),
-  });
-}
-
-/** Starts from the copy in a list, so that any listed CV opens at once, also offline. */
-export function useReceivedApplication(applicationId: string): UseQueryResult<Application> {
-  const api = useApiClient();
-  const queryClient = useQueryClient();
-
-  return useQuery({
-    queryKey: [...queryKeys.application, applicationId],
-    staleTime: 0,
-    initialData: () =>
-      APPLICANT_LIST_KEYS.map((queryKey) =>
-        findCachedItem<Application>(queryClient, queryKey, applicationId),
-      ).find(Boolean),
-    queryFn: () =>
-      readData(
-        api.GET('/applications/{application_id}', {
-          params: { path: { application_id: applicationId } },
-        }),
-      ),
   });
 }
 

@@ -3,6 +3,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,7 +20,7 @@ import {
   usePaginatedQuery,
   type PaginatedQuery,
 } from './pagination';
-import { queryKeys } from './queryKeys';
+import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** The applications that the user sent, newest first. */
 export function useOwnApplications(): PaginatedQuery<ApplicationPage> {
@@ -30,20 +31,36 @@ export function useOwnApplications(): PaginatedQuery<ApplicationPage> {
   });
 }
 
-/** One application. It starts from the copy in the list of own applications, if there is one. */
+/** One application. It starts from the copy in a cached list, so it opens offline too. */
 export function useApplication(applicationId: string): UseQueryResult<Application> {
   const api = useApiClient();
-  const listState = useQueryClient().getQueryState<InfiniteData<ApplicationPage>>(
-    queryKeys.ownApplications,
-  );
+  const queryClient = useQueryClient();
   const params = { path: { application_id: applicationId } };
 
   return useQuery({
     queryKey: [...queryKeys.application, applicationId],
     queryFn: () => readData(api.GET('/applications/{application_id}', { params })),
-    initialData: () => getPageItems(listState?.data).find(({ id }) => id === applicationId),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    initialData: () => findListedApplication(queryClient, applicationId)?.application,
+    initialDataUpdatedAt: () => findListedApplication(queryClient, applicationId)?.updatedAt,
+    // The other party can change it at any moment.
+    staleTime: 0,
   });
+}
+
+function findListedApplication(
+  queryClient: QueryClient,
+  applicationId: string,
+): { application: Application; updatedAt: number | undefined } | undefined {
+  const lists = [queryKeys.ownApplications, ...APPLICANT_LIST_KEYS].flatMap((queryKey) =>
+    queryClient.getQueriesData<InfiniteData<ApplicationPage>>({ queryKey }),
+  );
+  for (const [queryKey, data] of lists) {
+    const application = getPageItems(data).find(({ id }) => id === applicationId);
+    if (application) {
+      return { application, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
+    }
+  }
+  return undefined;
 }
 
 /** The waiting or refused application to a job. */

@@ -25,3 +25,6 @@ export const queryKeys = {
 
 /** The resources whose pages hold `JobCard` items. */
 export const JOB_CARD_LIST_KEYS = [queryKeys.companyJobs, queryKeys.feed, queryKeys.savedJobs];
+
+/** The resources whose pages hold the applications that the user received. */
+export const APPLICANT_LIST_KEYS = [queryKeys.jobApplications, queryKeys.receivedApplications];

@@ -19,7 +19,8 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
-import { useReceivedApplication, useRecordApplicationView } from '../../data/applicants';
+import { useRecordApplicationView } from '../../data/applicants';
+import { useApplication } from '../../data/applications';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -29,7 +30,7 @@ export function ApplicantDetailScreen({
   route,
 }: RootScreenProps<'ApplicantDetail'>): React.JSX.Element {
   const { t } = useTranslation();
-  const applicationQuery = useReceivedApplication(route.params.applicationId);
+  const applicationQuery = useApplication(route.params.applicationId);
 
   return (
     <Screen>
