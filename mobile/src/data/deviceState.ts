@@ -8,7 +8,11 @@ import { AppState } from 'react-native';
  */
 export function observeDeviceState(apiUrl: string): void {
   // "Online" means that the API answers. The default probes a Google server.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/healthz`, useNativeReachability: false });
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/healthz`,
+    reachabilityTest: async (response) => response.status === 204,
+    useNativeReachability: false,
+  });
 
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
