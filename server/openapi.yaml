@@ -479,6 +479,107 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
         default: { $ref: '#/components/responses/ProblemResult' }
 
+  # Chat
+
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: List the inbox of one of the caller's roles, latest message first
+      parameters:
+        - name: role
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Role' }
+          x-oapi-codegen-extra-tags: { validate: validateFn=Valid }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of conversations.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ConversationPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /conversations/{conversation_id}/messages:
+    get:
+      operationId: listMessages
+      summary: List up to 50 consecutive messages, by default the newest
+      parameters:
+        - { name: conversation_id, in: path, required: true, schema: { type: string, format: uuid } }
+        - name: before
+          in: query
+          description: Returns the messages that precede this sequence number.
+          schema: { type: integer, minimum: 1, maximum: 1000000000 }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,excluded_with=After,min=1,max=1000000000' }
+        - name: after
+          in: query
+          description: Returns the messages that follow this sequence number.
+          schema: { type: integer, minimum: 0, maximum: 1000000000 }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=1000000000' }
+      responses:
+        '200':
+          description: The messages in ascending order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessageList' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /jobs/{job_id}/conversations/{seeker_id}:
+    get:
+      operationId: getConversation
+      summary: Get a conversation that the caller is part of, or may start
+      parameters:
+        - $ref: '#/components/parameters/JobID'
+        - { name: seeker_id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The conversation.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Conversation' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/unread-counts:
+    get:
+      operationId: getUnreadCounts
+      summary: Count the conversations with unread messages in each of the caller's inboxes
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UnreadCounts' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  # Notifications
+
+  /me/devices/{device_token}:
+    put:
+      operationId: registerDevice
+      summary: Bind a device token to the caller's session, taking it from any other user
+      parameters:
+        - $ref: '#/components/parameters/DeviceToken'
+      responses:
+        '204': { description: The caller's notifications are queued for this device. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/devices/{device_token}/pushes:
+    get:
+      operationId: listPushes
+      summary: List the 100 oldest notifications that the device has not acknowledged
+      parameters:
+        - $ref: '#/components/parameters/DeviceToken'
+      responses:
+        '200':
+          description: The notifications, oldest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PushList' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/devices/{device_token}/acknowledgements:
+    post:
+      operationId: acknowledgePushes
+      summary: Remove notifications from the device's queue
+      parameters:
+        - $ref: '#/components/parameters/DeviceToken'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PushAcknowledgement' } } }
+      responses:
+        '204': { description: The notifications are removed. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -486,6 +587,7 @@ components:
   parameters:
     ApplicationID: { name: application_id, in: path, required: true, schema: { type: string, format: uuid } }
     CompanyID: { name: company_id, in: path, required: true, schema: { type: string, format: uuid } }
+    DeviceToken: { name: device_token, in: path, required: true, schema: { type: string, format: uuid } }
     JobID: { name: job_id, in: path, required: true, schema: { type: string, format: uuid } }
     Cursor:
       name: cursor
@@ -544,6 +646,7 @@ components:
         - code_expired
         - code_incorrect
         - company_required
+        - conversation_closed
         - cv_incomplete
         - id_conflict
         - internal_error
@@ -1088,6 +1191,186 @@ components:
         interview_count: { type: integer }
         open_job_count: { type: integer }
 
+    # Chat
+
+    MessageKind: { type: string, enum: [text] }
+
+    Message:
+      type: object
+      required: [id, conversation_id, sequence_number, sender_id, kind, body, is_hidden, sent_at]
+      properties:
+        id: { type: string, format: uuid }
+        conversation_id: { type: string, format: uuid }
+        sequence_number: { type: integer, description: Starts at 1 in each conversation and has no gaps. }
+        sender_id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/MessageKind' }
+        body: { type: string, description: Empty if the message is hidden. }
+        is_hidden: { type: boolean, description: Whether a moderator hid the message. }
+        sent_at: { type: string, format: date-time }
+        read_at: { type: string, format: date-time }
+
+    MessageList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+
+    Counterpart:
+      description: The other participant. An employer appears as their company.
+      type: object
+      required: [user_id, is_deleted]
+      properties:
+        user_id: { type: string, format: uuid }
+        name: { type: string, description: Absent for a deleted account and for a seeker without a CV. }
+        image_key: { $ref: '#/components/schemas/MediaKey' }
+        is_deleted: { type: boolean }
+
+    ConversationState:
+      description: Only an open conversation accepts messages. `closed` is a moderator's decision.
+      type: string
+      enum: [open, closed, blocked_by_caller, blocked_by_counterpart, counterpart_deleted]
+
+    Conversation:
+      description: A conversation as one of its two participants sees it.
+      type: object
+      required: [id, job_id, seeker_id, role, counterpart, state, revision, unread_count, counterpart_read_sequence_number]
+      properties:
+        id: { type: string, format: uuid }
+        job_id: { type: string, format: uuid }
+        job_title: { type: string, description: Absent while the job is hidden. }
+        seeker_id: { type: string, format: uuid }
+        application_id: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/Role' }
+        counterpart: { $ref: '#/components/schemas/Counterpart' }
+        state: { $ref: '#/components/schemas/ConversationState' }
+        revision:
+          { type: integer, description: Increases when a stored message changes. Messages cached before are then outdated. }
+        unread_count: { type: integer }
+        counterpart_read_sequence_number: { type: integer, description: The caller's messages up to this number are read. }
+        last_message: { $ref: '#/components/schemas/Message' }
+
+    ConversationPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Conversation' } }
+        next_cursor: { type: string, nullable: true }
+
+    UnreadCounts:
+      type: object
+      required: [seeker, employer]
+      properties:
+        seeker: { type: integer }
+        employer: { type: integer }
+
+    # Socket frames
+
+    ClientFrame:
+      description: A JSON text frame that a client sends on the WebSocket at `GET /ws`.
+      oneOf:
+        - $ref: '#/components/schemas/AuthenticateFrame'
+        - $ref: '#/components/schemas/PingFrame'
+        - $ref: '#/components/schemas/MessageSendFrame'
+        - $ref: '#/components/schemas/MessageReadFrame'
+
+    AuthenticateFrame:
+      description: The first frame. The server answers `session:ready`, or closes the socket with code 4401.
+      type: object
+      required: [type, token]
+      properties:
+        type: { type: string, enum: ['session:authenticate'] }
+        token: { type: string }
+
+    PingFrame:
+      description: The heartbeat. The server closes a socket that sends no frame for 75 seconds.
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [ping] }
+
+    MessageSendFrame:
+      description: Answered by `message:ack` or `error`. Repeating an `id` returns the stored message.
+      type: object
+      required: [type, id, job_id, seeker_id, body]
+      properties:
+        type: { type: string, enum: ['message:send'] }
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        job_id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        seeker_id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        body: { type: string, minLength: 1, maxLength: 2000, x-oapi-codegen-extra-tags: { validate: 'required,max=2000' } }
+
+    MessageReadFrame:
+      description: Marks the counterpart's messages up to `sequence_number` as read.
+      type: object
+      required: [type, conversation_id, sequence_number]
+      properties:
+        type: { type: string, enum: ['message:read'] }
+        conversation_id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: required } }
+        sequence_number:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=1000000000' }
+
+    ServerEvent:
+      description: A JSON text frame that the server sends on the WebSocket.
+      oneOf:
+        - $ref: '#/components/schemas/SignalEvent'
+        - $ref: '#/components/schemas/MessageAckEvent'
+        - $ref: '#/components/schemas/MessageNewEvent'
+        - $ref: '#/components/schemas/ConversationEvent'
+        - $ref: '#/components/schemas/RefreshEvent'
+        - $ref: '#/components/schemas/ProblemEvent'
+
+    SignalEvent:
+      description: An event without data. After `push:queued` the device fetches its notifications.
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: ['session:ready', pong, 'push:queued'] }
+
+    MessageAckEvent:
+      description: Confirms a `message:send` to the socket that sent it.
+      type: object
+      required: [type, message]
+      properties:
+        type: { type: string, enum: ['message:ack'] }
+        message: { $ref: '#/components/schemas/Message' }
+
+    MessageNewEvent:
+      description: Reports a stored message to every socket of both participants.
+      type: object
+      required: [type, message, conversation]
+      properties:
+        type: { type: string, enum: ['message:new'] }
+        message: { $ref: '#/components/schemas/Message' }
+        conversation: { $ref: '#/components/schemas/Conversation' }
+
+    ConversationEvent:
+      description: Reports that a participant read messages, or that `state` or `revision` changed.
+      type: object
+      required: [type, conversation]
+      properties:
+        type: { type: string, enum: ['message:read', 'conversation:updated'] }
+        conversation: { $ref: '#/components/schemas/Conversation' }
+
+    RefreshEvent:
+      description: Reports that the data behind a notification kind changed, whatever the user's notification settings.
+      type: object
+      required: [type, kind]
+      properties:
+        type: { type: string, enum: [refresh] }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+
+    ProblemEvent:
+      description: Reports a frame that failed. The socket stays open.
+      type: object
+      required: [type, problem]
+      properties:
+        type: { type: string, enum: [error] }
+        problem: { $ref: '#/components/schemas/Problem' }
+        message_id: { type: string, format: uuid, description: The `id` of the failed `message:send`. }
+
     # Notifications
 
     NotificationKind:
@@ -1113,9 +1396,38 @@ components:
         application_id: { type: string, format: uuid }
         stage: { $ref: '#/components/schemas/Stage' }
         seeker_id: { type: string, format: uuid, description: 'With `job_id`, the conversation of a message.' }
+        message_id: { type: string, format: uuid }
         message_preview: { type: string }
         alert_id: { type: string, format: uuid }
         count: { type: integer, description: 'New applicants, or jobs in an alert firing. One job comes with `job_id`.' }
+
+    Push:
+      description: A notification with its text in the recipient's locale.
+      type: object
+      required: [id, title, body, payload, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        body: { type: string }
+        payload: { $ref: '#/components/schemas/NotificationPayload' }
+        created_at: { type: string, format: date-time }
+
+    PushList:
+      type: object
+      required: [items, has_more]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Push' } }
+        has_more: { type: boolean, description: Whether more follow once these are acknowledged. }
+
+    PushAcknowledgement:
+      type: object
+      required: [ids]
+      properties:
+        ids:
+          type: array
+          maxItems: 100
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: max=100 }
 
     # Safety
 

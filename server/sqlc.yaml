@@ -19,6 +19,7 @@ sql:
           excluded_company_ids: ExcludedCompanyIDs
           job_ids: JobIDs
           qualifying_ids: QualifyingIDs
+          seeker_ids: SeekerIDs
           trade_ids: TradeIDs
           user_ids: UserIDs
         overrides:

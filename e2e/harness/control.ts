@@ -1,4 +1,4 @@
-import type { NotificationPayload } from '../../mobile/src/api/schema';
+import type { NotificationPayload, Push } from '../../mobile/src/api/schema';
 import { checkResponseStatus } from './apiClient';
 import type { ServerProcess } from './serverProcess';
 
@@ -24,8 +24,8 @@ export async function listPushes(
   userId: string,
 ): Promise<NotificationPayload[]> {
   const response = await sendControlRequest(server, `/pushes/${userId}`);
-  const { items } = (await response.json()) as { items: NotificationPayload[] };
-  return items;
+  const { items } = (await response.json()) as { items: Push[] };
+  return items.map((push) => push.payload);
 }
 
 /** The clock cannot move back, so `server` must come from the `startServer` fixture. */

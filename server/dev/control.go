@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/google/uuid"
 
 	"zanat/server/dev/fake"
 	"zanat/server/internal/app"
@@ -17,11 +18,13 @@ type controlServer struct {
 	app   *app.App
 	clock *fake.Clock
 	sms   *fake.SmsSender
+	push  *fake.PushGateway
 }
 
 func (c controlServer) newRouter() http.Handler {
 	router := chi.NewRouter()
 	router.Get("/sms/{phone}", c.getLastCode)
+	router.Get("/pushes/{user_id}", c.listPushes)
 	router.Post("/clock/advance", c.advanceClock)
 	router.Post("/tasks/run", c.runTasks)
 	return router
@@ -35,6 +38,15 @@ func (c controlServer) getLastCode(writer http.ResponseWriter, request *http.Req
 		return
 	}
 	writeJSON(writer, map[string]string{"code": code})
+}
+
+func (c controlServer) listPushes(writer http.ResponseWriter, request *http.Request) {
+	userID, err := uuid.Parse(chi.URLParam(request, "user_id"))
+	if err != nil {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
+		return
+	}
+	writeJSON(writer, map[string]any{"items": c.push.ListPushes(userID)})
 }
 
 func (c controlServer) advanceClock(writer http.ResponseWriter, request *http.Request) {

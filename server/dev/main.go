@@ -75,11 +75,12 @@ func runServer(ctx context.Context, settings devSettings) error {
 		)
 	}
 
-	control := controlServer{clock: &fake.Clock{}, sms: &fake.SmsSender{Logger: slog.Default()}}
+	control := controlServer{clock: &fake.Clock{}, sms: &fake.SmsSender{Logger: slog.Default()}, push: &fake.PushGateway{}}
 	server, err := app.New(ctx, settings.Server, app.Dependencies{
-		Clock:        control.clock,
-		SmsSender:    control.sms,
-		GenerateCode: seed.GenerateCode,
+		Clock:          control.clock,
+		SmsSender:      control.sms,
+		GenerateCode:   seed.GenerateCode,
+		NewPushGateway: control.push.WrapQueueGateway,
 	})
 	if err != nil {
 		return err

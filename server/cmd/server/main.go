@@ -17,6 +17,7 @@ import (
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
 	"zanat/server/internal/postgres"
+	"zanat/server/internal/push"
 	"zanat/server/internal/sms"
 )
 
@@ -62,9 +63,10 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))
 
 	server, err := app.New(ctx, settings.Server, app.Dependencies{
-		Clock:        clock.System{},
-		SmsSender:    sms.NewKannelSender(settings.Kannel),
-		GenerateCode: auth.GenerateRandomCode,
+		Clock:          clock.System{},
+		SmsSender:      sms.NewKannelSender(settings.Kannel),
+		GenerateCode:   auth.GenerateRandomCode,
+		NewPushGateway: push.NewQueueGateway,
 	})
 	if err != nil {
 		return err

@@ -18,6 +18,7 @@ import (
 	"zanat/server/internal/app"
 	"zanat/server/internal/config"
 	"zanat/server/internal/postgres"
+	"zanat/server/internal/push"
 )
 
 //go:embed data
@@ -44,7 +45,12 @@ type seeder struct {
 // Run seeds the database in settings, unless it already has a user.
 func Run(ctx context.Context, settings config.Server) error {
 	s := &seeder{clock: &fake.Clock{}, sms: &fake.SmsSender{}, jobsByTitle: map[string]seededJob{}}
-	server, err := app.New(ctx, settings, app.Dependencies{Clock: s.clock, SmsSender: s.sms, GenerateCode: GenerateCode})
+	server, err := app.New(ctx, settings, app.Dependencies{
+		Clock:          s.clock,
+		SmsSender:      s.sms,
+		GenerateCode:   GenerateCode,
+		NewPushGateway: push.NewQueueGateway,
+	})
 	if err != nil {
 		return err
 	}

@@ -1,23 +1,33 @@
 package servertest
 
 import (
+	"fmt"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/require"
+	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
 )
 
 // ListNotifications runs the scheduled tasks and returns every notification of kind that the server
-// has produced for user, oldest first.
+// has sent to user, oldest first.
 func (s *Server) ListNotifications(t testing.TB, user User, kind api.NotificationKind) []api.NotificationPayload {
 	t.Helper()
 	s.RunTasks(t)
-	rows, err := s.OpenDatabase(t).Pool.Query(t.Context(),
-		"SELECT payload FROM notifications WHERE recipient_id = $1 AND payload->>'kind' = $2 ORDER BY created_at", user.ID, kind)
-	require.NoError(t, err)
-	payloads, err := pgx.CollectRows(rows, pgx.RowTo[api.NotificationPayload])
-	require.NoError(t, err)
-	return payloads
+	return lo.FilterMap(s.Push.ListPushes(user.ID), func(push api.Push, _ int) (api.NotificationPayload, bool) {
+		return push.Payload, push.Payload.Kind == kind
+	})
+}
+
+// RegisterDevice binds deviceToken to the user's session.
+func (u User) RegisterDevice(t testing.TB, deviceToken uuid.UUID) {
+	t.Helper()
+	u.Send(t, fmt.Sprintf("PUT /me/devices/%s", deviceToken), nil).RequireSuccess(t)
+}
+
+// ListQueuedPushes returns the start of the queue of deviceToken, as this user sees it.
+func (u User) ListQueuedPushes(t testing.TB, deviceToken uuid.UUID) api.PushList {
+	t.Helper()
+	return Decode[api.PushList](t, u.Send(t, fmt.Sprintf("GET /me/devices/%s/pushes", deviceToken), nil))
 }

@@ -23,6 +23,7 @@ type Server struct {
 	Anonymous Client
 	Clock     *fake.Clock
 	Sms       *fake.SmsSender
+	Push      *fake.PushGateway
 	Settings  config.Server
 
 	app       *app.App
@@ -44,7 +45,13 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	settings, err := config.Load[config.Server](environment)
 	require.NoError(t, err)
 
-	prototype := Server{Clock: &fake.Clock{}, Sms: &fake.SmsSender{}, Settings: settings, userCount: &atomic.Int64{}}
+	prototype := Server{
+		Clock:     &fake.Clock{},
+		Sms:       &fake.SmsSender{},
+		Push:      &fake.PushGateway{},
+		Settings:  settings,
+		userCount: &atomic.Int64{},
+	}
 	return prototype.StartReplica(t)
 }
 
@@ -52,9 +59,10 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 func (s *Server) StartReplica(t testing.TB) *Server {
 	t.Helper()
 	instance, err := app.New(t.Context(), s.Settings, app.Dependencies{
-		Clock:        s.Clock,
-		SmsSender:    s.Sms,
-		GenerateCode: auth.GenerateRandomCode,
+		Clock:          s.Clock,
+		SmsSender:      s.Sms,
+		GenerateCode:   auth.GenerateRandomCode,
+		NewPushGateway: s.Push.WrapQueueGateway,
 	})
 	require.NoError(t, err)
 	t.Cleanup(instance.Close)

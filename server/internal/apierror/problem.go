@@ -19,6 +19,7 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeCodeExpired:          http.StatusBadRequest,
 	api.ErrorCodeCodeIncorrect:        http.StatusBadRequest,
 	api.ErrorCodeCompanyRequired:      http.StatusConflict,
+	api.ErrorCodeConversationClosed:   http.StatusConflict,
 	api.ErrorCodeCvIncomplete:         http.StatusConflict,
 	api.ErrorCodeIDConflict:           http.StatusConflict,
 	api.ErrorCodeInternalError:        http.StatusInternalServerError,

@@ -13,6 +13,8 @@ import (
 	"zanat/server/internal/config"
 	"zanat/server/internal/httpserver"
 	"zanat/server/internal/postgres"
+	"zanat/server/internal/push"
+	"zanat/server/internal/realtime"
 )
 
 // Dependencies are the parts that differ between production, development and tests.
@@ -20,6 +22,8 @@ type Dependencies struct {
 	Clock        clock.Clock
 	SmsSender    auth.SmsSender
 	GenerateCode auth.CodeGenerator
+	// NewPushGateway is a constructor because the gateway keeps its queues in the database that New opens.
+	NewPushGateway func(*postgres.Database) push.Gateway
 }
 
 // App is one server instance.
@@ -29,6 +33,7 @@ type App struct {
 
 	settings config.Server
 	database *postgres.Database
+	hub      *realtime.Hub
 	tasks    []task
 }
 
@@ -44,13 +49,23 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	}
 
 	services := newServices(database, settings, dependencies)
+	hub, err := realtime.StartHub(ctx, realtime.Options{
+		ConnectionConfig: database.Pool.Config().ConnConfig,
+		Authenticator:    services.authService,
+		Chat:             services.chatService,
+	})
+	if err != nil {
+		database.Close()
+		return nil, err
+	}
 	handler := httpserver.NewRouter(httpserver.Options{
 		Operations:     services,
 		Authenticator:  services.authService,
+		SocketHandler:  hub,
 		CheckReadiness: database.Pool.Ping,
 		TrustedProxies: settings.TrustedProxies,
 	})
-	return &App{Handler: handler, settings: settings, database: database, tasks: listTasks(services)}, nil
+	return &App{Handler: handler, settings: settings, database: database, hub: hub, tasks: listTasks(services)}, nil
 }
 
 // Run serves requests and runs the scheduled tasks until ctx is done, then drains both.
@@ -62,7 +77,8 @@ func (a *App) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-// Close releases the database connections.
+// Close closes the sockets and releases the database connections.
 func (a *App) Close() {
+	a.hub.Close()
 	a.database.Close()
 }

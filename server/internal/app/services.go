@@ -4,25 +4,29 @@ import (
 	"zanat/server/internal/account"
 	"zanat/server/internal/application"
 	"zanat/server/internal/auth"
+	"zanat/server/internal/chat"
 	"zanat/server/internal/company"
 	"zanat/server/internal/config"
 	"zanat/server/internal/feed"
 	"zanat/server/internal/job"
 	"zanat/server/internal/moderation"
+	"zanat/server/internal/notification"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/profile"
 )
 
 // An embedded field takes its type's name, so each Service needs an alias to be embedded.
 type (
-	accountService     = account.Service
-	applicationService = application.Service
-	authService        = auth.Service
-	companyService     = company.Service
-	feedService        = feed.Service
-	jobService         = job.Service
-	moderationService  = moderation.Service
-	profileService     = profile.Service
+	accountService      = account.Service
+	applicationService  = application.Service
+	authService         = auth.Service
+	chatService         = chat.Service
+	companyService      = company.Service
+	feedService         = feed.Service
+	jobService          = job.Service
+	moderationService   = moderation.Service
+	notificationService = notification.Service
+	profileService      = profile.Service
 )
 
 // services implements api.StrictServerInterface through the methods of its embedded services.
@@ -30,23 +34,27 @@ type services struct {
 	*accountService
 	*applicationService
 	*authService
+	*chatService
 	*companyService
 	*feedService
 	*jobService
 	*moderationService
+	*notificationService
 	*profileService
 }
 
 func newServices(database *postgres.Database, settings config.Server, dependencies Dependencies) services {
 	clock := dependencies.Clock
 	return services{
-		accountService:     account.NewService(database, clock),
-		applicationService: application.NewService(database, clock),
-		authService:        auth.NewService(database, clock, settings, dependencies.SmsSender, dependencies.GenerateCode),
-		companyService:     company.NewService(database, clock),
-		feedService:        feed.NewService(database, clock),
-		jobService:         job.NewService(database, clock),
-		moderationService:  moderation.NewService(database, clock),
-		profileService:     profile.NewService(database, clock),
+		accountService:      account.NewService(database, clock),
+		applicationService:  application.NewService(database, clock),
+		authService:         auth.NewService(database, clock, settings, dependencies.SmsSender, dependencies.GenerateCode),
+		chatService:         chat.NewService(database, clock),
+		companyService:      company.NewService(database, clock),
+		feedService:         feed.NewService(database, clock),
+		jobService:          job.NewService(database, clock),
+		moderationService:   moderation.NewService(database, clock),
+		notificationService: notification.NewService(database, clock, dependencies.NewPushGateway(database)),
+		profileService:      profile.NewService(database, clock),
 	}
 }

@@ -27,6 +27,8 @@ func listTasks(services services) []task {
 		{"delete old reports", time.Hour, services.DeleteOldReports},
 		{"refresh reply badges", 15 * time.Minute, services.RefreshReplyBadges},
 		{"delete expired sign-in data", time.Hour, services.DeleteExpiredSignInData},
+		{"deliver notifications", time.Second, services.DeliverNotifications},
+		{"delete stale notifications", time.Hour, services.DeleteStaleNotifications},
 	}
 }
 

@@ -15,6 +15,7 @@ import (
 	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
 	"zanat/server/internal/job"
+	"zanat/server/internal/notification"
 	"zanat/server/internal/profile"
 	"zanat/server/internal/session"
 )
@@ -48,8 +49,11 @@ func (s *Service) CreateApplication(
 		if err := checkDailyLimit(ctx, queries, seekerID, now); err != nil {
 			return err
 		}
-		row, err = storeApplication(ctx, queries, lockedJob, *request.Body, now)
-		return err
+		if row, err = storeApplication(ctx, queries, lockedJob, *request.Body, now); err != nil {
+			return err
+		}
+		// The employer's notification can be 30 minutes away, which is too late for an open board.
+		return notification.RequestRefresh(ctx, queries, api.NotificationKindNewApplicant, lockedJob.EmployerID)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("apply to job %s: %w", request.JobID, err)

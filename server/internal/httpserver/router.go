@@ -16,8 +16,10 @@ import (
 
 // Options holds what the router serves.
 type Options struct {
-	Operations     api.StrictServerInterface
-	Authenticator  session.Authenticator
+	Operations    api.StrictServerInterface
+	Authenticator session.Authenticator
+	// SocketHandler serves the WebSocket, which authenticates with its first frame.
+	SocketHandler  http.Handler
 	CheckReadiness func(context.Context) error
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header names the client.
 	TrustedProxies []string
@@ -36,6 +38,7 @@ func NewRouter(options Options) http.Handler {
 		writeError(writer, request, apierror.New(api.ErrorCodeMethodNotAllowed, "the route does not accept this method"))
 	})
 	mountProbes(router, options.CheckReadiness)
+	router.Method(http.MethodGet, "/ws", options.SocketHandler)
 	router.Group(func(apiRouter chi.Router) {
 		apiRouter.Use(limitRequest, authenticate(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))
 		mountOperations(apiRouter, options.Operations)

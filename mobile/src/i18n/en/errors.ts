@@ -7,6 +7,7 @@ export const errors: Record<ErrorCode | 'no_connection' | 'timeout', string> = {
   code_expired: 'That code has expired. Ask for a new one.',
   code_incorrect: 'That code isn’t right. Check the SMS and try again.',
   company_required: 'Set up your company first.',
+  conversation_closed: 'This conversation is closed.',
   cv_incomplete: 'Add your name and city to your CV first.',
   id_conflict: 'We couldn’t save this. Start again and resend it.',
   internal_error: 'Something went wrong on our side. Try again in a moment.',

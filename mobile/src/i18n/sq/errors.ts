@@ -7,6 +7,7 @@ export const errors: typeof en = {
   code_expired: 'Ky kod ka skaduar. Kërko një të ri.',
   code_incorrect: 'Kodi nuk është i saktë. Kontrollo SMS-në dhe provo përsëri.',
   company_required: 'Krijo më parë profilin e biznesit.',
+  conversation_closed: 'Kjo bisedë është mbyllur.',
   cv_incomplete: 'Shto më parë emrin dhe qytetin në CV.',
   id_conflict: 'Nuk e ruajtëm dot. Nise nga e para dhe dërgoje përsëri.',
   internal_error: 'Diçka shkoi keq nga ana jonë. Provo përsëri pas pak.',

@@ -1,0 +1,109 @@
+package chat
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
+	"zanat/server/internal/clock"
+	"zanat/server/internal/db"
+	"zanat/server/internal/job"
+	"zanat/server/internal/session"
+)
+
+const (
+	maxMessageCountPerMinute  = 60
+	maxDailyConversationCount = 30
+)
+
+// checkCanSend applies every rule for a message from the caller about lockedJob and seekerID.
+func checkCanSend(ctx context.Context, queries *db.Queries, lockedJob db.LockJobRow, seekerID uuid.UUID, now time.Time) error {
+	conversation, err := LoadWritableConversation(ctx, queries, lockedJob, seekerID)
+	if err != nil {
+		return err
+	}
+	if conversation.LastMessage == nil {
+		if err := checkConversationLimit(ctx, queries, now); err != nil {
+			return err
+		}
+	}
+	return checkMessageLimit(ctx, queries, now)
+}
+
+// LoadWritableConversation returns the conversation of lockedJob and seekerID, or the reason why the
+// caller may not write in it. It applies no rate limit.
+func LoadWritableConversation(
+	ctx context.Context, queries *db.Queries, lockedJob db.LockJobRow, seekerID uuid.UUID,
+) (api.Conversation, error) {
+	conversation, err := loadConversation(ctx, queries, lockedJob.ID, seekerID)
+	if err != nil {
+		return conversation, err
+	}
+	if conversation.LastMessage == nil {
+		if err := checkCanStart(ctx, queries, lockedJob, seekerID); err != nil {
+			return conversation, err
+		}
+	}
+	return conversation, checkIsOpen(conversation.State)
+}
+
+// checkCanStart expects the caller to be seekerID or the employer of conversationJob.
+func checkCanStart(ctx context.Context, queries *db.Queries, conversationJob db.LockJobRow, seekerID uuid.UUID) error {
+	if session.GetUserID(ctx) == seekerID {
+		return job.CheckOpenToSeeker(ctx, queries, conversationJob, seekerID)
+	}
+	application, err := queries.GetApplicationByJobAndSeeker(ctx, db.GetApplicationByJobAndSeekerParams{
+		JobID:    conversationJob.ID,
+		SeekerID: seekerID,
+	})
+	switch {
+	case err != nil:
+		return err
+	case application.WithdrawnAt != nil:
+		return apierror.New(api.ErrorCodeApplicationWithdrawn, "application %s is withdrawn", application.ID)
+	case conversationJob.State == db.JobStateHidden:
+		return apierror.New(api.ErrorCodeJobUnavailable, "a moderator hid the job")
+	default:
+		return nil
+	}
+}
+
+func checkIsOpen(state api.ConversationState) error {
+	switch state {
+	case api.ConversationStateOpen:
+		return nil
+	case api.ConversationStateBlockedByCaller, api.ConversationStateBlockedByCounterpart:
+		return apierror.New(api.ErrorCodeUserBlocked, "a block exists between the seeker and the employer")
+	default:
+		return apierror.New(api.ErrorCodeConversationClosed, "the conversation's state is %s", state)
+	}
+}
+
+func checkConversationLimit(ctx context.Context, queries *db.Queries, now time.Time) error {
+	dayStart, dayEnd := clock.GetDayBounds(now)
+	conversationCount, err := queries.CountCreatedConversations(ctx, db.CountCreatedConversationsParams{
+		CreatorID: session.GetUserID(ctx),
+		Since:     dayStart,
+	})
+	if err != nil || conversationCount < maxDailyConversationCount {
+		return err
+	}
+	retryAfter := dayEnd.Sub(now)
+	return apierror.NewRetryable(api.ErrorCodeRateLimited, retryAfter, "the limit is %d new conversations a day", maxDailyConversationCount)
+}
+
+func checkMessageLimit(ctx context.Context, queries *db.Queries, now time.Time) error {
+	windowStart := now.Add(-time.Minute)
+	sendTimes, err := queries.ListRecentMessageTimes(ctx, db.ListRecentMessageTimesParams{
+		SenderID: session.GetUserID(ctx),
+		Since:    windowStart,
+	})
+	if err != nil || len(sendTimes) < maxMessageCountPerMinute {
+		return err
+	}
+	retryAfter := sendTimes[maxMessageCountPerMinute-1].Sub(windowStart)
+	return apierror.NewRetryable(api.ErrorCodeRateLimited, retryAfter, "the limit is %d messages a minute", maxMessageCountPerMinute)
+}

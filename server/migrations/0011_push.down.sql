@@ -1,0 +1,2 @@
+DROP FUNCTION delete_message_notifications CASCADE;
+DROP TABLE queued_pushes, device_tokens;

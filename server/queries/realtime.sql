@@ -1,0 +1,2 @@
+-- name: PublishSignal :exec
+SELECT pg_notify('realtime', @payload::text);
