@@ -353,6 +353,86 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/JobCardPage' } } }
         default: { $ref: '#/components/responses/ProblemResult' }
 
+  # Search and alerts
+
+  /jobs:
+    get:
+      operationId: searchJobs
+      summary: Search open jobs, newest first
+      description: A job must match every given parameter, and any one value of an array.
+      parameters:
+        - name: query
+          in: query
+          description: Every word must occur in the title, company, city, area or description.
+          schema: { type: string, maxLength: 100 }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=100' }
+        - name: trade_ids
+          in: query
+          schema: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/TradeID' } }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,trade_id' }
+        - name: city_ids
+          in: query
+          schema: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/CityID' } }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,city_id' }
+        - name: types
+          in: query
+          schema: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/JobType' } }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,validateFn=Valid' }
+        - name: benefits
+          in: query
+          schema: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/Benefit' } }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,validateFn=Valid' }
+        - name: min_pay
+          in: query
+          description: The lowest acceptable `pay_max`.
+          schema: { $ref: '#/components/schemas/Pay' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,pay' }
+        - name: radius_km
+          in: query
+          description: Requires `lat` and `lng`.
+          schema: { $ref: '#/components/schemas/RadiusKm' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of jobs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SearchResultPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/alerts:
+    get:
+      operationId: listAlerts
+      summary: List the caller's alerts, newest first
+      responses:
+        '200':
+          description: The only page of alerts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AlertPage' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /me/alerts/{alert_id}:
+    parameters:
+      - { name: alert_id, in: path, required: true, schema: { type: string, format: uuid } }
+    put:
+      operationId: saveAlert
+      summary: Create or replace an alert
+      description: The client chooses the id. A user has at most 20 alerts.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AlertInput' } } }
+      responses:
+        '200':
+          description: The stored alert.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Alert' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+    delete:
+      operationId: deleteAlert
+      summary: Delete an alert
+      responses:
+        '204': { description: The caller has no alert with this id. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
   # Applications
 
   /jobs/{job_id}/applications:
@@ -641,6 +721,7 @@ components:
       type: string
       enum:
         - account_suspended
+        - alert_limit_reached
         - application_withdrawn
         - body_too_large
         - code_expired
@@ -1068,6 +1149,87 @@ components:
       required: [items, next_cursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/EmployerJob' } }
+        next_cursor: { type: string, nullable: true }
+
+    # Search and alerts
+
+    RadiusKm: { type: integer, enum: [5, 10, 25, 50] }
+
+    SearchResultPage:
+      allOf:
+        - $ref: '#/components/schemas/JobCardPage'
+        - type: object
+          required: [total_count, is_total_count_capped]
+          properties:
+            total_count: { type: integer, maximum: 1000 }
+            is_total_count_capped: { type: boolean, description: More than `total_count` jobs match. }
+
+    SearchFilter:
+      description: The parameters of `searchJobs`.
+      type: object
+      required: [query, trade_ids, city_ids, types, benefits]
+      properties:
+        query: { type: string, maxLength: 100, x-oapi-codegen-extra-tags: { validate: max=100 } }
+        trade_ids:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/TradeID' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,trade_id' }
+        city_ids:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/CityID' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,city_id' }
+        types:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/JobType' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,validateFn=Valid' }
+        benefits:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Benefit' }
+          x-oapi-codegen-extra-tags: { validate: 'unique,dive,validateFn=Valid' }
+        min_pay: { allOf: [$ref: '#/components/schemas/Pay'], x-oapi-codegen-extra-tags: { validate: 'omitnil,pay' } }
+        radius_km:
+          allOf: [$ref: '#/components/schemas/RadiusKm']
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,validateFn=Valid' }
+        lat:
+          description: With `lng`, the centre that `radius_km` requires. An alert without a radius does not store it.
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+          x-oapi-codegen-extra-tags: { validate: 'required_with=Lng,omitnil,min=-90,max=90' }
+        lng:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+          x-oapi-codegen-extra-tags: { validate: 'required_with=Lat,omitnil,min=-180,max=180' }
+
+    AlertInput:
+      allOf:
+        - $ref: '#/components/schemas/SearchFilter'
+        - type: object
+          properties:
+            active: { type: boolean, description: An absent value is true. }
+
+    Alert:
+      allOf:
+        - $ref: '#/components/schemas/SearchFilter'
+        - type: object
+          required: [id, active]
+          properties:
+            id: { type: string, format: uuid }
+            active: { type: boolean }
+            last_run_at: { type: string, format: date-time, description: The time of the last notification. }
+
+    AlertPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Alert' } }
         next_cursor: { type: string, nullable: true }
 
     # Applications

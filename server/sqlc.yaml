@@ -13,6 +13,7 @@ sql:
         omit_unused_structs: true
         rename:
           ids: IDs
+          alert_ids: AlertIDs
           application_ids: ApplicationIDs
           city_ids: CityIDs
           company_ids: CompanyIDs
@@ -27,6 +28,7 @@ sql:
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - { db_type: tsquery, nullable: true, go_type: { type: string, pointer: true } }
           - { db_type: date, go_type: time.Time }
           - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: timestamptz, go_type: time.Time }

@@ -38,3 +38,8 @@ GROUP BY company_id;
 -- name: UpdateReplyBadges :exec
 UPDATE companies SET replies_within_day = (id = ANY (@qualifying_ids::uuid[]))
 WHERE id = ANY (@company_ids::uuid[]) AND replies_within_day <> (id = ANY (@qualifying_ids::uuid[]));
+
+-- name: LockOpenCompanyJobs :exec
+SELECT FROM jobs JOIN companies ON companies.id = jobs.company_id
+WHERE companies.owner_id = @owner_id AND jobs.state = 'open'
+ORDER BY jobs.id FOR NO KEY UPDATE OF jobs;

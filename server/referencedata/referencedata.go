@@ -32,6 +32,11 @@ type SynonymGroup struct {
 	Terms   TermList `csv:"terms"    json:"terms"`
 }
 
+// VocabularyGroup lists the names of something that belongs to no single trade, such as a workplace.
+type VocabularyGroup struct {
+	Terms TermList `csv:"terms"`
+}
+
 // TermList is a CSV field of space-separated terms.
 type TermList []string
 
@@ -43,9 +48,10 @@ func (l *TermList) UnmarshalCSV(field []byte) error {
 
 // The ids of Cities and Trades start at 1 and have no gaps.
 var (
-	Cities        = mustReadRecords[City]("cities.csv")
-	Trades        = mustReadRecords[Trade]("trades.csv")
-	SynonymGroups = mustReadRecords[SynonymGroup]("search-synonyms.csv")
+	Cities           = mustReadRecords[City]("cities.csv")
+	Trades           = mustReadRecords[Trade]("trades.csv")
+	SynonymGroups    = mustReadRecords[SynonymGroup]("search-synonyms.csv")
+	VocabularyGroups = mustReadRecords[VocabularyGroup]("search-vocabulary.csv")
 )
 
 //go:embed *.csv

@@ -67,6 +67,7 @@ func Run(ctx context.Context, settings config.Server) error {
 		s.createSeekers,
 		s.createApplications,
 		s.createSavedJobs,
+		s.createAlerts,
 	}
 	for _, runStep := range steps {
 		if runStep(ctx); s.err != nil {

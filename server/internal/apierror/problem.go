@@ -14,6 +14,7 @@ import (
 
 var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeAccountSuspended:     http.StatusForbidden,
+	api.ErrorCodeAlertLimitReached:    http.StatusConflict,
 	api.ErrorCodeApplicationWithdrawn: http.StatusConflict,
 	api.ErrorCodeBodyTooLarge:         http.StatusRequestEntityTooLarge,
 	api.ErrorCodeCodeExpired:          http.StatusBadRequest,

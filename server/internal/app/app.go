@@ -49,6 +49,10 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	}
 
 	services := newServices(database, settings, dependencies)
+	if err := services.RefreshAlertQueries(ctx); err != nil {
+		database.Close()
+		return nil, err
+	}
 	hub, err := realtime.StartHub(ctx, realtime.Options{
 		ConnectionConfig: database.Pool.Config().ConnConfig,
 		Authenticator:    services.authService,

@@ -2,6 +2,7 @@ package app
 
 import (
 	"zanat/server/internal/account"
+	"zanat/server/internal/alert"
 	"zanat/server/internal/application"
 	"zanat/server/internal/auth"
 	"zanat/server/internal/chat"
@@ -13,11 +14,13 @@ import (
 	"zanat/server/internal/notification"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/profile"
+	"zanat/server/internal/search"
 )
 
 // An embedded field takes its type's name, so each Service needs an alias to be embedded.
 type (
 	accountService      = account.Service
+	alertService        = alert.Service
 	applicationService  = application.Service
 	authService         = auth.Service
 	chatService         = chat.Service
@@ -27,11 +30,13 @@ type (
 	moderationService   = moderation.Service
 	notificationService = notification.Service
 	profileService      = profile.Service
+	searchService       = search.Service
 )
 
 // services implements api.StrictServerInterface through the methods of its embedded services.
 type services struct {
 	*accountService
+	*alertService
 	*applicationService
 	*authService
 	*chatService
@@ -41,12 +46,14 @@ type services struct {
 	*moderationService
 	*notificationService
 	*profileService
+	*searchService
 }
 
 func newServices(database *postgres.Database, settings config.Server, dependencies Dependencies) services {
 	clock := dependencies.Clock
 	return services{
 		accountService:      account.NewService(database, clock),
+		alertService:        alert.NewService(database, clock),
 		applicationService:  application.NewService(database, clock),
 		authService:         auth.NewService(database, clock, settings, dependencies.SmsSender, dependencies.GenerateCode),
 		chatService:         chat.NewService(database, clock),
@@ -56,5 +63,6 @@ func newServices(database *postgres.Database, settings config.Server, dependenci
 		moderationService:   moderation.NewService(database, clock),
 		notificationService: notification.NewService(database, clock, dependencies.NewPushGateway(database)),
 		profileService:      profile.NewService(database, clock),
+		searchService:       search.NewService(database, clock),
 	}
 }

@@ -25,6 +25,8 @@ func listTasks(services services) []task {
 		{"announce expiring jobs", 10 * time.Minute, services.AnnounceExpiringJobs},
 		{"announce new applicants", 2 * time.Second, services.AnnounceNewApplicants},
 		{"delete old reports", time.Hour, services.DeleteOldReports},
+		{"refresh alert queries", time.Hour, services.RefreshAlertQueries},
+		{"process alerts", 2 * time.Second, services.ProcessAlerts},
 		{"refresh reply badges", 15 * time.Minute, services.RefreshReplyBadges},
 		{"delete expired sign-in data", time.Hour, services.DeleteExpiredSignInData},
 		{"deliver notifications", time.Second, services.DeliverNotifications},

@@ -57,6 +57,10 @@ func (s *Service) SaveCompany(ctx context.Context, request api.SaveCompanyReques
 		if _, err := queries.LockExistingUser(ctx, session.GetUserID(ctx)); err != nil {
 			return err
 		}
+		// A rename rewrites the open jobs' search vectors, and jobs precede companies in the lock order.
+		if err := queries.LockOpenCompanyJobs(ctx, session.GetUserID(ctx)); err != nil {
+			return err
+		}
 		if err := media.LockOwnPhoto(ctx, queries, "logo_key", input.LogoKey); err != nil {
 			return err
 		}

@@ -22,6 +22,9 @@ func (s *Service) PublishJob(ctx context.Context, request api.PublishJobRequestO
 		if err := checkPublishable(job); err != nil {
 			return err
 		}
+		if err := queries.EnqueueJobForAlerts(ctx, job.ID); err != nil {
+			return err
+		}
 		return startOpenPeriod(ctx, queries, job, s.clock.Now())
 	})
 	if err != nil {

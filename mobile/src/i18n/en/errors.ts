@@ -2,6 +2,7 @@ import type { ErrorCode } from '../../api/schema';
 
 export const errors: Record<ErrorCode | 'no_connection' | 'timeout', string> = {
   account_suspended: 'This account is suspended for breaking Zanat’s rules.',
+  alert_limit_reached: 'You can have up to 20 alerts. Delete one to add another.',
   application_withdrawn: 'This application was withdrawn.',
   body_too_large: 'That’s too large to send.',
   code_expired: 'That code has expired. Ask for a new one.',

@@ -1,0 +1,2 @@
+DROP FUNCTION count_firings_since;
+DROP TABLE alert_matches, alert_job_queue, alerts;
