@@ -3,6 +3,7 @@ export { expect } from '@playwright/test';
 export { readData } from './apiClient';
 export * from './control';
 export { test } from './fixtures';
+export * from './jobForm';
 export * from './jobs';
 export * from './referenceIds';
 export { saveScreenshot } from './screenshot';

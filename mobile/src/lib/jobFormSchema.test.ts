@@ -19,6 +19,7 @@ it.each<[string, Partial<JobFormValues>]>([
   ['negotiable pay with amounts', { isNegotiable: true }],
   ['a title of 80 emoji', { title: '🍕'.repeat(80) }],
   ['an empty draft', { ...NO_PAY, title: '', description: '', isDraft: true }],
+  ['a draft with one amount', { payMax: '', isDraft: true }],
 ])('accepts %s', (_name, changes) => {
   expect(listInvalidFields(changes)).toEqual([]);
 });

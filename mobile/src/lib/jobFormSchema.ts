@@ -40,7 +40,7 @@ export function createJobFormSchema(t: TFunction): z.ZodType<JobFormValues, JobF
     })
     .superRefine((values, context) => {
       const issues = [
-        ...listPayRangeIssues(values, t),
+        ...listPayOrderIssues(values, t),
         ...(values.isDraft ? [] : listPublishIssues(values, t)),
       ];
       for (const [field, message] of issues) {
@@ -61,30 +61,30 @@ function createOptionalPaySchema(t: TFunction): z.ZodString {
     });
 }
 
-function listPayRangeIssues(values: JobFormValues, t: TFunction): Issue[] {
-  const hasMinimum = values.payMin !== '';
-  const hasMaximum = values.payMax !== '';
-  if (hasMinimum !== hasMaximum) {
-    return [[hasMinimum ? 'payMax' : 'payMin', t('jobForm.errors.payIncomplete')]];
-  }
-
+function listPayOrderIssues(values: JobFormValues, t: TFunction): Issue[] {
   const { pay_min: minimum = 0, pay_max: maximum = Infinity } = readPayRange(values);
   return minimum > maximum ? markBothAmounts(t('jobForm.errors.payReversed')) : [];
 }
 
 function listPublishIssues(values: JobFormValues, t: TFunction): Issue[] {
-  const issues: Issue[] = [];
+  const issues = listMissingPayIssues(values, t);
   if (countCodePoints(values.title) < MIN_TITLE_LENGTH) {
     issues.push(['title', t('jobForm.errors.title', { minLength: MIN_TITLE_LENGTH })]);
-  }
-  if (values.payMin === '' && values.payMax === '' && !values.isNegotiable) {
-    issues.push(...markBothAmounts(t('jobForm.errors.payMissing')));
   }
   if (countCodePoints(values.description) < MIN_DESCRIPTION_LENGTH) {
     const message = t('jobForm.errors.description', { minLength: MIN_DESCRIPTION_LENGTH });
     issues.push(['description', message]);
   }
   return issues;
+}
+
+function listMissingPayIssues(values: JobFormValues, t: TFunction): Issue[] {
+  const hasMinimum = values.payMin !== '';
+  const hasMaximum = values.payMax !== '';
+  if (hasMinimum !== hasMaximum) {
+    return [[hasMinimum ? 'payMax' : 'payMin', t('jobForm.errors.payIncomplete')]];
+  }
+  return hasMinimum || values.isNegotiable ? [] : markBothAmounts(t('jobForm.errors.payMissing'));
 }
 
 function markBothAmounts(message: string): Issue[] {

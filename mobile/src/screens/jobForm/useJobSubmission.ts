@@ -50,7 +50,9 @@ export function useJobSubmission(
     form.setValue('isDraft', action === 'saveDraft');
     void form.handleSubmit((values) => {
       const pay = readPayRange(values);
-      if (convertFromOldLek(pay) && pay.pay_max !== confirmedPay.pay_max) {
+      const isConfirmed =
+        pay.pay_min === confirmedPay.pay_min && pay.pay_max === confirmedPay.pay_max;
+      if (convertFromOldLek(pay) && !isConfirmed) {
         setTypedPay(pay);
         oldLekSheet.open();
       } else {
