@@ -11,3 +11,5 @@ output-options:
   additional-initialisms: [IDs]
   # Keeps the schemas that only socket events and stored payloads use.
   skip-prune: true
+  # httpserver/media.go serves downloads, because a range response needs the *http.Request.
+  exclude-operation-ids: [downloadMedia]

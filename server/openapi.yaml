@@ -193,6 +193,45 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Company' } } }
         default: { $ref: '#/components/responses/ProblemResult' }
 
+  # Media
+
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Upload a photo or a video under a client-generated id
+      description: |
+        A photo is JPEG, PNG or WebP of at most 50 megapixels. A video is H.264 or HEVC in MP4 or MOV,
+        of at most 60.5 seconds. Either has at most 50 MB. Repeating an id returns the stored upload.
+        A body that stalls or ends early gives 408, and can be sent again.
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/MediaUpload' } } }
+      responses:
+        '200':
+          description: The stored upload. It is deleted after 7 days unless it is attached.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Media' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /media/{key}:
+    get:
+      operationId: downloadMedia
+      summary: Download a photo or a video
+      description: Media of published jobs and of companies needs no token. Media that the caller may not read gives 404.
+      security: [{}, bearerAuth: []]
+      parameters:
+        - { name: key, in: path, required: true, schema: { $ref: '#/components/schemas/MediaKey' } }
+        - { name: variant, in: query, schema: { $ref: '#/components/schemas/MediaVariant' } }
+      responses:
+        '200':
+          description: The file.
+          content: { image/jpeg: {}, video/mp4: {} }
+        '206':
+          description: The bytes that the Range header names.
+          content: { image/jpeg: {}, video/mp4: {} }
+        '304': { description: The If-None-Match header holds the file's ETag. }
+        '416': { description: The Range header names no byte of the file. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
   # Jobs
 
   /companies/{company_id}/jobs:
@@ -729,6 +768,9 @@ components:
         - company_required
         - conversation_closed
         - cv_incomplete
+        - file_damaged
+        - file_empty
+        - file_unsupported
         - id_conflict
         - internal_error
         - invalid_cursor
@@ -743,13 +785,18 @@ components:
         - open_jobs_exist
         - openings_filled
         - own_job
+        - photo_too_large
         - rate_limited
         - service_unavailable
         - sign_in_locked
         - sms_unavailable
         - unauthenticated
+        - upload_interrupted
         - user_blocked
         - validation_failed
+        - video_too_large
+        - video_too_long
+        - video_unavailable
 
     # Reference data
 
@@ -991,6 +1038,21 @@ components:
 
     MediaKey: { type: string, description: The key of an uploaded photo or video. }
     MediaKind: { type: string, enum: [photo, video] }
+
+    MediaVariant:
+      description: |
+        `full`, the default, is the photo at up to 1600 px or the video. `square` is a 256 px thumbnail
+        of either. `card` is a photo's 864×360 thumbnail, and `poster` a video's frame at up to 960 px.
+      type: string
+      enum: [full, card, square, poster]
+
+    MediaUpload:
+      type: object
+      required: [id, kind, file]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/MediaKind' }
+        file: { type: string, format: binary }
 
     Media:
       type: object

@@ -19,6 +19,7 @@ import (
 	"zanat/server/internal/app"
 	"zanat/server/internal/config"
 	"zanat/server/internal/httpserver"
+	"zanat/server/internal/media"
 )
 
 type devSettings struct {
@@ -56,6 +57,9 @@ func runOnDatabase(ctx context.Context) error {
 }
 
 func runServer(ctx context.Context, settings devSettings) error {
+	if err := media.CheckVideoTools(settings.Server.Media); err != nil {
+		slog.WarnContext(ctx, "video is unavailable, and video uploads get 503", "error", err)
+	}
 	if settings.ShouldSeed {
 		// An interrupted seed would leave a partial data set that the next start takes for complete.
 		if err := seed.Run(context.WithoutCancel(ctx), settings.Server); err != nil {

@@ -1,2 +1,3 @@
+DROP TABLE file_deletions;
 DROP TABLE uploads;
 DROP TYPE media_kind;

@@ -16,6 +16,7 @@ import (
 	"zanat/server/internal/auth"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
+	"zanat/server/internal/media"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/push"
 	"zanat/server/internal/sms"
@@ -57,7 +58,7 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 
 func runServer(ctx context.Context, environment map[string]string) error {
 	settings, err := config.Load[productionSettings](environment)
-	if err != nil {
+	if err := errors.Join(err, media.CheckVideoTools(settings.Server.Media)); err != nil {
 		return err
 	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))

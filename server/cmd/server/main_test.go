@@ -23,6 +23,13 @@ func TestServeRefusesShortJWTSecret(t *testing.T) {
 	require.ErrorContains(t, err, `JWT_SECRET violates the rule "min=32"`)
 }
 
+func TestServeRefusesToStartWithoutFFmpeg(t *testing.T) {
+	t.Parallel()
+	err := runCommand(t.Context(), []string{"serve"}, map[string]string{"FFMPEG_PATH": "missing-ffmpeg"})
+
+	require.ErrorContains(t, err, "video needs ffmpeg")
+}
+
 func TestUnknownCommandPrintsUsage(t *testing.T) {
 	t.Parallel()
 	require.ErrorIs(t, runCommand(t.Context(), []string{"start"}, nil), errUsage)

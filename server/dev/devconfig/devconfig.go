@@ -16,6 +16,7 @@ func GetEnvironment() map[string]string {
 	environment := map[string]string{
 		"DATABASE_URL":            DefaultDatabaseURL,
 		"JWT_SECRET":              "development-secret-that-production-never-uses",
+		"MEDIA_BUCKET_URL":        "file://./.media",
 		"SMS_HOURLY_LIMIT_PER_IP": "1000000",
 		"SMS_DAILY_BUDGET":        "1000000",
 	}

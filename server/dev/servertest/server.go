@@ -41,6 +41,7 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
 	environment := devconfig.GetEnvironment()
 	environment["DATABASE_URL"] = CreateMigratedDatabase(t)
+	environment["MEDIA_BUCKET_URL"] = "file://" + t.TempDir()
 	maps.Copy(environment, overrides)
 	settings, err := config.Load[config.Server](environment)
 	require.NoError(t, err)

@@ -22,6 +22,9 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeCompanyRequired:      http.StatusConflict,
 	api.ErrorCodeConversationClosed:   http.StatusConflict,
 	api.ErrorCodeCvIncomplete:         http.StatusConflict,
+	api.ErrorCodeFileDamaged:          http.StatusUnprocessableEntity,
+	api.ErrorCodeFileEmpty:            http.StatusUnprocessableEntity,
+	api.ErrorCodeFileUnsupported:      http.StatusUnsupportedMediaType,
 	api.ErrorCodeIDConflict:           http.StatusConflict,
 	api.ErrorCodeInternalError:        http.StatusInternalServerError,
 	api.ErrorCodeInvalidCursor:        http.StatusBadRequest,
@@ -36,13 +39,18 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeOpenJobsExist:        http.StatusConflict,
 	api.ErrorCodeOpeningsFilled:       http.StatusConflict,
 	api.ErrorCodeOwnJob:               http.StatusForbidden,
+	api.ErrorCodePhotoTooLarge:        http.StatusUnprocessableEntity,
 	api.ErrorCodeRateLimited:          http.StatusTooManyRequests,
 	api.ErrorCodeServiceUnavailable:   http.StatusServiceUnavailable,
 	api.ErrorCodeSignInLocked:         http.StatusTooManyRequests,
 	api.ErrorCodeSmsUnavailable:       http.StatusServiceUnavailable,
 	api.ErrorCodeUnauthenticated:      http.StatusUnauthorized,
+	api.ErrorCodeUploadInterrupted:    http.StatusRequestTimeout,
 	api.ErrorCodeUserBlocked:          http.StatusForbidden,
 	api.ErrorCodeValidationFailed:     http.StatusUnprocessableEntity,
+	api.ErrorCodeVideoTooLarge:        http.StatusRequestEntityTooLarge,
+	api.ErrorCodeVideoTooLong:         http.StatusUnprocessableEntity,
+	api.ErrorCodeVideoUnavailable:     http.StatusServiceUnavailable,
 }
 
 // BuildProblem converts any error to the problem details that the client receives.

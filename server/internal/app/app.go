@@ -6,12 +6,14 @@ import (
 	"log/slog"
 	"net/http"
 
+	"gocloud.dev/blob"
 	"golang.org/x/sync/errgroup"
 
 	"zanat/server/internal/auth"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
 	"zanat/server/internal/httpserver"
+	"zanat/server/internal/media"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/push"
 	"zanat/server/internal/realtime"
@@ -33,6 +35,7 @@ type App struct {
 
 	settings config.Server
 	database *postgres.Database
+	bucket   *blob.Bucket
 	hub      *realtime.Hub
 	tasks    []task
 }
@@ -47,9 +50,15 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		database.Close()
 		return nil, err
 	}
+	bucket, err := media.OpenBucket(ctx, settings.Media.BucketURL)
+	if err != nil {
+		database.Close()
+		return nil, err
+	}
 
-	services := newServices(database, settings, dependencies)
+	services := newServices(database, bucket, settings, dependencies)
 	if err := services.RefreshAlertQueries(ctx); err != nil {
+		bucket.Close()
 		database.Close()
 		return nil, err
 	}
@@ -59,6 +68,7 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		Chat:             services.chatService,
 	})
 	if err != nil {
+		bucket.Close()
 		database.Close()
 		return nil, err
 	}
@@ -66,10 +76,11 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		Operations:     services,
 		Authenticator:  services.authService,
 		SocketHandler:  hub,
+		ServeMedia:     services.ServeMedia,
 		CheckReadiness: database.Pool.Ping,
 		TrustedProxies: settings.TrustedProxies,
 	})
-	return &App{Handler: handler, settings: settings, database: database, hub: hub, tasks: listTasks(services)}, nil
+	return &App{Handler: handler, settings: settings, database: database, bucket: bucket, hub: hub, tasks: listTasks(services)}, nil
 }
 
 // Run serves requests and runs the scheduled tasks until ctx is done, then drains both.
@@ -81,8 +92,9 @@ func (a *App) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-// Close closes the sockets and releases the database connections.
+// Close closes the sockets and releases the bucket and the database connections.
 func (a *App) Close() {
 	a.hub.Close()
+	a.bucket.Close()
 	a.database.Close()
 }

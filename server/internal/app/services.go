@@ -1,6 +1,8 @@
 package app
 
 import (
+	"gocloud.dev/blob"
+
 	"zanat/server/internal/account"
 	"zanat/server/internal/alert"
 	"zanat/server/internal/application"
@@ -10,6 +12,7 @@ import (
 	"zanat/server/internal/config"
 	"zanat/server/internal/feed"
 	"zanat/server/internal/job"
+	"zanat/server/internal/media"
 	"zanat/server/internal/moderation"
 	"zanat/server/internal/notification"
 	"zanat/server/internal/postgres"
@@ -27,6 +30,7 @@ type (
 	companyService      = company.Service
 	feedService         = feed.Service
 	jobService          = job.Service
+	mediaService        = media.Service
 	moderationService   = moderation.Service
 	notificationService = notification.Service
 	profileService      = profile.Service
@@ -43,13 +47,14 @@ type services struct {
 	*companyService
 	*feedService
 	*jobService
+	*mediaService
 	*moderationService
 	*notificationService
 	*profileService
 	*searchService
 }
 
-func newServices(database *postgres.Database, settings config.Server, dependencies Dependencies) services {
+func newServices(database *postgres.Database, bucket *blob.Bucket, settings config.Server, dependencies Dependencies) services {
 	clock := dependencies.Clock
 	return services{
 		accountService:      account.NewService(database, clock),
@@ -60,6 +65,7 @@ func newServices(database *postgres.Database, settings config.Server, dependenci
 		companyService:      company.NewService(database, clock),
 		feedService:         feed.NewService(database, clock),
 		jobService:          job.NewService(database, clock),
+		mediaService:        media.NewService(database, clock, bucket, settings.Media),
 		moderationService:   moderation.NewService(database, clock),
 		notificationService: notification.NewService(database, clock, dependencies.NewPushGateway(database)),
 		profileService:      profile.NewService(database, clock),

@@ -31,6 +31,7 @@ func listTasks(services services) []task {
 		{"delete expired sign-in data", time.Hour, services.DeleteExpiredSignInData},
 		{"deliver notifications", time.Second, services.DeliverNotifications},
 		{"delete stale notifications", time.Hour, services.DeleteStaleNotifications},
+		{"delete unused media", time.Hour, services.DeleteUnusedMedia},
 	}
 }
 

@@ -15,9 +15,17 @@ type Database struct {
 	URL string `env:"DATABASE_URL" validate:"required"`
 }
 
+// Media holds the settings of photo and video storage.
+type Media struct {
+	BucketURL   string `env:"MEDIA_BUCKET_URL" envDefault:"file://./media"`
+	FFmpegPath  string `env:"FFMPEG_PATH" envDefault:"ffmpeg"`
+	FFprobePath string `env:"FFPROBE_PATH" envDefault:"ffprobe"`
+}
+
 // Server holds the settings that app.New needs.
 type Server struct {
 	Database            Database
+	Media               Media
 	HTTPAddress         string   `env:"HTTP_ADDRESS" envDefault:":8080"`
 	JWTSecret           string   `env:"JWT_SECRET" validate:"required,min=32"`
 	TrustedProxies      []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`

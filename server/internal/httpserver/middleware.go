@@ -56,7 +56,12 @@ func recoverPanics(next http.Handler) http.Handler {
 }
 
 func limitRequest(next http.Handler) http.Handler {
+	uploadHandler := limitUpload(next)
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if getRoute(request) == uploadRoute {
+			uploadHandler.ServeHTTP(writer, request)
+			return
+		}
 		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
 		defer cancel()
 		http.MaxBytesHandler(next, maxBodyBytes).ServeHTTP(writer, request.WithContext(ctx))

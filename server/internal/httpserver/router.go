@@ -20,6 +20,7 @@ type Options struct {
 	Authenticator session.Authenticator
 	// SocketHandler serves the WebSocket, which authenticates with its first frame.
 	SocketHandler  http.Handler
+	ServeMedia     MediaHandler
 	CheckReadiness func(context.Context) error
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header names the client.
 	TrustedProxies []string
@@ -38,6 +39,7 @@ func NewRouter(options Options) http.Handler {
 		writeError(writer, request, apierror.New(api.ErrorCodeMethodNotAllowed, "the route does not accept this method"))
 	})
 	mountProbes(router, options.CheckReadiness)
+	mountDownloads(router, options.Authenticator, options.ServeMedia)
 	router.Method(http.MethodGet, "/ws", options.SocketHandler)
 	router.Group(func(apiRouter chi.Router) {
 		apiRouter.Use(limitRequest, authenticate(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))

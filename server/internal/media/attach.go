@@ -1,4 +1,3 @@
-// Package media manages uploaded photos and videos.
 package media
 
 import (

@@ -1,0 +1,78 @@
+package media_test
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+	"image/jpeg"
+	"io"
+	"net/http"
+	"os"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"zanat/server/dev/devconfig"
+	"zanat/server/dev/servertest"
+	"zanat/server/dev/testmedia"
+	"zanat/server/internal/api"
+	"zanat/server/internal/config"
+	"zanat/server/internal/media"
+)
+
+// buildVideo returns a 64×48 H.264 clip. Without ffmpeg it skips the test, or fails it in CI.
+func buildVideo(t *testing.T, durationS float64, outputArguments ...string) []byte {
+	t.Helper()
+	settings, err := config.Load[config.Media](devconfig.GetEnvironment())
+	require.NoError(t, err)
+	if err := media.CheckVideoTools(settings); err != nil && os.Getenv("CI") != "true" {
+		t.Skip(err)
+	}
+	source := fmt.Sprintf("testsrc=size=64x48:rate=10:duration=%g", durationS)
+	arguments := append([]string{"-f", "lavfi", "-i", source, "-preset", "ultrafast"}, outputArguments...)
+	video, err := testmedia.EncodeVideo(t.Context(), settings.FFmpegPath, arguments...)
+	require.NoError(t, err)
+	return video
+}
+
+func downloadImage(t *testing.T, user servertest.User, key string, variant api.MediaVariant) image.Image {
+	t.Helper()
+	response := user.Send(t, fmt.Sprintf("GET /media/%s?variant=%s", key, variant), nil)
+	response.RequireSuccess(t)
+	decoded, err := jpeg.Decode(bytes.NewReader(response.Body))
+	require.NoError(t, err)
+	return decoded
+}
+
+func downloadWithHeader(t *testing.T, user servertest.User, key, headerName, headerValue string) servertest.Response {
+	t.Helper()
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, user.API.BaseURL+"/media/"+key, nil)
+	require.NoError(t, err)
+	request.Header.Set("Authorization", "Bearer "+user.API.Token)
+	request.Header.Set(headerName, headerValue)
+	response, err := user.API.HTTPClient.Do(request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	return servertest.Response{Status: response.StatusCode, Header: response.Header, Body: body}
+}
+
+func executeSQL(t *testing.T, server *servertest.Server, statement string, arguments ...any) {
+	t.Helper()
+	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), statement, arguments...)
+	require.NoError(t, err)
+}
+
+func markAccountDeleted(t *testing.T, server *servertest.Server, user servertest.User) {
+	t.Helper()
+	executeSQL(t, server, "UPDATE users SET deleted_at = $2, phone = NULL WHERE id = $1", user.ID, server.Clock.Now())
+}
+
+// saveNewCvPhoto sets a new photo on the seeker's CV and returns its key.
+func saveNewCvPhoto(t *testing.T, seeker servertest.User) string {
+	t.Helper()
+	profile := servertest.BuildProfile()
+	profile.PhotoKey = new(seeker.UploadPhoto(t))
+	return *seeker.SaveProfile(t, profile).PhotoKey
+}

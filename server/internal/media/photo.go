@@ -1,0 +1,117 @@
+package media
+
+import (
+	"context"
+	"errors"
+	"image"
+	"image/color"
+	"image/draw"
+	"image/jpeg"
+	"os"
+
+	"github.com/disintegration/imaging"
+	_ "golang.org/x/image/webp" // Registers the WebP decoder.
+	"golang.org/x/sync/semaphore"
+
+	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
+)
+
+const (
+	maxInputPixelCount = 50_000_000
+	// Resampling allocates memory in proportion to the length of a side, however few pixels the image has.
+	maxInputSidePx      = 20_000
+	maxConcurrentPhotos = 4
+
+	fullSidePx  = 1600
+	fullQuality = 86
+)
+
+type thumbnailFormat struct {
+	variant           api.MediaVariant
+	widthPx, heightPx int
+	quality           int
+}
+
+// A thumbnail is cropped to the shape that the app shows, so none of its bytes are wasted.
+var (
+	cardFormat   = thumbnailFormat{variant: api.MediaVariantCard, widthPx: 864, heightPx: 360, quality: 70}
+	squareFormat = thumbnailFormat{variant: api.MediaVariantSquare, widthPx: 256, heightPx: 256, quality: 78}
+)
+
+type photoProcessor struct {
+	// pixelBudget bounds the decoded pixels in memory across all requests.
+	pixelBudget *semaphore.Weighted
+}
+
+func newPhotoProcessor() photoProcessor {
+	return photoProcessor{pixelBudget: semaphore.NewWeighted(maxInputPixelCount)}
+}
+
+// createVariants re-encodes the input upright. The JPEG encoder writes no metadata.
+func (p photoProcessor) createVariants(ctx context.Context, directory workDirectory) error {
+	pixelCount, err := readPixelCount(directory.getInputPath())
+	if err != nil {
+		return err
+	}
+	reservedPixelCount := max(pixelCount, maxInputPixelCount/maxConcurrentPhotos)
+	if err := p.pixelBudget.Acquire(ctx, reservedPixelCount); err != nil {
+		return err
+	}
+	defer p.pixelBudget.Release(reservedPixelCount)
+
+	input, err := imaging.Open(directory.getInputPath(), imaging.AutoOrientation(true))
+	if err != nil {
+		return apierror.New(api.ErrorCodeFileDamaged, "the image cannot be decoded: %v", err)
+	}
+	photo := imaging.Fit(input, fullSidePx, fullSidePx, imaging.CatmullRom)
+	return errors.Join(
+		writeJPEG(directory.getVariantPath(api.MediaVariantFull), photo, fullQuality),
+		writeThumbnail(directory, photo, cardFormat),
+		writeThumbnail(directory, photo, squareFormat),
+	)
+}
+
+// readPixelCount reads only the image's header, and refuses dimensions above the limits.
+func readPixelCount(filePath string) (int64, error) {
+	file, err := os.Open(filePath)
+	if err != nil {
+		return 0, err
+	}
+	defer file.Close()
+	header, _, err := image.DecodeConfig(file)
+	pixelCount := int64(header.Width) * int64(header.Height)
+	if err != nil || pixelCount == 0 {
+		return 0, apierror.New(api.ErrorCodeFileDamaged, "the image header is invalid")
+	}
+	if pixelCount > maxInputPixelCount || max(header.Width, header.Height) > maxInputSidePx {
+		return 0, apierror.New(api.ErrorCodePhotoTooLarge, "the image is %dx%d; the limits are %d pixels and %d a side",
+			header.Width, header.Height, maxInputPixelCount, maxInputSidePx)
+	}
+	return pixelCount, nil
+}
+
+// writeThumbnail crops the centre of source to the aspect ratio of format, and never enlarges it.
+func writeThumbnail(directory workDirectory, source image.Image, format thumbnailFormat) error {
+	size := source.Bounds().Size()
+	cropWidth := min(size.X, size.Y*format.widthPx/format.heightPx)
+	cropHeight := max(1, min(size.Y, size.X*format.heightPx/format.widthPx))
+	thumbnail := imaging.CropCenter(source, cropWidth, cropHeight)
+	if cropWidth > format.widthPx {
+		thumbnail = imaging.Resize(thumbnail, format.widthPx, format.heightPx, imaging.CatmullRom)
+	}
+	return writeJPEG(directory.getVariantPath(format.variant), thumbnail, format.quality)
+}
+
+// writeJPEG draws source on white, since JPEG would turn a logo's transparent pixels black.
+func writeJPEG(filePath string, source image.Image, quality int) error {
+	canvas := image.NewRGBA(source.Bounds())
+	draw.Draw(canvas, canvas.Rect, image.NewUniform(color.White), image.Point{}, draw.Src)
+	draw.Draw(canvas, canvas.Rect, source, canvas.Rect.Min, draw.Over)
+
+	file, err := os.Create(filePath)
+	if err != nil {
+		return err
+	}
+	return errors.Join(jpeg.Encode(file, canvas, &jpeg.Options{Quality: quality}), file.Close())
+}
