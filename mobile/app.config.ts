@@ -5,6 +5,8 @@ import { version } from './package.json';
 const APPLICATION_ID = 'al.zanat.app';
 const BRAND_COLOR = '#2456D6';
 const DARK_BACKGROUND_COLOR = '#0D1016';
+/** Optional. Without it, Android shows a job's area and a link instead of a map. */
+const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY;
 
 const PERMISSION_TEXTS = {
   en: {
@@ -58,6 +60,7 @@ const PLUGINS: ExpoConfig['plugins'] = [
   ],
   'expo-sqlite',
   ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+  ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
 ];
 
 /** Expo CLI sets NODE_ENV to "production" whenever it bundles for a release. */
@@ -100,5 +103,6 @@ export default function createAppConfig(): ExpoConfig {
       },
     },
     plugins: PLUGINS,
+    extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   };
 }

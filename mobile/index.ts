@@ -4,7 +4,9 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import type { Dependencies } from './src/dependencies';
+import { location } from './src/native/location';
 import { sharePdf } from './src/native/pdfSharing';
+import { getPinMapComponent } from './src/native/PinMap';
 import { secureStorage } from './src/native/secureStorage';
 import { createSqlExecutor } from './src/native/sqlite';
 
@@ -17,6 +19,8 @@ const dependencies: Dependencies = {
   apiUrl,
   secureStorage,
   executeSql: createSqlExecutor(),
+  location,
+  PinMap: getPinMapComponent(),
   sharePdf,
 };
 

@@ -1,5 +1,6 @@
 import { App } from '@zanat/mobile/App';
 import type { Dependencies } from '@zanat/mobile/src/dependencies';
+import { location } from '@zanat/mobile/src/native/location';
 import { createSqlExecutor } from '@zanat/mobile/src/native/sqlite';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
@@ -7,16 +8,21 @@ import { createElement } from 'react';
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
 import { sharePdf } from './standIns/pdfSharing';
+import { PinMap } from './standIns/PinMap';
 import { secureStorage } from './standIns/secureStorage';
+import { installSystemSettings } from './standIns/systemSettings';
 import { installTextInputState } from './standIns/textInputState';
 
 const dependencies: Dependencies = {
   apiUrl: getApiUrl(),
   secureStorage,
   executeSql: createSqlExecutor(),
+  location,
+  PinMap,
   sharePdf,
 };
 
 installAppearance();
+installSystemSettings();
 installTextInputState();
 registerRootComponent(() => createElement(App, { dependencies }));

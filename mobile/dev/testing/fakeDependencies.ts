@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import type { Dependencies, SecureStorage, SqlExecutor } from '../../src/dependencies';
+import { createFakeLocation } from './fakeLocation';
 
 /** One device. Pass the same value to a second render to simulate a restart. */
 export function createFakeDependencies(): Dependencies {
@@ -8,6 +9,8 @@ export function createFakeDependencies(): Dependencies {
     apiUrl: 'https://api.zanat.test',
     secureStorage: createMemoryStorage(),
     executeSql: createMemorySqlExecutor(),
+    location: createFakeLocation(),
+    PinMap: () => null,
     sharePdf: jest.fn(),
   };
 }

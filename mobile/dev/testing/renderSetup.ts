@@ -2,6 +2,7 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 import { i18n } from '../../src/i18n';
+import { useLocationStore } from '../../src/stores/locationStore';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { hideToast } from '../../src/stores/toastStore';
 import type { FakeApiServer } from './fakeApiServer';
@@ -14,6 +15,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   hideToast();
+  useLocationStore.setState(useLocationStore.getInitialState());
   usePreferencesStore.setState({ language: null, appearance: 'system' });
   await i18n.changeLanguage('en');
 });

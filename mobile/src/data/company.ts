@@ -9,6 +9,7 @@ import {
 import { readData, readOptionalData } from '../api/client';
 import type { Company, CompanyInput, JobCardPage } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
+import { getPositionParams } from '../stores/locationStore';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 
@@ -55,7 +56,7 @@ export function useCompanyJobs(companyId: string): PaginatedQuery<JobCardPage> {
     fetchPage: (cursor) =>
       readData(
         api.GET('/companies/{company_id}/jobs', {
-          params: { path: { company_id: companyId }, query: { cursor } },
+          params: { path: { company_id: companyId }, query: { ...getPositionParams(), cursor } },
         }),
       ),
   });

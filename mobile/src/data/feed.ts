@@ -1,6 +1,7 @@
 import { readData } from '../api/client';
 import type { JobCardPage, TradeId } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
+import { getPositionParams } from '../stores/locationStore';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 
@@ -13,7 +14,11 @@ export function useFeed(tradeId: TradeId | undefined): PaginatedQuery<JobCardPag
   return usePaginatedQuery({
     queryKey: [...queryKeys.feed, { tradeId }],
     fetchPage: (cursor) =>
-      readData(api.GET('/feed', { params: { query: { trade_id: tradeId, cursor } } })),
+      readData(
+        api.GET('/feed', {
+          params: { query: { ...getPositionParams(), trade_id: tradeId, cursor } },
+        }),
+      ),
     refetchOnWindowFocus: (query) => query.isStaleByTime(FOREGROUND_REFETCH_AGE_MS),
   });
 }

@@ -10,6 +10,7 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { readData } from '../api/client';
 import type { Job, JobCard } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
+import { getPositionParams } from '../stores/locationStore';
 import { findCachedJobCard } from './jobCache';
 import { queryKeys } from './queryKeys';
 
@@ -17,7 +18,12 @@ export function useJob(jobId: string): UseQueryResult<Job> {
   const api = useApiClient();
   return useQuery({
     queryKey: [...queryKeys.job, jobId],
-    queryFn: () => readData(api.GET('/jobs/{job_id}', { params: { path: { job_id: jobId } } })),
+    queryFn: () =>
+      readData(
+        api.GET('/jobs/{job_id}', {
+          params: { path: { job_id: jobId }, query: getPositionParams() },
+        }),
+      ),
   });
 }
 

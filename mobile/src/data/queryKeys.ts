@@ -7,6 +7,7 @@
  */
 export const queryKeys = {
   account: ['account'],
+  alerts: ['alerts'],
   application: ['application'],
   company: ['company'],
   companyJobs: ['companyJobs'],
@@ -19,12 +20,19 @@ export const queryKeys = {
   ownCompany: ['ownCompany'],
   profile: ['profile'],
   receivedApplications: ['receivedApplications'],
+  recentSearches: ['recentSearches'],
   savedJobs: ['savedJobs'],
+  search: ['search'],
   statusCounts: ['statusCounts'],
 } as const;
 
 /** The resources whose pages hold `JobCard` items. */
-export const JOB_CARD_LIST_KEYS = [queryKeys.companyJobs, queryKeys.feed, queryKeys.savedJobs];
+export const JOB_CARD_LIST_KEYS = [
+  queryKeys.companyJobs,
+  queryKeys.feed,
+  queryKeys.savedJobs,
+  queryKeys.search,
+];
 
 /** The resources whose pages hold the applications that the user received. */
 export const APPLICANT_LIST_KEYS = [queryKeys.jobApplications, queryKeys.receivedApplications];

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { readData } from '../api/client';
 import type { JobCard, JobCardPage } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
+import { getPositionParams } from '../stores/locationStore';
 import { showErrorToast } from '../stores/toastStore';
 import { updateCachedJob } from './jobCache';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
@@ -13,7 +14,10 @@ export function useSavedJobs(): PaginatedQuery<JobCardPage> {
   const api = useApiClient();
   return usePaginatedQuery({
     queryKey: queryKeys.savedJobs,
-    fetchPage: (cursor) => readData(api.GET('/me/saved-jobs', { params: { query: { cursor } } })),
+    fetchPage: (cursor) =>
+      readData(
+        api.GET('/me/saved-jobs', { params: { query: { ...getPositionParams(), cursor } } }),
+      ),
   });
 }
 

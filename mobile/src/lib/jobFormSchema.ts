@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { benefitValues, jobTypeValues } from '../api/schema';
+import { findCity } from './cities';
 import { readPayRange, type JobFormValues } from './jobFormValues';
-import { parsePay } from './pay';
+import { createOptionalPaySchema } from './paySchema';
+import { isNearCity, MAX_CITY_DISTANCE_KM } from './position';
 import { countCodePoints } from './text';
 import { createTextSchema } from './textSchema';
 
@@ -27,8 +29,7 @@ export function createJobFormSchema(t: TFunction): z.ZodType<JobFormValues, JobF
       type: z.enum(jobTypeValues),
       cityId: z.number(),
       area: createTextSchema(MAX_AREA_LENGTH, t),
-      lat: z.number().optional(),
-      lng: z.number().optional(),
+      mapPoint: z.object({ lat: z.number(), lng: z.number() }).nullable(),
       payMin: createOptionalPaySchema(t),
       payMax: createOptionalPaySchema(t),
       isNegotiable: z.boolean(),
@@ -40,6 +41,7 @@ export function createJobFormSchema(t: TFunction): z.ZodType<JobFormValues, JobF
     })
     .superRefine((values, context) => {
       const issues = [
+        ...listMapPointIssues(values, t),
         ...listPayOrderIssues(values, t),
         ...(values.isDraft ? [] : listPublishIssues(values, t)),
       ];
@@ -49,21 +51,16 @@ export function createJobFormSchema(t: TFunction): z.ZodType<JobFormValues, JobF
     });
 }
 
-function createOptionalPaySchema(t: TFunction): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .superRefine((text, context) => {
-      const result = parsePay(text);
-      if (text !== '' && !result.isValid) {
-        context.addIssue({ code: 'custom', message: t(`validation.pay.${result.cause}`) });
-      }
-    });
-}
-
 function listPayOrderIssues(values: JobFormValues, t: TFunction): Issue[] {
   const { pay_min: minimum = 0, pay_max: maximum = Infinity } = readPayRange(values);
   return minimum > maximum ? markBothAmounts(t('jobForm.errors.payReversed')) : [];
+}
+
+function listMapPointIssues({ mapPoint, cityId }: JobFormValues, t: TFunction): Issue[] {
+  const city = findCity(cityId);
+  return mapPoint && city && !isNearCity(mapPoint, city)
+    ? [['mapPoint', t('location.point.tooFar', { distanceKm: MAX_CITY_DISTANCE_KM })]]
+    : [];
 }
 
 function listPublishIssues(values: JobFormValues, t: TFunction): Issue[] {

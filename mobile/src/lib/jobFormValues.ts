@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Benefit, CityId, Company, Job, JobInput, JobType, TradeId } from '../api/schema';
 import { formatInteger } from './numberFormat';
 import { parsePay, type PayRange } from './pay';
+import { readPosition, type Position } from './position';
 
 export interface JobFormValues {
   /** Part of the values, so that a restored form resends under the same id. */
@@ -16,8 +17,7 @@ export interface JobFormValues {
   type: JobType;
   cityId: CityId;
   area: string;
-  lat?: number;
-  lng?: number;
+  mapPoint: Position | null;
   /** Both amounts are text, as typed. */
   payMin: string;
   payMax: string;
@@ -74,8 +74,7 @@ export function convertInputToValues(
     type: input.type ?? 'full',
     cityId: input.city_id ?? company.city_id,
     area: input.area,
-    lat: input.lat,
-    lng: input.lng,
+    mapPoint: readPosition(input),
     ...formatPayValues(input, t),
     isNegotiable: input.negotiable,
     benefits: input.benefits,
@@ -95,8 +94,8 @@ export function convertValuesToInput(values: JobFormValues): JobInput & Pick<Job
     type: values.type,
     city_id: values.cityId,
     area: values.area.trim(),
-    lat: values.lat,
-    lng: values.lng,
+    lat: values.mapPoint?.lat,
+    lng: values.mapPoint?.lng,
     ...readPayRange(values),
     negotiable: values.isNegotiable,
     benefits: values.benefits,

@@ -3,6 +3,7 @@ import { ExperienceEditorScreen } from '../screens/profile/ExperienceEditorScree
 import { JobPreferencesEditorScreen } from '../screens/profile/JobPreferencesEditorScreen';
 import { LanguagesEditorScreen } from '../screens/profile/LanguagesEditorScreen';
 import { SkillsEditorScreen } from '../screens/profile/SkillsEditorScreen';
+import { AlertResultsScreen } from '../screens/search/AlertResultsScreen';
 import { ApplicationDetailScreen } from '../screens/seeker/ApplicationDetailScreen';
 import { ApplyScreen } from '../screens/seeker/ApplyScreen';
 import { commonScreens } from './commonScreens';
@@ -13,6 +14,7 @@ export function SeekerStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SeekerTabs" component={SeekerTabs} />
+      <Stack.Screen name="AlertResults" component={AlertResultsScreen} />
       <Stack.Screen name="Apply" component={ApplyScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { FeedScreen } from '../screens/seeker/FeedScreen';
 import { MyJobsScreen } from '../screens/seeker/MyJobsScreen';
 import { useOpenPendingLink } from './linking';
@@ -21,6 +22,11 @@ export function SeekerTabs(): React.JSX.Element {
         name="Feed"
         component={FeedScreen}
         options={createTabOptions(t('feed.tab'), 'briefcase')}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={createTabOptions(t('search.title'), 'search')}
       />
       <Tab.Screen
         name="MyJobs"

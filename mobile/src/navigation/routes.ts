@@ -3,12 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApplicationStatus } from '../api/schema';
 
-export const MY_JOBS_SEGMENTS = ['applications', 'saved'] as const;
+export const MY_JOBS_SEGMENTS = ['applications', 'saved', 'alerts'] as const;
 
 export type MyJobsSegment = (typeof MY_JOBS_SEGMENTS)[number];
 
 export type SeekerTabParamList = {
   Feed: undefined;
+  Search: undefined;
   MyJobs: { segment: MyJobsSegment } | undefined;
   Profile: undefined;
 };
@@ -29,6 +30,7 @@ export type RootStackParamList = {
   ProfileSetup: undefined;
 
   SeekerTabs: NavigatorScreenParams<SeekerTabParamList> | undefined;
+  AlertResults: { alertId: string };
   Apply: { jobId: string };
   ApplicationDetail: { applicationId: string };
   /** With `applyJobId`, saving the CV continues to `Apply` for that job. */

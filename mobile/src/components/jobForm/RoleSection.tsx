@@ -59,6 +59,7 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
         <Controller
           control={control}
           name="cityId"
+          rules={{ deps: 'mapPoint' }}
           render={({ field }) => (
             <CityField {...field} label={t('jobForm.city')} style={styles.city} />
           )}

@@ -19,6 +19,8 @@ interface ChipProps extends Action {
   /** Shows a cross, and labels the chip as a button that removes it. */
   isRemovable?: boolean;
   isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
 }
 
 export function Chip({
@@ -29,6 +31,7 @@ export function Chip({
   isSelected = false,
   isRemovable = false,
   isDisabled = false,
+  accessibilityLabel = label,
 }: ChipProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,7 +40,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={isRemovable ? t('common.removeItem', { name: label }) : label}
+      aria-label={isRemovable ? t('common.removeItem', { name: label }) : accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -24,6 +24,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: Action;
+  secondaryAction?: Action;
 }
 
 export function EmptyState({
@@ -31,6 +32,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): React.JSX.Element {
   return (
     <View style={styles.container}>
@@ -49,6 +51,7 @@ export function EmptyState({
         </Text>
       ) : null}
       {action && <Button {...action} size="small" style={styles.button} />}
+      {secondaryAction && <Button {...secondaryAction} size="small" variant="plain" />}
     </View>
   );
 }

@@ -41,6 +41,8 @@ interface PaginatedListProps<Item> {
   errorTitle?: string;
   /** Scrolls with the items, inside the screen padding. It provides its own bottom spacing. */
   header?: ReactNode;
+  /** Follows the last item, so an empty list omits it. It provides its own top spacing. */
+  footer?: ReactNode;
   /** Scrolls above everything else at the full width, for a screen that starts with an image. */
   cover?: ReactNode;
   /** The default is the gap between cards. */
@@ -58,6 +60,7 @@ export function PaginatedList<Item extends { id: string }>({
   emptyState,
   errorTitle,
   header,
+  footer,
   cover,
   Separator = CardGap,
   onRefresh,
@@ -108,7 +111,12 @@ export function PaginatedList<Item extends { id: string }>({
         </View>
       }
       ListEmptyComponent={<View>{renderEmptyList()}</View>}
-      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponent={
+        <View>
+          <ListFooter query={query} />
+          {items.length > 0 && footer}
+        </View>
+      }
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -1,7 +1,7 @@
 export const myJobs = {
   tab: 'My jobs',
   title: 'My jobs',
-  segments: { applications: 'Applications', saved: 'Saved' },
+  segments: { applications: 'Applications', saved: 'Saved', alerts: 'Alerts' },
   browseJobs: 'Browse jobs',
   applications: {
     loadFailed: 'We couldn’t load your applications',

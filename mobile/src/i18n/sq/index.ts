@@ -1,3 +1,4 @@
+export { alerts } from './alerts';
 export { applicants } from './applicants';
 export { auth } from './auth';
 export { application } from './application';
@@ -11,7 +12,9 @@ export { feed } from './feed';
 export { format } from './format';
 export { job } from './job';
 export { jobForm } from './jobForm';
+export { location } from './location';
 export { profile } from './profile';
+export { search } from './search';
 export { settings } from './settings';
 export { skillSuggestions } from './skillSuggestions';
 export { myJobs } from './myJobs';

@@ -3,7 +3,7 @@ import type { myJobs as en } from '../en/myJobs';
 export const myJobs: typeof en = {
   tab: 'Të miat',
   title: 'Punët e mia',
-  segments: { applications: 'Aplikimet', saved: 'Të ruajtura' },
+  segments: { applications: 'Aplikimet', saved: 'Të ruajtura', alerts: 'Njoftimet' },
   browseJobs: 'Shiko punët',
   applications: {
     loadFailed: 'Nuk i ngarkuam dot aplikimet e tua',

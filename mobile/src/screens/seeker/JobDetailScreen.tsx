@@ -9,6 +9,7 @@ import { JobCover } from '../../components/job/JobCover';
 import { JobDetailBody, type PartialJob } from '../../components/job/JobDetailBody';
 import { JobDetailSkeleton, JobTextFallback } from '../../components/job/JobDetailFallback';
 import { JobFootnotes } from '../../components/job/JobFootnotes';
+import { JobMap } from '../../components/location/JobMap';
 import {
   Banner,
   CoverHeader,
@@ -79,6 +80,7 @@ function JobDetailContent({ job, jobQuery }: JobDetailContentProps): React.JSX.E
               navigation.navigate('CompanyProfile', { companyId: job.company.id })
             }
           >
+            {jobQuery.data && <JobMap job={jobQuery.data} />}
             {jobQuery.data ? <JobFootnotes job={job} /> : <JobTextFallback query={jobQuery} />}
           </JobDetailBody>
         </View>

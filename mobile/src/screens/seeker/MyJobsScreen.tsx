@@ -10,12 +10,14 @@ import {
   type SeekerTabParamList,
 } from '../../navigation/routes';
 import { SPACING } from '../../theme';
+import { AlertsSegment } from '../search/AlertsSegment';
 import { ApplicationsSegment } from './ApplicationsSegment';
 import { SavedJobsSegment } from './SavedJobsSegment';
 
 const CONTENT_BY_SEGMENT: Record<MyJobsSegment, ComponentType> = {
   applications: ApplicationsSegment,
   saved: SavedJobsSegment,
+  alerts: AlertsSegment,
 };
 
 export function MyJobsScreen({

@@ -4,6 +4,7 @@ import { ListGroup, Screen, ScreenScrollView, StackHeader } from '../../componen
 import { AboutRow } from './rows/AboutRow';
 import { AppearanceRow } from './rows/AppearanceRow';
 import { LanguageRow } from './rows/LanguageRow';
+import { LocationRow } from './rows/LocationRow';
 import { RoleSwitchRow } from './rows/RoleSwitchRow';
 import { SignOutRow } from './rows/SignOutRow';
 
@@ -20,6 +21,7 @@ export function SettingsScreen(): React.JSX.Element {
         <ListGroup>
           <LanguageRow />
           <AppearanceRow />
+          <LocationRow />
         </ListGroup>
         <ListGroup>
           <AboutRow />

@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Alert } from '../../api/schema';
+import { useLocale } from '../../hooks/useLocale';
+import { formatDayAndTime } from '../../lib/dateFormat';
+import { describeFilter } from '../../lib/searchFormat';
+import { SPACING } from '../../theme';
+import { Card, Divider, IconButton, IconTile, Switch, Text, Touchable } from '../ui';
+
+interface AlertCardProps {
+  alert: Alert;
+  onPress: () => void;
+  onToggle: () => void;
+  onDelete: () => void;
+}
+
+export function AlertCard({
+  alert,
+  onPress,
+  onToggle,
+  onDelete,
+}: AlertCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { title, details } = describeFilter(alert, useLocale(), t);
+
+  return (
+    <Card isPadded={false}>
+      <View style={styles.header}>
+        <Touchable onPress={onPress} style={styles.summary}>
+          <IconTile
+            icon={alert.active ? 'notifications' : 'notifications-off'}
+            tone={alert.active ? 'accent' : 'neutral'}
+          />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={3}>
+              {details}
+            </Text>
+          </View>
+        </Touchable>
+        <Switch label={t('alerts.toggle', { title })} value={alert.active} onChange={onToggle} />
+      </View>
+      <Divider />
+      <View style={styles.footer}>
+        <Text variant="caption" color="textMuted" style={styles.texts}>
+          {formatAlertStatus(alert, t)}
+        </Text>
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('alerts.delete', { title })}
+          onPress={onDelete}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function formatAlertStatus(alert: Alert, t: TFunction): string {
+  if (!alert.active) {
+    return t('alerts.inactive');
+  }
+  return alert.last_run_at
+    ? t('alerts.lastNotification', { time: formatDayAndTime(alert.last_run_at, t) })
+    : t('alerts.noNotifications');
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.card },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.card,
+    paddingRight: SPACING.xs,
+  },
+  texts: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.card,
+    paddingRight: SPACING.xs,
+  },
+});

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 250;
+
+/** Follows `value` once it has stopped changing, so that typing makes one request. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return debouncedValue;
+}

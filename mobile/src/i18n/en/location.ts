@@ -1,0 +1,42 @@
+export const location = {
+  title: 'Location',
+  current: 'Location: {{city}}',
+  sheetTitle: 'Jobs near you',
+  origin: {
+    device: 'Distances are measured from where you are. Employers never see your location.',
+    profile:
+      'Distances are measured from the centre of the city in your CV, {{city}}. Use your location to see what is closest to you. Employers never see it.',
+    none: 'Use your location or choose your city to see the jobs closest to you. Employers never see your location.',
+  },
+  permission: {
+    granted: 'Allowed while you use the app',
+    requestable: 'Off. Tap to allow',
+    blocked: 'Off. Allow it in your phone’s settings',
+  },
+  allow: 'Allow',
+  useMyLocation: 'Use my location',
+  update: 'Update my location',
+  chooseCity: 'Choose my city in the CV',
+  locating: 'Locating…',
+  denied: 'Zanat isn’t allowed to use your location.',
+  blocked: 'Location is off for Zanat. Allow it in your phone’s settings.',
+  unavailable: 'We couldn’t find you. Check that location is turned on.',
+  map: {
+    label: 'Map',
+    open: 'Open in maps',
+    openFailed: 'We couldn’t open a maps app.',
+    approximate: 'Approximate location',
+  },
+  point: {
+    label: 'Map point (optional)',
+    hint: 'Shows candidates how far the job is from them.',
+    choose: 'Choose on map',
+    title: 'Mark the workplace',
+    instruction: 'Tap the map where the job is.',
+    confirm: 'Use this point',
+    marked: 'Workplace marked',
+    fromCentre: '{{distance}} from the city centre',
+    remove: 'Remove the map point',
+    tooFar: 'Choose a point within {{distanceKm}} km of the job’s city.',
+  },
+};

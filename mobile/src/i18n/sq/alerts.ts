@@ -1,0 +1,26 @@
+import type { alerts as en } from '../en/alerts';
+
+export const alerts: typeof en = {
+  saveSearch: 'Ruaj si njoftim',
+  create: 'Krijo një njoftim',
+  createAnother: 'Krijo njoftim të ri',
+  newTitle: 'Njoftim i ri',
+  save: 'Ruaj njoftimin',
+  saved: 'Njoftimi u ruajt. Do të të lajmërojmë për punët e reja.',
+  isActive: 'Njoftimi është aktiv',
+  waiting: 'Do të të lajmërojmë kur të publikohet një punë e tillë.',
+  activateHint: 'Aktivizoje këtë njoftim që të mësosh për punët e reja.',
+  toggle: 'Njoftimi për {{title}}',
+  inactive: 'Joaktiv',
+  noNotifications: 'Ende pa njoftime',
+  lastNotification: 'Njoftimi i fundit: {{time}}',
+  delete: 'Fshi njoftimin për {{title}}',
+  deleteTitle: 'Të fshihet ky njoftim?',
+  deleteMessage: 'Nuk do të lajmërohesh më për punët e reja te “{{title}}”.',
+  deleted: 'Njoftimi u fshi',
+  loadFailed: 'Nuk i ngarkuam dot njoftimet e tua',
+  emptyTitle: 'Ende asnjë njoftim',
+  emptyMessage: 'Na thuaj çfarë pune kërkon dhe të lajmërojmë kur të publikohet.',
+  missing: 'Ky njoftim është fshirë',
+  showAll: 'Shiko njoftimet e mia',
+};
