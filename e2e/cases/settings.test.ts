@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createSeeker, expect, readData, test } from '../harness';
+import { createEmployer, createSeeker, expect, readData, test } from '../harness';
 
 async function openSetting(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -33,4 +33,15 @@ test('signing out returns to the sign-in screen', async ({ server, openApp }) =>
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByLabel('Phone number')).toBeVisible();
+});
+
+test('the role switch replaces the tabs', async ({ server, openApp }) => {
+  const page = await openApp(await createEmployer(server));
+  await page.getByRole('tab', { name: 'Company' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+
+  await page.getByRole('button', { name: 'Switch to job seeker' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Company' })).toBeHidden();
 });

@@ -5,6 +5,7 @@ import type { PdfDocument } from '../dependencies';
 import { getCityName } from './cities';
 import { CV_DOCUMENT_STYLE, PAGE_MARGIN_PT } from './cvDocumentStyle';
 import { formatExperiencePeriod, formatLanguage } from './cvFormat';
+import { formatMonth } from './dateFormat';
 import { formatPhoneNumber } from './phone';
 import { joinDetails } from './text';
 import { getTradeName } from './trades';
@@ -98,7 +99,7 @@ function renderExperienceSection(experiences: Experience[], t: TFunction): strin
         <h3>${escapeHtml(experience.title)}</h3>
         <p class="detail">${escapeHtml(experience.employer)}</p>
       </div>
-      <p class="detail">${formatExperiencePeriod(experience, t)}</p>
+      <p class="detail">${formatExperiencePeriod(experience, t, formatMonth)}</p>
     </li>`,
   );
   return `<section>

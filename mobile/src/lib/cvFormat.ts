@@ -17,10 +17,15 @@ export function formatAgeAndCity(cv: CvSnapshot, t: TFunction, locale: Locale): 
   ]);
 }
 
-/** "May 2025 – Oct 2026" or "May 2025 – present". */
-export function formatExperiencePeriod(experience: Experience, t: TFunction): string {
-  const end = experience.end_month ? formatShortMonth(experience.end_month, t) : t('cv.present');
-  return `${formatShortMonth(experience.start_month, t)} – ${end}`;
+/** "May 2025 – Oct 2026" or "May 2025 – present". A line can break only after the dash. */
+export function formatExperiencePeriod(
+  { start_month, end_month }: Experience,
+  t: TFunction,
+  formatMonth = formatShortMonth,
+): string {
+  const start = `${formatMonth(start_month, t)} –`;
+  const end = end_month ? formatMonth(end_month, t) : t('cv.present');
+  return [start, end].map((text) => text.replaceAll(' ', '\u00A0')).join(' ');
 }
 
 /** "English · fluent". */

@@ -1,4 +1,4 @@
-import { extractSignInCode } from './signInForm';
+import { extractSignInCode, formatPhoneInput } from './signInForm';
 
 it.each([
   ['481', '481'],
@@ -8,4 +8,12 @@ it.each([
   ['abc', ''],
 ])('extractSignInCode reads "%s" as "%s"', (text, expected) => {
   expect(extractSignInCode(text)).toBe(expected);
+});
+
+it.each([
+  ['0692123456', '69\u00A0212\u00A03456'],
+  ['+355 (0) 69 21 23 456', '69\u00A0212\u00A03456'],
+  ['069212', '069212'],
+])('formatPhoneInput shows "%s" as "%s"', (text, expected) => {
+  expect(formatPhoneInput(text)).toBe(expected);
 });

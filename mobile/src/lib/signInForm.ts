@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { parsePhoneNumber } from './phone';
+import { COUNTRY_CALLING_CODE, formatPhoneNumber, parsePhoneNumber } from './phone';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -9,6 +9,15 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export function extractSignInCode(text: string): string {
   const completeCode = /\b\d{6}\b/.exec(text)?.[0];
   return completeCode ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/** Groups a complete number and drops its prefixes, which the field shows. Other text is kept. */
+export function formatPhoneInput(text: string): string {
+  const result = parsePhoneNumber(text);
+  if (!result.isValid) {
+    return text;
+  }
+  return formatPhoneNumber(result.value).replace(COUNTRY_CALLING_CODE, '').trim();
 }
 
 /** The output's `phone` is in E.164. */

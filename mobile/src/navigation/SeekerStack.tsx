@@ -1,3 +1,4 @@
+import { CompanySetupScreen } from '../screens/company/CompanySetupScreen';
 import { CvEditorScreen } from '../screens/profile/CvEditorScreen';
 import { ExperienceEditorScreen } from '../screens/profile/ExperienceEditorScreen';
 import { JobPreferencesEditorScreen } from '../screens/profile/JobPreferencesEditorScreen';
@@ -24,6 +25,7 @@ export function SeekerStack(): React.JSX.Element {
         <Stack.Screen name="LanguagesEditor" component={LanguagesEditorScreen} />
         <Stack.Screen name="SkillsEditor" component={SkillsEditorScreen} />
       </Stack.Group>
+      <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -21,7 +21,7 @@ export function SeekerTabs(): React.JSX.Element {
       <Tab.Screen
         name="Feed"
         component={FeedScreen}
-        options={createTabOptions(t('feed.tab'), 'briefcase')}
+        options={createTabOptions(t('tabs.jobs'), 'briefcase')}
       />
       <Tab.Screen
         name="Search"
@@ -31,7 +31,7 @@ export function SeekerTabs(): React.JSX.Element {
       <Tab.Screen
         name="MyJobs"
         component={MyJobsScreen}
-        options={createTabOptions(t('myJobs.tab'), 'bookmark')}
+        options={createTabOptions(t('tabs.myJobs'), 'bookmark')}
       />
       <Tab.Screen
         name="Profile"

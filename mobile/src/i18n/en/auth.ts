@@ -12,7 +12,7 @@ export const auth = {
     label: '6-digit code',
     checking: 'Checking the code',
     resend: 'Send a new code',
-    resendIn: 'New code in {{duration}}',
+    resendIn: 'You can ask for a new code in {{duration}}.',
     resent: 'We sent you a new code.',
     locked: 'The code was wrong 5 times.',
   },

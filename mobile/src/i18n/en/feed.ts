@@ -1,5 +1,4 @@
 export const feed = {
-  tab: 'Jobs',
   title: 'Jobs for you',
   allTrades: 'For you',
   loadFailed: 'We couldn’t load the jobs',

@@ -1,5 +1,4 @@
 export const myJobs = {
-  tab: 'My jobs',
   title: 'My jobs',
   segments: { applications: 'Applications', saved: 'Saved', alerts: 'Alerts' },
   browseJobs: 'Browse jobs',

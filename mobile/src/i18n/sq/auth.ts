@@ -3,7 +3,7 @@ import type { auth as en } from '../en/auth';
 export const auth: typeof en = {
   phone: {
     title: 'Gjej punë afër teje',
-    subtitle: 'Hyr me numrin e telefonit. Pa fjalëkalim, gjithmonë falas.',
+    subtitle: 'Hyr me numrin e telefonit. Pa fjalëkalim, gjithmonë\u00A0falas.',
     label: 'Numri i telefonit',
     sendCode: 'Dërgo kodin',
   },
@@ -14,7 +14,7 @@ export const auth: typeof en = {
     label: 'Kodi me 6 shifra',
     checking: 'Po kontrollojmë kodin',
     resend: 'Dërgo kod të ri',
-    resendIn: 'Kod i ri pas {{duration}}',
+    resendIn: 'Mund të kërkosh një kod të ri pas {{duration}}.',
     resent: 'Të dërguam një kod të ri.',
     locked: 'Kodi u shkrua gabim 5 herë.',
   },

@@ -1,7 +1,6 @@
 import type { feed as en } from '../en/feed';
 
 export const feed: typeof en = {
-  tab: 'Punë',
   title: 'Punë për ty',
   allTrades: 'Për ty',
   loadFailed: 'Nuk i ngarkuam dot punët',

@@ -1,7 +1,6 @@
 import type { myJobs as en } from '../en/myJobs';
 
 export const myJobs: typeof en = {
-  tab: 'Të miat',
   title: 'Punët e mia',
   segments: { applications: 'Aplikimet', saved: 'Të ruajtura', alerts: 'Njoftimet' },
   browseJobs: 'Shiko punët',

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/ApiError';
 import { RetryCountdownBanner } from '../../components/auth/RetryCountdownBanner';
-import { Banner, Button, FormTextField } from '../../components/ui';
+import { Banner, Button, TextField } from '../../components/ui';
 import { useRequestSignInCode } from '../../data/auth';
 import { useCountdown } from '../../hooks/useCountdown';
 import { getErrorMessage } from '../../lib/errorMessage';
 import { COUNTRY_CALLING_CODE } from '../../lib/phone';
-import { createPhoneFormSchema } from '../../lib/signInForm';
+import { createPhoneFormSchema, formatPhoneInput } from '../../lib/signInForm';
 import { getPendingPhone, useSignInStore } from '../../stores/signInStore';
 
 export function PhoneForm(): React.JSX.Element {
@@ -22,6 +22,7 @@ export function PhoneForm(): React.JSX.Element {
     resolver: zodResolver(createPhoneFormSchema(t)),
     defaultValues: { phone: '' },
   });
+  const { field, fieldState } = useController({ control, name: 'phone' });
 
   const isRateLimited = getErrorCode(requestCode.error) === 'rate_limited';
   const hasFailed = requestCode.isError && !isRateLimited;
@@ -40,9 +41,10 @@ export function PhoneForm(): React.JSX.Element {
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="phone"
+      <TextField
+        value={field.value}
+        onChangeText={(text) => field.onChange(formatPhoneInput(text))}
+        error={fieldState.error?.message}
         label={t('auth.phone.label')}
         prefix={COUNTRY_CALLING_CODE}
         placeholder="69 123 4567"

@@ -1,30 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { getErrorCode } from '../../api/ApiError';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { RetryCountdownBanner } from '../../components/auth/RetryCountdownBanner';
-import {
-  Banner,
-  Button,
-  FieldError,
-  Screen,
-  StackHeader,
-  Text,
-  TextLink,
-} from '../../components/ui';
-import { useRequestSignInCode, useVerifySignInCode } from '../../data/auth';
+import { Banner, FieldError, Screen, StackHeader, Text, TextLink } from '../../components/ui';
+import { useVerifySignInCode } from '../../data/auth';
+import { useColors } from '../../hooks/useColors';
 import { useCountdown } from '../../hooks/useCountdown';
-import { formatCountdown } from '../../lib/dateFormat';
 import { getErrorMessage } from '../../lib/errorMessage';
 import { formatPhoneNumber } from '../../lib/phone';
 import { SIGN_IN_CODE_LENGTH } from '../../lib/signInForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useSignInStore } from '../../stores/signInStore';
-import { showErrorToast, showToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
+import { ResendCodeButton } from './ResendCodeButton';
 
 function isCodeRejection(error: unknown): boolean {
   return ['code_incorrect', 'code_expired'].includes(getErrorCode(error));
@@ -36,10 +28,9 @@ export function SignInCodeScreen({
 }: RootScreenProps<'SignInCode'>): React.JSX.Element {
   const { phone } = route.params;
   const { t } = useTranslation();
+  const colors = useColors();
   const [code, setCode] = useState('');
   const verifyCode = useVerifySignInCode(phone);
-  const requestCode = useRequestSignInCode();
-  const resendSeconds = useCountdown(useSignInStore((state) => state.resendAtMs));
   const lockSeconds = useCountdown(useSignInStore((state) => state.lockedUntilMs));
 
   const isLocked = lockSeconds > 0;
@@ -57,26 +48,19 @@ export function SignInCodeScreen({
     });
   }
 
+  function resetCode(nextCode: string): void {
+    setCode(nextCode);
+    verifyCode.reset();
+  }
+
   function changeCode(nextCode: string): void {
     if (verifyCode.isPending || nextCode === code) {
       return;
     }
-    setCode(nextCode);
-    verifyCode.reset();
+    resetCode(nextCode);
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
       submitCode(nextCode);
     }
-  }
-
-  function resendCode(): void {
-    requestCode.mutate(phone, {
-      onSuccess: () => {
-        setCode('');
-        verifyCode.reset();
-        showToast(t('auth.code.resent'));
-      },
-      onError: showErrorToast,
-    });
   }
 
   return (
@@ -117,18 +101,10 @@ export function SignInCodeScreen({
             remainingSeconds={lockSeconds}
           />
         )}
-        <Button
-          variant="secondary"
-          label={
-            resendSeconds > 0 && !isLocked
-              ? t('auth.code.resendIn', { duration: formatCountdown(resendSeconds, t) })
-              : t('auth.code.resend')
-          }
-          isDisabled={(resendSeconds > 0 || isLocked) && !verifyCode.isPending}
-          isSubmitting={requestCode.isPending || verifyCode.isPending}
-          accessibilityLabel={verifyCode.isPending ? t('auth.code.checking') : undefined}
-          onPress={resendCode}
-        />
+        {verifyCode.isPending && (
+          <ActivityIndicator aria-label={t('auth.code.checking')} color={colors.accent} />
+        )}
+        <ResendCodeButton phone={phone} isLocked={isLocked} onSent={() => resetCode('')} />
       </KeyboardAwareScrollView>
     </Screen>
   );

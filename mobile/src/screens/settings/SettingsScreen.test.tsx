@@ -32,13 +32,23 @@ async function selectAlbanian() {
 }
 
 describe('SettingsScreen', () => {
-  it('adds the other role to the account and activates it', async () => {
-    const { store } = await renderScreen(SettingsScreen, { user });
+  it('adds the seeker role to an employer’s account and activates it', async () => {
+    const { store } = await renderScreen(SettingsScreen, {
+      user: { ...user, roles: ['employer'] },
+    });
+
+    fireEvent.press(screen.getByText('Switch to job seeker'));
+
+    const expected = { activeRole: 'seeker', user: { roles: ['employer', 'seeker'] } };
+    await waitFor(() => expect(store.getState().session).toMatchObject(expected));
+  });
+
+  it('sends a first-time employer to company setup', async () => {
+    const { getCurrentRoute } = await renderScreen(SettingsScreen, { user });
 
     fireEvent.press(screen.getByText('Switch to employer'));
 
-    const expected = { activeRole: 'employer', user: { roles: ['seeker', 'employer'] } };
-    await waitFor(() => expect(store.getState().session).toMatchObject(expected));
+    expect(getCurrentRoute()).toMatchObject({ name: 'CompanySetup' });
   });
 
   it('stores the chosen language in the account', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -11,7 +12,18 @@ export function RoleSwitchRow(): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
   const switchRole = useSwitchRole();
-  const otherRole = useSession().activeRole === 'seeker' ? 'employer' : 'seeker';
+  const navigation = useNavigation();
+  const { user, activeRole } = useSession();
+  const otherRole = activeRole === 'seeker' ? 'employer' : 'seeker';
+
+  function activateOtherRole(): void {
+    if (user.roles.includes('employer')) {
+      switchRole.mutate(otherRole, { onError: showErrorToast });
+    } else {
+      // Company setup adds and activates the employer role when it ends.
+      navigation.navigate('CompanySetup');
+    }
+  }
 
   return (
     <ListRow
@@ -19,11 +31,7 @@ export function RoleSwitchRow(): React.JSX.Element {
       title={t(`settings.switchTo.${otherRole}.title`)}
       subtitle={t(`settings.switchTo.${otherRole}.description`)}
       trailing={switchRole.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
-      onPress={
-        switchRole.isPending
-          ? undefined
-          : () => switchRole.mutate(otherRole, { onError: showErrorToast })
-      }
+      onPress={switchRole.isPending ? undefined : activateOtherRole}
     />
   );
 }
