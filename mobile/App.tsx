@@ -13,6 +13,8 @@ import { useBundledFonts } from './src/hooks/useBundledFonts';
 import { useActiveColorScheme } from './src/hooks/useColors';
 import { useLinkListener } from './src/navigation/linking';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { NotificationPromptSheet } from './src/notifications/NotificationPromptSheet';
+import { useNotificationTapListener } from './src/notifications/taps';
 import { SessionEffects } from './src/session/SessionEffects';
 import { useSessionLoader } from './src/session/useSessionLoader';
 
@@ -24,6 +26,7 @@ export function App({ dependencies }: { dependencies: Dependencies }): React.JSX
   const isReady = areFontsReady && arePreferencesReady && sessionLoad.status !== 'loading';
 
   useLinkListener();
+  useNotificationTapListener(dependencies.notifier);
   useEffect(() => observeDeviceState(dependencies.apiUrl), [dependencies.apiUrl]);
   useEffect(() => {
     if (isReady) {
@@ -45,6 +48,7 @@ export function App({ dependencies }: { dependencies: Dependencies }): React.JSX
             <SessionEffects />
             <BottomSheetModalProvider>
               <RootNavigator />
+              <NotificationPromptSheet />
             </BottomSheetModalProvider>
           </SessionProvider>
         </ErrorBoundary>

@@ -4,11 +4,14 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import type { Dependencies } from './src/dependencies';
+import { registerBackgroundTask } from './src/native/backgroundTask';
 import { location } from './src/native/location';
+import { createNotifier } from './src/native/notifier';
 import { sharePdf } from './src/native/pdfSharing';
 import { getPinMapComponent } from './src/native/PinMap';
 import { secureStorage } from './src/native/secureStorage';
 import { createSqlExecutor } from './src/native/sqlite';
+import { receivePushesInBackground } from './src/notifications/PushReceiver';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -21,8 +24,10 @@ const dependencies: Dependencies = {
   executeSql: createSqlExecutor(),
   location,
   PinMap: getPinMapComponent(),
+  notifier: createNotifier(),
   sharePdf,
 };
 
+void registerBackgroundTask(() => receivePushesInBackground(dependencies));
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -7,6 +7,7 @@ import { createElement } from 'react';
 
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
+import { notifier } from './standIns/notifier';
 import { sharePdf } from './standIns/pdfSharing';
 import { PinMap } from './standIns/PinMap';
 import { secureStorage } from './standIns/secureStorage';
@@ -19,6 +20,7 @@ const dependencies: Dependencies = {
   executeSql: createSqlExecutor(),
   location,
   PinMap,
+  notifier,
   sharePdf,
 };
 

@@ -14,11 +14,17 @@ export function createContextOptions(
     throw new Error('PREVIEW_URL is not set; the global setup did not run');
   }
 
-  const localStorage = [{ name: 'preview.apiUrl', value: server.apiUrl }];
+  const localStorage = [
+    { name: 'preview.apiUrl', value: server.apiUrl },
+    { name: 'preview.notificationPermission', value: 'blocked' },
+  ];
   if (user) {
     const activeRole = user.session.user.roles[0] ?? null;
     const session: StoredSession = { ...user.session, activeRole };
-    localStorage.push({ name: 'secureStorage.session', value: JSON.stringify(session) });
+    localStorage.push(
+      { name: 'secureStorage.session', value: JSON.stringify(session) },
+      { name: 'secureStorage.deviceToken', value: user.deviceToken },
+    );
   }
   return {
     baseURL: previewUrl,

@@ -5,6 +5,7 @@ export * from './control';
 export { test } from './fixtures';
 export * from './jobForm';
 export * from './jobs';
+export * from './notifications';
 export * from './referenceIds';
 export { saveScreenshot } from './screenshot';
 export type { ServerProcess } from './serverProcess';

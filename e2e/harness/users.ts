@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import type {
   Company,
@@ -24,6 +24,8 @@ export interface TestUser {
   server: ServerProcess;
   session: Session;
   api: ApiClient;
+  /** Registered at sign-in, as the app does, so a notification is queued before a page opens. */
+  deviceToken: string;
 }
 
 export interface TestEmployer extends TestUser {
@@ -42,7 +44,9 @@ export async function signInUser(server: ServerProcess, phone: string): Promise<
     publicApi.POST('/auth/verify', { body: { phone, code, locale: 'en' } }),
   );
   const api = createApiClient(server.apiUrl, session.token);
-  return { id: session.user.id, server, session, api };
+  const deviceToken = randomUUID();
+  await api.PUT('/me/devices/{device_token}', { params: { path: { device_token: deviceToken } } });
+  return { id: session.user.id, server, session, api, deviceToken };
 }
 
 /** Creates an account that has `role`, but no CV and no company. */

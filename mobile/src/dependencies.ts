@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { NotificationPayload } from './api/schema';
 import type { Position } from './lib/position';
 
 /** Small secrets, encrypted at rest. */
@@ -41,6 +42,30 @@ export interface PinMapProps {
   onPinChange?: (pin: Position) => void;
 }
 
+export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
+
+/** What a notification carries, and a tap on it reports. */
+export type NotificationData = { pushId: string; userId: string; payload: NotificationPayload };
+
+export interface LocalNotification {
+  /** A notification replaces a shown one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
+/** The system's notifications. */
+export interface Notifier {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  dismissNotification: (id: string) => Promise<void>;
+  dismissAllNotifications: () => Promise<void>;
+  /** Also reports the tap that launched the app, possibly twice. Returns the unsubscribe function. */
+  subscribeToTaps: (listener: (data: NotificationData) => void) => () => void;
+}
+
 /** The settings and device services that an entry point hands to the app. */
 export interface Dependencies {
   apiUrl: string;
@@ -49,6 +74,7 @@ export interface Dependencies {
   location: LocationService;
   /** A map that fills its parent, or null on a device that cannot show one. */
   PinMap: ComponentType<PinMapProps> | null;
+  notifier: Notifier;
   /** Renders the document on A4 pages and opens the share sheet. */
   sharePdf: (document: PdfDocument) => Promise<void>;
 }

@@ -24,9 +24,43 @@
       textarea {
         outline: none;
       }
+      /* As on a phone: a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      /* The system's notification banners, which standIns/notifier.ts fills. */
+      #notifications {
+        position: fixed;
+        inset: 8px 8px auto;
+        display: grid;
+        gap: 6px;
+        color: #fff;
+        font:
+          14px/19px Inter_400Regular,
+          sans-serif;
+      }
+      #notifications div {
+        display: flex;
+        border-radius: 20px;
+        background: #2c2f36;
+        box-shadow: 0 6px 20px rgb(0 0 0 / 30%);
+      }
+      #notifications button {
+        all: unset;
+        padding: 12px 16px;
+        cursor: pointer;
+      }
+      #notifications button:first-child {
+        flex: 1;
+        overflow-wrap: anywhere;
+      }
+      #notifications strong {
+        display: block;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <div id="notifications" role="log" aria-label="System banners"></div>
   </body>
 </html>

@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { Dependencies, SecureStorage, SqlExecutor } from '../../src/dependencies';
 import { createFakeLocation } from './fakeLocation';
+import { FakeNotifier } from './fakeNotifier';
 
 /** One device. Pass the same value to a second render to simulate a restart. */
 export function createFakeDependencies(): Dependencies {
@@ -11,6 +12,7 @@ export function createFakeDependencies(): Dependencies {
     executeSql: createMemorySqlExecutor(),
     location: createFakeLocation(),
     PinMap: () => null,
+    notifier: new FakeNotifier(),
     sharePdf: jest.fn(),
   };
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { resetWebSocket } from './fakeSocketServer';
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
   ...jest.requireActual<object>('./bottomSheetMock'),
@@ -41,6 +43,7 @@ for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFo
 }
 
 beforeEach(async () => {
+  resetWebSocket();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   await AsyncStorage.clear();

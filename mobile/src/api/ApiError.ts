@@ -42,7 +42,7 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
 
-function createProblemError(problem: Problem): ApiError {
+export function createProblemError(problem: Problem): ApiError {
   // A newer server can send a code for which this build has no translation.
   const code = errorCodeValues.includes(problem.code) ? problem.code : 'internal_error';
   return new ApiError(code, {

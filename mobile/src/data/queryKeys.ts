@@ -11,9 +11,11 @@ export const queryKeys = {
   application: ['application'],
   company: ['company'],
   companyJobs: ['companyJobs'],
+  conversation: ['conversation'],
   employerJobs: ['employerJobs'],
   feed: ['feed'],
   hiringSummary: ['hiringSummary'],
+  inbox: ['inbox'],
   job: ['job'],
   jobApplications: ['jobApplications'],
   ownApplications: ['ownApplications'],
@@ -24,6 +26,7 @@ export const queryKeys = {
   savedJobs: ['savedJobs'],
   search: ['search'],
   statusCounts: ['statusCounts'],
+  unreadCounts: ['unreadCounts'],
 } as const;
 
 /** The resources whose pages hold `JobCard` items. */

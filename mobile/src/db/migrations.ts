@@ -44,4 +44,15 @@ export const MIGRATIONS: Migration[] = [
       )`,
     ],
   },
+  {
+    version: 4,
+    statements: [
+      `CREATE TABLE message_histories (
+        user_id TEXT NOT NULL,
+        chat_key TEXT NOT NULL,
+        history TEXT NOT NULL,
+        PRIMARY KEY (user_id, chat_key)
+      )`,
+    ],
+  },
 ];

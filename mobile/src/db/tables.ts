@@ -26,8 +26,14 @@ export const formSnapshots = sqliteTable('form_snapshots', {
   formValues: text('form_values', { mode: 'json' }).notNull(),
 });
 
+export const messageHistories = sqliteTable('message_histories', {
+  userId: text('user_id').notNull(),
+  chatKey: text('chat_key').notNull(),
+  history: text('history', { mode: 'json' }).notNull(),
+});
+
 /** Copies of server data. A user's rows are erased when their session ends for any reason. */
-export const CACHE_TABLES = [cachedQueries];
+export const CACHE_TABLES = [cachedQueries, messageHistories];
 
 /** Input that exists only on this device. It outlives an expired session, but not a sign-out. */
 export const UNSENT_INPUT_TABLES = [outboxItems, formSnapshots];

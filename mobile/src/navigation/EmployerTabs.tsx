@@ -2,11 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenTappedNotification } from '../notifications/taps';
+import { InboxScreen } from '../screens/chat/InboxScreen';
 import { OwnCompanyScreen } from '../screens/company/OwnCompanyScreen';
 import { EmployerJobsScreen } from '../screens/employer/EmployerJobsScreen';
 import { useOpenPendingLink } from './linking';
 import type { EmployerTabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
+import { useInboxTabOptions } from './useInboxTabOptions';
 
 const Tab = createBottomTabNavigator<EmployerTabParamList>();
 
@@ -14,7 +17,9 @@ export function EmployerTabs(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabBarOptions = useTabBarOptions();
+  const inboxOptions = useInboxTabOptions('employer');
   useOpenPendingLink();
+  useOpenTappedNotification('employer');
 
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
@@ -35,6 +40,7 @@ export function EmployerTabs(): React.JSX.Element {
       >
         {() => null}
       </Tab.Screen>
+      <Tab.Screen name="Inbox" component={InboxScreen} options={inboxOptions} />
       <Tab.Screen
         name="OwnCompany"
         component={OwnCompanyScreen}

@@ -1,6 +1,8 @@
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { CompanyProfileScreen } from '../screens/company/CompanyProfileScreen';
 import { JobDetailScreen } from '../screens/seeker/JobDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Stack } from './Stack';
 
@@ -9,7 +11,9 @@ export const commonScreens = (
   <Stack.Group>
     <Stack.Screen name="JobDetail" component={JobDetailScreen} />
     <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+    <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
   </Stack.Group>
 );

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApplicationStatus } from '../api/schema';
+import type { ChatAddress, ChatHeading } from '../lib/chat';
 
 export const MY_JOBS_SEGMENTS = ['applications', 'saved', 'alerts'] as const;
 
@@ -11,6 +12,7 @@ export type SeekerTabParamList = {
   Feed: undefined;
   Search: undefined;
   MyJobs: { segment: MyJobsSegment } | undefined;
+  Inbox: undefined;
   Profile: undefined;
 };
 
@@ -18,6 +20,7 @@ export type EmployerTabParamList = {
   EmployerJobs: undefined;
   /** Never focused: its button opens `JobForm` above the tabs. */
   Post: undefined;
+  Inbox: undefined;
   OwnCompany: undefined;
 };
 
@@ -51,7 +54,10 @@ export type RootStackParamList = {
 
   JobDetail: { jobId: string };
   CompanyProfile: { companyId: string };
+  /** `heading` is shown until the conversation is loaded, so a chat can be started offline. */
+  Chat: ChatAddress & { heading?: ChatHeading };
   Settings: undefined;
+  NotificationSettings: undefined;
   About: undefined;
 };
 

@@ -1,5 +1,6 @@
 import type { ApiErrorCode } from '../api/ApiError';
 import type { FieldError, JobCard, JobInput, TradeId } from '../api/schema';
+import type { ChatAddress, ChatHeading } from '../lib/chat';
 
 export interface ApplicationPayload {
   /** Generated on the device. */
@@ -18,10 +19,19 @@ export interface JobPayload {
   shouldPublish: boolean;
 }
 
+export interface MessagePayload extends ChatAddress {
+  /** Generated on the device. */
+  messageId: string;
+  body: string;
+  /** Lets the inbox show a conversation before its first message is sent. */
+  heading: ChatHeading;
+}
+
 /** The payload of each item kind. Payloads are stored as JSON. */
 export interface OutboxPayloads {
   application: ApplicationPayload;
   job: JobPayload;
+  message: MessagePayload;
 }
 
 export type OutboxKind = keyof OutboxPayloads;

@@ -4,12 +4,19 @@ import { createApiClient, type ApiClient } from '../api/client';
 import type { Session } from '../api/schema';
 import { createQueryClient, startCachePersistence } from '../data/queryClient';
 import type { Database } from '../db/database';
+import { MessageStorage } from '../db/messageStorage';
 import { OutboxStorage } from '../db/outboxStorage';
 import { QueryPersister } from '../db/queryPersister';
 import type { Dependencies } from '../dependencies';
+import { PushReceiver } from '../notifications/PushReceiver';
 import { createApplicationSender } from '../outbox/applicationSender';
 import { createJobSender } from '../outbox/jobSender';
+import { createMessageSender } from '../outbox/messageSender';
 import { Outbox } from '../outbox/Outbox';
+import { RetryingTask } from '../outbox/RetryingTask';
+import { MessageCache } from '../realtime/MessageCache';
+import { handleServerEvent } from '../realtime/serverEvents';
+import { SocketClient } from '../realtime/SocketClient';
 
 /**
  * Everything that holds one user's token or data. Each session gets new instances, so a late
@@ -20,6 +27,9 @@ export interface UserServices {
   database: Database;
   queryClient: QueryClient;
   outbox: Outbox;
+  socket: SocketClient;
+  messageCache: MessageCache;
+  pushReceiver: PushReceiver;
   /** Aborts requests and stops all background work. Stored data is left as it is. */
   dispose: () => void;
 }
@@ -51,18 +61,33 @@ export async function startUserServices({
     new QueryPersister(database, user.id),
   );
 
-  const outbox = new Outbox(new OutboxStorage(database, user.id), {
+  const messageCache = new MessageCache(api, new MessageStorage(database, user.id));
+  const pushReceiver = new PushReceiver(dependencies, api, user.id);
+  const pushTask = new RetryingTask(() => pushReceiver.receivePushes());
+  const socket = new SocketClient({
+    apiUrl: dependencies.apiUrl,
+    token,
+    onEvent: (event) => handleServerEvent(event, { queryClient, messageCache, outbox, pushTask }),
+    onUnauthenticated,
+  });
+
+  const outbox: Outbox = new Outbox(new OutboxStorage(database, user.id), {
     application: createApplicationSender(api, queryClient),
     job: createJobSender(api, queryClient),
+    message: createMessageSender(socket, messageCache),
   });
   await outbox.start();
+  socket.start();
 
   function dispose(): void {
     outbox.stop();
+    socket.stop();
+    pushTask.stop();
+    messageCache.stop();
     stopCachePersistence();
     abortController.abort();
     queryClient.clear();
   }
 
-  return { api, database, queryClient, outbox, dispose };
+  return { api, database, queryClient, outbox, socket, messageCache, pushReceiver, dispose };
 }

@@ -31,7 +31,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 /** Opens the local database and resumes the stored session, if any. It needs no connection. */
 export async function loadSessionStore(dependencies: Dependencies): Promise<SessionStore> {
-  const { apiUrl, secureStorage, executeSql } = dependencies;
+  const { apiUrl, secureStorage, executeSql, notifier } = dependencies;
   const database = await openDatabase(executeSql);
   // Each transition has several asynchronous steps, which must not interleave with another's.
   const mutex = new Mutex();
@@ -71,6 +71,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     await deleteStoredSession(secureStorage);
     services?.dispose();
     store.setState({ session: null, services: null });
+    void notifier.dismissAllNotifications();
     void revokeToken(apiUrl, session.token);
     await deleteUserRows(database, [...UNSENT_INPUT_TABLES, ...CACHE_TABLES], session.user.id);
   }
@@ -82,6 +83,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     }
     services?.dispose();
     store.setState({ session: null, services: null, hasExpired: true });
+    void notifier.dismissAllNotifications();
     await deleteStoredSession(secureStorage);
     await deleteUserRows(database, CACHE_TABLES, session.user.id);
   }

@@ -4,6 +4,7 @@ import type { Application } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
 import { isAwaitingDecision } from '../../lib/stageChanges';
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
+import { MessageApplicantButton } from '../chat/MessageButtons';
 import { Card, Icon, Skeleton, Text, Touchable } from '../ui';
 import { ApplicantSummary } from './ApplicantSummary';
 import { StageButtons, type StageControlProps } from './StageButtons';
@@ -38,7 +39,9 @@ export function ApplicantCard({
       </Touchable>
       {isAwaitingDecision(application) && (
         <View style={styles.buttons}>
-          <StageButtons {...stageControl} size="small" />
+          <StageButtons {...stageControl} size="small">
+            <MessageApplicantButton application={application} variant="secondary" />
+          </StageButtons>
         </View>
       )}
     </Card>

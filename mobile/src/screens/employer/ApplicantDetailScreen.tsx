@@ -6,6 +6,7 @@ import { ApplicantSummary } from '../../components/applicant/ApplicantSummary';
 import { ApplicantCardSkeleton } from '../../components/applicant/ApplicantCard';
 import { StageFooter } from '../../components/applicant/StageFooter';
 import { ApplicationStatusBadge } from '../../components/application/ApplicationStatusBadge';
+import { MessageApplicantButton } from '../../components/chat/MessageButtons';
 import { CvCard } from '../../components/cv/CvCard';
 import { JobSummary } from '../../components/job/JobSummary';
 import {
@@ -34,7 +35,14 @@ export function ApplicantDetailScreen({
 
   return (
     <Screen>
-      <StackHeader title={t('applicants.detailTitle')} />
+      <StackHeader
+        title={t('applicants.detailTitle')}
+        action={
+          applicationQuery.data && (
+            <MessageApplicantButton application={applicationQuery.data} variant="plain" />
+          )
+        }
+      />
       <QueryState
         query={applicationQuery}
         skeleton={

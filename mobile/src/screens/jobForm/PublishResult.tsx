@@ -1,7 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResultScreen, type Action } from '../../components/ui';
+import { useNotificationPrompt } from '../../notifications/permission';
 
 interface PublishResultProps {
   jobId: string;
@@ -11,6 +13,9 @@ interface PublishResultProps {
 export function PublishResult({ jobId, isWaiting }: PublishResultProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const promptForNotifications = useNotificationPrompt();
+  useEffect(() => promptForNotifications('post'), [promptForNotifications]);
+
   const goToJobsAction: Action = {
     label: t('jobForm.published.goToJobs'),
     onPress: () =>

@@ -4,6 +4,7 @@ import { getErrorCode } from '../../api/ApiError';
 import type { Application } from '../../api/schema';
 import { ApplicationOverview } from '../../components/application/ApplicationOverview';
 import { ApplicationTimeline } from '../../components/application/ApplicationTimeline';
+import { MessageEmployerButton } from '../../components/chat/MessageButtons';
 import { CvCard } from '../../components/cv/CvCard';
 import {
   Card,
@@ -33,11 +34,15 @@ export function ApplicationDetailScreen({
 }: RootScreenProps<'ApplicationDetail'>): React.JSX.Element {
   const { t } = useTranslation();
   const applicationQuery = useApplication(route.params.applicationId);
+  const job = applicationQuery.data?.job;
   useRefetchOnFocus(applicationQuery);
 
   return (
     <Screen>
-      <StackHeader title={t('application.title')} />
+      <StackHeader
+        title={t('application.title')}
+        action={job?.state === 'open' && <MessageEmployerButton job={job} variant="plain" />}
+      />
       <QueryState
         query={applicationQuery}
         skeleton={

@@ -15,6 +15,7 @@ import { useEnqueueItem } from '../../data/outbox';
 import { useProfile } from '../../data/profile';
 import { playSuccessHaptic } from '../../haptics';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useNotificationPrompt } from '../../notifications/permission';
 import { showErrorToast } from '../../stores/toastStore';
 import { RADIUS } from '../../theme';
 
@@ -61,6 +62,7 @@ interface ApplyContentProps extends Pick<RootScreenProps<'Apply'>, 'navigation'>
 function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Element {
   const queuedItem = useQueuedApplication(job.id);
   const enqueueMutation = useEnqueueItem('application');
+  const promptForNotifications = useNotificationPrompt();
   // One id for all attempts, so that repeated taps and replays name the same application.
   const [applicationId] = useState(() => queuedItem?.payload.applicationId ?? randomUUID());
 
@@ -71,6 +73,7 @@ function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Ele
         onSuccess: ({ status }) => {
           if (status !== 'refused') {
             playSuccessHaptic();
+            promptForNotifications('application');
           }
         },
         onError: showErrorToast,

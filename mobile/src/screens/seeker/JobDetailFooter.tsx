@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { JobCard } from '../../api/schema';
 import { TONE_BY_STATUS } from '../../components/application/ApplicationStatusBadge';
 import { ApplicationStatusButton } from '../../components/application/ApplicationStatusButton';
+import { MessageEmployerButton } from '../../components/chat/MessageButtons';
 import type { PartialJob } from '../../components/job/JobDetailBody';
 import { SaveJobButton } from '../../components/job/SaveJobButton';
 import { Banner, Button, ScreenFooter } from '../../components/ui';
@@ -35,6 +36,7 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
       {(job.state === 'open' || job.is_saved) && (
         <SaveJobButton job={job} onToggle={toggleSavedJob} variant="secondary" />
       )}
+      {job.state === 'open' && <MessageEmployerButton job={job} variant="secondary" />}
       <ApplyAction job={job} />
     </ScreenFooter>
   );

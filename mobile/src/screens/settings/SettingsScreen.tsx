@@ -5,6 +5,7 @@ import { AboutRow } from './rows/AboutRow';
 import { AppearanceRow } from './rows/AppearanceRow';
 import { LanguageRow } from './rows/LanguageRow';
 import { LocationRow } from './rows/LocationRow';
+import { NotificationsRow } from './rows/NotificationsRow';
 import { RoleSwitchRow } from './rows/RoleSwitchRow';
 import { SignOutRow } from './rows/SignOutRow';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): React.JSX.Element {
         <ListGroup>
           <LanguageRow />
           <AppearanceRow />
+          <NotificationsRow />
           <LocationRow />
         </ListGroup>
         <ListGroup>

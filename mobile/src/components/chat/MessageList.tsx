@@ -1,0 +1,98 @@
+import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useColors } from '../../hooks/useColors';
+import type { ChatEntry } from '../../lib/chatEntries';
+import { formatDay } from '../../lib/dateFormat';
+import { capitalizeText } from '../../lib/text';
+import { getLocalDateTime } from '../../lib/timeZone';
+import { TYPOGRAPHY, type Colors } from '../../theme';
+import { MessageBubble } from './MessageBubble';
+
+const USER = { id: 'user' };
+const COUNTERPART = { id: 'counterpart' };
+
+interface MessageListProps {
+  /** Oldest first. */
+  entries: ChatEntry[];
+  /** Shown above the oldest entry. */
+  header: ReactElement | null;
+  onStartReached: () => void;
+}
+
+/** The only component that knows the chat library. */
+export function MessageList({
+  entries,
+  header,
+  onStartReached,
+}: MessageListProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Chat
+      user={USER}
+      messages={entries.map(convertEntry).reverse()}
+      theme={buildTheme(colors)}
+      renderBubble={renderBubble}
+      customDateHeaderText={(timeMs) => capitalizeText(formatDay(timeMs, t))}
+      // The composer is a sibling of the list, so that it also exists in an empty chat.
+      customBottomComponent={() => null}
+      onSendPress={() => undefined}
+      usePreviewData={false}
+      flatListProps={{
+        // The list is inverted, so its footer is at the top.
+        ListFooterComponent: header,
+        contentContainerStyle: styles.content,
+        keyboardShouldPersistTaps: 'handled',
+        // Keeps the reader's position when a message arrives while they are scrolled back.
+        maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
+        // The library's `onEndReached` ignores a fling that reaches the very end.
+        onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) {
+            onStartReached();
+          }
+        },
+      }}
+    />
+  );
+}
+
+function convertEntry(entry: ChatEntry): MessageType.Custom {
+  const { year, month, day } = getLocalDateTime(entry.timeMs);
+  return {
+    type: 'custom',
+    id: entry.id,
+    author: entry.status ? USER : COUNTERPART,
+    // One time for a whole day in Albania, since the library adds a header after any 15-minute gap.
+    createdAt: Date.UTC(year, month - 1, day, 12),
+    metadata: entry,
+  };
+}
+
+function renderBubble({ message }: { message: MessageType.Any }): React.JSX.Element {
+  return <MessageBubble entry={message.metadata as ChatEntry} />;
+}
+
+function buildTheme(colors: Colors): Theme {
+  return {
+    ...defaultTheme,
+    colors: { ...defaultTheme.colors, background: colors.background },
+    fonts: {
+      ...defaultTheme.fonts,
+      // The margins reduce the library's fixed spacing around a day header.
+      dateDividerTextStyle: {
+        ...TYPOGRAPHY.captionMedium,
+        color: colors.textMuted,
+        marginTop: -8,
+        marginBottom: -20,
+      },
+    },
+  };
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

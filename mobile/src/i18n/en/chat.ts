@@ -1,0 +1,51 @@
+export const chat = {
+  inbox: {
+    title: 'Inbox',
+    unreadTab: 'Inbox, {{count}} unread',
+    unreadCount: '{{count}} unread',
+    ownPreview: 'You: {{text}}',
+    loadFailed: 'We couldn’t load your messages',
+    emptyTitle: 'No messages yet',
+    empty: {
+      seeker: {
+        message: 'Open a job and ask the employer what you need to know.',
+        action: 'Find jobs',
+      },
+      employer: {
+        message: 'Write to an applicant, or answer questions about your jobs here.',
+        action: 'See your jobs',
+      },
+    },
+  },
+  messageRecipient: 'Message {{name}}',
+  unnamedSeeker: 'Job seeker',
+  hiddenJob: 'Job no longer available',
+  hiddenMessage: 'Message removed by a moderator',
+  openJob: 'Opens the job',
+  openApplicant: 'Opens the application',
+  noConnection: 'No connection',
+  emptyTitle: 'Start the conversation',
+  empty: {
+    seeker: 'Ask about the hours, the pay or the start date. Never pay to get a job.',
+    employer: 'Introduce yourself, or suggest a time to talk.',
+  },
+  olderFailed: 'We couldn’t load earlier messages.',
+  placeholder: 'Write a message',
+  send: 'Send',
+  unavailable: 'You can’t start this conversation',
+  refusedTitle: 'Your message wasn’t sent',
+  editRefused: 'Edit message',
+  status: {
+    waiting: 'Waiting for connection',
+    sending: 'Sending',
+    refused: 'Not sent',
+    sent: 'Sent',
+    read: 'Read',
+  },
+  state: {
+    closed: 'A moderator closed this conversation.',
+    blocked_by_caller: 'You blocked this account. You can unblock it in Settings.',
+    blocked_by_counterpart: 'You can’t reply to this conversation.',
+    counterpart_deleted: 'This account was deleted, so you can’t reply.',
+  },
+};
