@@ -37,7 +37,8 @@ function startServer() {
   if (build.status !== 0) {
     process.exit(1);
   }
-  return spawn(resolve('server/bin/dev'), options);
+  const env = { PUBLIC_URL: PHONE_API_URL, ...process.env };
+  return spawn(resolve('server/bin/dev'), { ...options, env });
 }
 
 function startBundlers() {
@@ -69,6 +70,7 @@ Zanat is running. Ctrl-C stops it.
   Browser   http://localhost:${PREVIEW_PORT}/phone.html
   Phone     exp://${PHONE_HOSTNAME}:${METRO_PORT} in Expo Go, or scan the QR code
   API       ${PHONE_API_URL}
+  Console   ${LOCAL_API_URL}/console
   Logins    seeker 069 000 0001, employer 069 000 0002, moderator 069 000 0003; code 123456
 `);
 }

@@ -21,6 +21,7 @@ require (
 	github.com/robfig/cron/v3 v3.0.1
 	github.com/samber/lo v1.53.0
 	github.com/stretchr/testify v1.12.1
+	github.com/wneessen/go-mail v0.8.1
 	gocloud.dev v0.51.0
 	golang.org/x/image v0.49.0
 	golang.org/x/sync v0.25.0

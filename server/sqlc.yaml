@@ -21,6 +21,7 @@ sql:
           job_ids: JobIDs
           qualifying_ids: QualifyingIDs
           seeker_ids: SeekerIDs
+          target_ids: TargetIDs
           trade_ids: TradeIDs
           user_ids: UserIDs
         overrides:

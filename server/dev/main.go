@@ -83,6 +83,7 @@ func runServer(ctx context.Context, settings devSettings) error {
 	server, err := app.New(ctx, settings.Server, app.Dependencies{
 		Clock:          control.clock,
 		SmsSender:      control.sms,
+		Mailer:         &fake.Mailer{Logger: slog.Default()},
 		GenerateCode:   seed.GenerateCode,
 		NewPushGateway: control.push.WrapQueueGateway,
 	})

@@ -62,3 +62,15 @@ CREATE TABLE recent_erasures (
   user_id uuid PRIMARY KEY REFERENCES users,
   repeat_until timestamptz NOT NULL
 );
+
+-- The name that the console shows. An account with both roles has both names.
+CREATE FUNCTION get_account_name(account_id uuid)
+RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
+RETURN (
+  SELECT CASE WHEN users.deleted_at IS NOT NULL THEN 'Deleted user'
+              ELSE coalesce(nullif(concat_ws(' / ', companies.name, seeker_profiles.full_name), ''), 'Unnamed user') END
+  FROM users
+  LEFT JOIN companies ON companies.owner_id = users.id
+  LEFT JOIN seeker_profiles ON seeker_profiles.user_id = users.id
+  WHERE users.id = account_id
+);

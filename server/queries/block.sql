@@ -17,6 +17,10 @@ SELECT name::text, is_company::boolean FROM (
   FROM applications JOIN companies ON companies.id = applications.company_id
   WHERE applications.seeker_id = @user_id AND companies.owner_id = @viewer_id
   UNION ALL
+  SELECT 2, coalesce(seeker_profiles.full_name, ''), false
+  FROM conversations LEFT JOIN seeker_profiles ON seeker_profiles.user_id = conversations.seeker_id
+  WHERE conversations.seeker_id = @user_id AND conversations.employer_id = @viewer_id
+  UNION ALL
   SELECT 3, companies.name, true FROM companies
   WHERE companies.owner_id = @user_id
     AND EXISTS (SELECT FROM jobs WHERE jobs.company_id = companies.id AND jobs.published_at IS NOT NULL)

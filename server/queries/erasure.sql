@@ -26,6 +26,7 @@ DELETE FROM job_media WHERE job_id IN (SELECT id FROM published);
 -- name: EraseSeekerData :exec
 WITH profile AS (DELETE FROM seeker_profiles WHERE seeker_profiles.user_id = @user_id),
      saves AS (DELETE FROM saved_jobs WHERE saved_jobs.user_id = @user_id),
+     searches AS (DELETE FROM alerts WHERE alerts.user_id = @user_id),
      history AS (DELETE FROM interactions WHERE interactions.user_id = @user_id)
 UPDATE applications SET note = '', cv_snapshot = NULL, cv_photo_key = NULL, is_announced = true
 WHERE seeker_id = @user_id;
@@ -33,15 +34,20 @@ WHERE seeker_id = @user_id;
 -- name: EraseAccountData :exec
 WITH sign_ins AS (DELETE FROM sessions WHERE sessions.user_id = @user_id),
      block_list AS (DELETE FROM blocks WHERE blocker_id = @user_id OR blocked_id = @user_id),
-     queued AS (DELETE FROM notifications WHERE recipient_id = @user_id OR notifications.sender_id = @user_id)
+     pushes AS (DELETE FROM queued_pushes WHERE queued_pushes.sender_id = @user_id),
+     queued AS (DELETE FROM notifications WHERE notifications.recipient_id = @user_id OR notifications.sender_id = @user_id)
 UPDATE reports
 SET author_name = '', title = replace(title, author_name, '…'), body = replace(body, author_name, '…'),
     note = replace(note, author_name, '…')
 WHERE author_id = @user_id;
 
+-- name: IncrementConversationRevisions :exec
+-- Makes the other side's devices fetch each conversation again, without the user's name.
+UPDATE conversations SET revision = revision + 1 WHERE seeker_id = @user_id OR employer_id = @user_id;
+
 -- name: MarkUserDeleted :exec
 WITH erasure AS (INSERT INTO recent_erasures (user_id, repeat_until) VALUES (@id, @repeat_until))
-UPDATE users SET phone = NULL, roles = '{}', deleted_at = @now::timestamptz WHERE id = @id;
+UPDATE users SET phone = NULL, roles = '{}', deleted_at = @now::timestamptz WHERE users.id = @id;
 
 -- name: ListRecentErasures :many
 SELECT user_id FROM recent_erasures;

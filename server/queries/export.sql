@@ -30,8 +30,18 @@ SELECT jsonb_build_object(
       SELECT job_id, kind, occurred_at FROM interactions WHERE interactions.user_id = @user_id ORDER BY occurred_at
     ) AS item
   ),
-  'alerts', '[]'::jsonb,
-  'messages', '[]'::jsonb,
+  'alerts', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT query, trade_ids, city_ids, types, benefits, min_pay, radius_km, lat, lng, active, created_at
+      FROM alerts WHERE alerts.user_id = @user_id ORDER BY created_at
+    ) AS item
+  ),
+  'messages', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT id, conversation_id, body, sent_at, read_at, hidden_at
+      FROM messages WHERE messages.sender_id = @user_id ORDER BY sent_at
+    ) AS item
+  ),
   'uploads', ARRAY(
     SELECT to_jsonb(item) FROM (
       SELECT key, kind, created_at FROM uploads WHERE uploads.owner_id = @user_id ORDER BY created_at

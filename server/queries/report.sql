@@ -20,3 +20,21 @@ ON CONFLICT (id) DO NOTHING;
 
 -- name: DeleteOldReports :exec
 DELETE FROM reports WHERE resolved_at < @resolved_before::timestamptz;
+
+-- name: GetReceivedMessage :one
+SELECT messages.sender_id, messages.body, coalesce(companies.name, seeker_profiles.full_name, '')::text AS sender_name
+FROM messages
+JOIN conversations ON conversations.id = messages.conversation_id
+LEFT JOIN companies ON companies.owner_id = messages.sender_id AND messages.sender_id = conversations.employer_id
+LEFT JOIN seeker_profiles ON seeker_profiles.user_id = messages.sender_id
+WHERE messages.id = @id AND messages.sender_id <> @recipient_id
+  AND @recipient_id IN (conversations.seeker_id, conversations.employer_id);
+
+-- name: ListUnannouncedReports :many
+SELECT * FROM reports WHERE NOT is_announced AND resolved_at IS NULL ORDER BY created_at;
+
+-- name: ClaimReportDigest :execrows
+UPDATE report_digest SET sent_at = @now WHERE sent_at <= @sent_by;
+
+-- name: MarkReportsAnnounced :exec
+UPDATE reports SET is_announced = true WHERE id = ANY (@ids::uuid[]);

@@ -16,6 +16,7 @@ import (
 	"zanat/server/internal/auth"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
+	"zanat/server/internal/mail"
 	"zanat/server/internal/media"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/push"
@@ -23,12 +24,15 @@ import (
 )
 
 var errUsage = errors.New(`usage:
-  server serve     apply the pending migrations, then serve requests
-  server migrate   apply the pending migrations and exit`)
+  server serve                       apply the pending migrations, then serve requests
+  server migrate                     apply the pending migrations and exit
+  server moderator add PHONE EMAIL   let PHONE sign in to the console, and send report digests to EMAIL
+  server moderator remove PHONE      remove a moderator and end their sessions`)
 
 type productionSettings struct {
 	Server   config.Server
 	Kannel   config.Kannel
+	SMTP     config.SMTP
 	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 
@@ -51,6 +55,8 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 		return runServer(ctx, environment)
 	case "migrate":
 		return useDatabase(ctx, environment, func(database *postgres.Database) error { return database.Migrate(ctx) })
+	case "moderator":
+		return runModeratorCommand(ctx, arguments[1:], environment)
 	default:
 		return errUsage
 	}
@@ -66,6 +72,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	server, err := app.New(ctx, settings.Server, app.Dependencies{
 		Clock:          clock.System{},
 		SmsSender:      sms.NewKannelSender(settings.Kannel),
+		Mailer:         mail.NewSMTPMailer(settings.SMTP),
 		GenerateCode:   auth.GenerateRandomCode,
 		NewPushGateway: push.NewQueueGateway,
 	})

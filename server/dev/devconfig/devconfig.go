@@ -17,6 +17,9 @@ func GetEnvironment() map[string]string {
 		"DATABASE_URL":            DefaultDatabaseURL,
 		"JWT_SECRET":              "development-secret-that-production-never-uses",
 		"MEDIA_BUCKET_URL":        "file://./.media",
+		"PUBLIC_URL":              "http://localhost:8080",
+		"OPERATOR_NAME":           "Zanat Development",
+		"OPERATOR_EMAIL":          "contact@zanat.example",
 		"SMS_HOURLY_LIMIT_PER_IP": "1000000",
 		"SMS_DAILY_BUDGET":        "1000000",
 	}

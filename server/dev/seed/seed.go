@@ -48,6 +48,7 @@ func Run(ctx context.Context, settings config.Server) error {
 	server, err := app.New(ctx, settings, app.Dependencies{
 		Clock:          s.clock,
 		SmsSender:      s.sms,
+		Mailer:         &fake.Mailer{},
 		GenerateCode:   GenerateCode,
 		NewPushGateway: push.NewQueueGateway,
 	})
@@ -68,11 +69,15 @@ func Run(ctx context.Context, settings config.Server) error {
 		s.createApplications,
 		s.createSavedJobs,
 		s.createAlerts,
+		s.createReports,
 	}
 	for _, runStep := range steps {
 		if runStep(ctx); s.err != nil {
 			return fmt.Errorf("seed the database: %w", s.err)
 		}
+	}
+	if err := addModerator(ctx, settings.Database.URL); err != nil {
+		return err
 	}
 	s.clock.Set(time.Now())
 	return server.RunTasks(ctx)

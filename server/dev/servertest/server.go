@@ -23,6 +23,7 @@ type Server struct {
 	Anonymous Client
 	Clock     *fake.Clock
 	Sms       *fake.SmsSender
+	Mailer    *fake.Mailer
 	Push      *fake.PushGateway
 	Settings  config.Server
 
@@ -49,6 +50,7 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	prototype := Server{
 		Clock:     &fake.Clock{},
 		Sms:       &fake.SmsSender{},
+		Mailer:    &fake.Mailer{},
 		Push:      &fake.PushGateway{},
 		Settings:  settings,
 		userCount: &atomic.Int64{},
@@ -62,6 +64,7 @@ func (s *Server) StartReplica(t testing.TB) *Server {
 	instance, err := app.New(t.Context(), s.Settings, app.Dependencies{
 		Clock:          s.Clock,
 		SmsSender:      s.Sms,
+		Mailer:         s.Mailer,
 		GenerateCode:   auth.GenerateRandomCode,
 		NewPushGateway: s.Push.WrapQueueGateway,
 	})
@@ -79,5 +82,11 @@ func (s *Server) StartReplica(t testing.TB) *Server {
 // RunTasks runs every scheduled task once.
 func (s *Server) RunTasks(t testing.TB) {
 	t.Helper()
-	require.NoError(t, s.app.RunTasks(t.Context()))
+	require.NoError(t, s.TryTasks(t))
+}
+
+// TryTasks is RunTasks for tasks that may fail.
+func (s *Server) TryTasks(t testing.TB) error {
+	t.Helper()
+	return s.app.RunTasks(t.Context())
 }

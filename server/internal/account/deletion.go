@@ -85,6 +85,9 @@ func (s *Service) deleteAccount(ctx context.Context, userID uuid.UUID, shouldClo
 		if err := erasePersonalData(ctx, queries, userID); err != nil {
 			return err
 		}
+		if err := queries.IncrementConversationRevisions(ctx, userID); err != nil {
+			return err
+		}
 		if err := auth.ResetNumber(ctx, queries, *user.Phone); err != nil {
 			return err
 		}

@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/http"
 
+	"github.com/go-chi/chi/v5"
 	"gocloud.dev/blob"
 	"golang.org/x/sync/errgroup"
 
@@ -13,6 +14,7 @@ import (
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
 	"zanat/server/internal/httpserver"
+	"zanat/server/internal/mail"
 	"zanat/server/internal/media"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/push"
@@ -23,6 +25,7 @@ import (
 type Dependencies struct {
 	Clock        clock.Clock
 	SmsSender    auth.SmsSender
+	Mailer       mail.Mailer
 	GenerateCode auth.CodeGenerator
 	// NewPushGateway is a constructor because the gateway keeps its queues in the database that New opens.
 	NewPushGateway func(*postgres.Database) push.Gateway
@@ -77,6 +80,7 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		Authenticator:  services.authService,
 		SocketHandler:  hub,
 		ServeMedia:     services.ServeMedia,
+		MountPages:     func(router chi.Router) { mountPages(router, services, database, dependencies.Clock, settings.Website) },
 		CheckReadiness: database.Pool.Ping,
 		TrustedProxies: settings.TrustedProxies,
 	})

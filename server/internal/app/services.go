@@ -66,7 +66,7 @@ func newServices(database *postgres.Database, bucket *blob.Bucket, settings conf
 		feedService:         feed.NewService(database, clock),
 		jobService:          job.NewService(database, clock),
 		mediaService:        media.NewService(database, clock, bucket, settings.Media),
-		moderationService:   moderation.NewService(database, clock),
+		moderationService:   moderation.NewService(database, clock, dependencies.Mailer, settings.Website),
 		notificationService: notification.NewService(database, clock, dependencies.NewPushGateway(database)),
 		profileService:      profile.NewService(database, clock),
 		searchService:       search.NewService(database, clock),

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/go-playground/validator/v10"
@@ -22,10 +23,25 @@ type Media struct {
 	FFprobePath string `env:"FFPROBE_PATH" envDefault:"ffprobe"`
 }
 
+// Website holds what the web pages and emails say about this installation.
+type Website struct {
+	PublicURL     string `env:"PUBLIC_URL" validate:"required,http_url"`
+	OperatorName  string `env:"OPERATOR_NAME" validate:"required"`
+	OperatorEmail string `env:"OPERATOR_EMAIL" validate:"required,email"`
+	PlayStoreURL  string `env:"PLAY_STORE_URL" validate:"omitempty,http_url"`
+	AppStoreURL   string `env:"APP_STORE_URL" validate:"omitempty,http_url"`
+}
+
+// BuildURL returns the public URL of path, which starts with a slash.
+func (w Website) BuildURL(path string) string {
+	return strings.TrimSuffix(w.PublicURL, "/") + path
+}
+
 // Server holds the settings that app.New needs.
 type Server struct {
 	Database            Database
 	Media               Media
+	Website             Website
 	HTTPAddress         string   `env:"HTTP_ADDRESS" envDefault:":8080"`
 	JWTSecret           string   `env:"JWT_SECRET" validate:"required,min=32"`
 	TrustedProxies      []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`
@@ -39,6 +55,16 @@ type Kannel struct {
 	Username string `env:"KANNEL_USERNAME" validate:"required"`
 	Password string `env:"KANNEL_PASSWORD" validate:"required"`
 	Sender   string `env:"KANNEL_SENDER" envDefault:"Zanat"`
+}
+
+// SMTP holds the settings of the mail relay.
+type SMTP struct {
+	Host     string `env:"SMTP_HOST" validate:"required"`
+	Port     int    `env:"SMTP_PORT" envDefault:"587" validate:"min=1,max=65535"`
+	Security string `env:"SMTP_SECURITY" envDefault:"starttls" validate:"oneof=starttls tls none"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD" validate:"required_with=Username"`
+	Sender   string `env:"SMTP_SENDER" validate:"required,email"`
 }
 
 // Load reads Settings from environment. The error names every variable that is missing or invalid.

@@ -18,7 +18,8 @@ import (
 )
 
 const (
-	uploadRoute = "POST /media"
+	uploadRoute       = "POST /media"
+	consoleMediaRoute = "GET /console/media/{key}"
 	// The allowance above the file is for the multipart headers and the other fields.
 	maxUploadBodyBytes = media.MaxFileBytes + 64<<10
 	uploadIdleTimeout  = time.Minute
@@ -53,6 +54,18 @@ func authenticateOptionally(authenticator session.Authenticator) func(http.Handl
 			next.ServeHTTP(writer, request.WithContext(session.NewContext(request.Context(), callerSession)))
 		})
 	}
+}
+
+// limitPageRequest is limitRequest, except that the console's media downloads get limitTransfer.
+func limitPageRequest(next http.Handler) http.Handler {
+	pageHandler, mediaHandler := limitRequest(next), limitTransfer(next)
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if getRoute(request) == consoleMediaRoute {
+			mediaHandler.ServeHTTP(writer, request)
+			return
+		}
+		pageHandler.ServeHTTP(writer, request)
+	})
 }
 
 // limitTransfer replaces the request timeout and the server's write timeout with media.TransferTimeout.

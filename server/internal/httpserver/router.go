@@ -19,8 +19,10 @@ type Options struct {
 	Operations    api.StrictServerInterface
 	Authenticator session.Authenticator
 	// SocketHandler serves the WebSocket, which authenticates with its first frame.
-	SocketHandler  http.Handler
-	ServeMedia     MediaHandler
+	SocketHandler http.Handler
+	ServeMedia    MediaHandler
+	// MountPages adds the HTML routes, which do their own authentication.
+	MountPages     func(chi.Router)
 	CheckReadiness func(context.Context) error
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header names the client.
 	TrustedProxies []string
@@ -41,6 +43,7 @@ func NewRouter(options Options) http.Handler {
 	mountProbes(router, options.CheckReadiness)
 	mountDownloads(router, options.Authenticator, options.ServeMedia)
 	router.Method(http.MethodGet, "/ws", options.SocketHandler)
+	router.With(limitPageRequest).Group(options.MountPages)
 	router.Group(func(apiRouter chi.Router) {
 		apiRouter.Use(limitRequest, authenticate(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))
 		mountOperations(apiRouter, options.Operations)

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
@@ -80,7 +79,7 @@ func storeReport(ctx context.Context, queries *db.Queries, input api.ReportInput
 	if input.TargetKind == api.ReportTargetKindJob {
 		content, err = copyJob(ctx, queries, input.TargetID, now)
 	} else {
-		err = pgx.ErrNoRows
+		content, err = copyMessage(ctx, queries, input.TargetID)
 	}
 	if err != nil {
 		return err
@@ -124,4 +123,9 @@ func copyJob(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time
 		payMin:     job.PayMin,
 		payMax:     job.PayMax,
 	}, nil
+}
+
+func copyMessage(ctx context.Context, queries *db.Queries, messageID uuid.UUID) (contentCopy, error) {
+	message, err := queries.GetReceivedMessage(ctx, db.GetReceivedMessageParams{ID: messageID, RecipientID: session.GetUserID(ctx)})
+	return contentCopy{authorID: message.SenderID, authorName: message.SenderName, body: message.Body}, err
 }

@@ -3,6 +3,8 @@ package moderation
 
 import (
 	"zanat/server/internal/clock"
+	"zanat/server/internal/config"
+	"zanat/server/internal/mail"
 	"zanat/server/internal/postgres"
 )
 
@@ -10,9 +12,11 @@ import (
 type Service struct {
 	database *postgres.Database
 	clock    clock.Clock
+	mailer   mail.Mailer
+	website  config.Website
 }
 
 // NewService returns the moderation service.
-func NewService(database *postgres.Database, clock clock.Clock) *Service {
-	return &Service{database: database, clock: clock}
+func NewService(database *postgres.Database, clock clock.Clock, mailer mail.Mailer, website config.Website) *Service {
+	return &Service{database: database, clock: clock, mailer: mailer, website: website}
 }

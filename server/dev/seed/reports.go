@@ -1,0 +1,55 @@
+package seed
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"zanat/server/internal/api"
+	"zanat/server/internal/moderation"
+	"zanat/server/internal/postgres"
+)
+
+const scamEmployerPhone = "+355690003000"
+
+type reportData struct {
+	ScamCompany companyRecord  `json:"scam_company"`
+	Reports     []reportRecord `json:"reports"`
+}
+
+type reportRecord struct {
+	JobTitle string           `json:"job_title"`
+	AgeHours int              `json:"age_hours"`
+	Reason   api.ReportReason `json:"reason"`
+	Note     *string          `json:"note"`
+}
+
+// createReports fills the console's queue. It adds one scam job, old enough to rank low in the feed.
+func (s *seeder) createReports(ctx context.Context) {
+	var data reportData
+	s.readDataFile("data/reports.json", &data)
+	employer := s.createAccount(ctx, scamEmployerPhone, api.RoleEmployer)
+	s.call(ctx, employer, "PUT /me/company", data.ScamCompany.Company, nil)
+	for _, job := range data.ScamCompany.Jobs {
+		s.createJob(ctx, employer, job)
+	}
+	for index, record := range data.Reports {
+		s.setAge(record.AgeHours)
+		s.call(ctx, s.seekers[index+1].account, "POST /reports", api.ReportInput{
+			ID:         uuid.New(),
+			TargetKind: api.ReportTargetKindJob,
+			TargetID:   s.jobsByTitle[record.JobTitle].ID,
+			Reason:     record.Reason,
+			Note:       record.Note,
+		}, nil)
+	}
+}
+
+func addModerator(ctx context.Context, databaseURL string) error {
+	database, err := postgres.Open(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer database.Close()
+	return moderation.AddModerator(ctx, database.Queries, ModeratorPhone, "moderator@zanat.example")
+}
