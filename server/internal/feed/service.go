@@ -58,7 +58,7 @@ func (s *Service) loadCursor(ctx context.Context, encoded *string, viewer job.Vi
 	if err != nil {
 		return rankingCursor{}, err
 	}
-	return newFirstPageCursor(viewer, computeTradeWeights(interactionCounts, viewer.Profile.DesiredTrades)), nil
+	return newFirstPageCursor(viewer, ComputeTradeWeights(interactionCounts, viewer.Profile.DesiredTrades)), nil
 }
 
 func (s *Service) rankJobs(ctx context.Context, cursor rankingCursor, viewer job.Viewer, tradeID *int) ([]db.RankFeedRow, error) {
@@ -67,7 +67,7 @@ func (s *Service) rankJobs(ctx context.Context, cursor rankingCursor, viewer job
 		return nil, err
 	}
 	params := db.RankFeedParams{
-		TradeMatches:       computeTradeMatches(cursor.TradeWeights),
+		TradeMatches:       ComputeTradeMatches(cursor.TradeWeights),
 		MinPay:             cursor.MinPay,
 		RankedAt:           cursor.RankedAt,
 		Now:                viewer.Now,

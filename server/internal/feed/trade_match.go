@@ -13,9 +13,9 @@ const (
 	desiredTradeMultiplier = 2
 )
 
-// computeTradeWeights returns the non-zero weights by trade id. A desired trade with no history
+// ComputeTradeWeights returns the non-zero weights by trade id. A desired trade with no history
 // counts as one interaction, so a new seeker's feed already follows their profile.
-func computeTradeWeights(interactionCounts []db.CountInteractionsByTradeRow, desiredTradeIDs []int) map[int]int {
+func ComputeTradeWeights(interactionCounts []db.CountInteractionsByTradeRow, desiredTradeIDs []int) map[int]int {
 	weights := map[int]int{}
 	for _, row := range interactionCounts {
 		weights[row.TradeID] = row.InteractionCount
@@ -26,8 +26,8 @@ func computeTradeWeights(interactionCounts []db.CountInteractionsByTradeRow, des
 	return weights
 }
 
-// computeTradeMatches returns each trade's share of the total weight, in trade id order.
-func computeTradeMatches(weights map[int]int) []float64 {
+// ComputeTradeMatches returns each trade's share of the total weight, in trade id order.
+func ComputeTradeMatches(weights map[int]int) []float64 {
 	totalWeight := lo.Sum(lo.Values(weights))
 	matches := make([]float64, len(referencedata.Trades))
 	for tradeID, weight := range weights {
