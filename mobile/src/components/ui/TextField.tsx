@@ -126,9 +126,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
     color: colors.text,
-    // The frame's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: MULTILINE_MIN_HEIGHT,
