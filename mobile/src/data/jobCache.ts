@@ -10,7 +10,9 @@ export function updateCachedJob(
   jobId: string,
   changes: Partial<JobCard>,
 ): void {
-  queryClient.setQueryData<Job>([...queryKeys.job, jobId], (job) => job && { ...job, ...changes });
+  const jobKey = [...queryKeys.job, jobId];
+  const updatedAt = queryClient.getQueryState(jobKey)?.dataUpdatedAt;
+  queryClient.setQueryData<Job>(jobKey, (job) => job && { ...job, ...changes }, { updatedAt });
   for (const queryKey of JOB_CARD_LIST_KEYS) {
     updateCachedItem<JobCard>(queryClient, queryKey, jobId, changes);
   }

@@ -55,8 +55,7 @@ export function useToggleSavedJob(): (job: JobCard) => void {
     },
     onSuccess: (_data, job, toggles) => {
       toggles.isSaved = !job.is_saved;
-      // Refetching an unmounted list too keeps its offline copy current.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.savedJobs, refetchType: 'all' });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.savedJobs });
     },
     onError: showErrorToast,
     onSettled: (_data, _error, job, toggles) => {

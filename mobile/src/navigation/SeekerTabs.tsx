@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useSavedJobs } from '../data/savedJobs';
 import { useOpenTappedNotification } from '../notifications/taps';
 import { InboxScreen } from '../screens/chat/InboxScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -20,6 +21,8 @@ export function SeekerTabs(): React.JSX.Element {
   const inboxOptions = useInboxTabOptions('seeker');
   useOpenPendingLink();
   useOpenTappedNotification('seeker');
+  // Keeps Saved cached for offline use, also when its segment has not been opened.
+  useSavedJobs();
 
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>

@@ -21,11 +21,16 @@ export function createApplicationSender(
         }),
       );
 
+      // A refetch that began on the same reconnection may answer without the application.
+      const jobFilter = { queryKey: [...queryKeys.job, job.id] };
+      await queryClient.cancelQueries(jobFilter);
+
       const { id, status } = application;
       updateCachedJob(queryClient, job.id, { application: { id, status } });
       queryClient.setQueryData([...queryKeys.application, id], application);
       prependCachedItem(queryClient, queryKeys.ownApplications, application);
       void queryClient.invalidateQueries({ queryKey: queryKeys.ownApplications });
+      void queryClient.invalidateQueries(jobFilter);
     },
   };
 }

@@ -13,7 +13,7 @@ const CONTENT_BY_OUTCOME = {
     messageKey: 'apply.sentMessage',
   },
   waiting: {
-    tone: 'warning',
+    tone: 'info',
     icon: 'time-outline',
     titleKey: 'common.waitingForConnection',
     messageKey: 'apply.waitingMessage',

@@ -55,7 +55,8 @@ export function QueuedApplicationCard({
       <View style={styles.buttons}>
         <Button label={t('common.dismiss')} variant="secondary" size="small" onPress={onDismiss} />
         <Button
-          label={t('application.reviewAndResend')}
+          label={t('application.review')}
+          variant="tinted"
           size="small"
           onPress={onEdit}
           style={styles.mainButton}

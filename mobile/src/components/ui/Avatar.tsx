@@ -7,7 +7,7 @@ import { FONT_FAMILIES } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const MONOGRAM_TONES = ['accent', 'info', 'success', 'warning', 'danger'] as const;
+const MONOGRAM_TONES = ['accent', 'info', 'warning', 'danger', 'success'] as const;
 
 interface AvatarProps {
   /** Undefined, as for a deleted user, shows a neutral silhouette. */

@@ -47,7 +47,7 @@ export function Banner({
             {message}
           </Text>
         </View>
-        {action && <TextLink {...action} color={tone} style={styles.action} />}
+        {action && <TextLink {...action} size="small" color={tone} style={styles.action} />}
       </View>
       {onDismiss && (
         <IconButton

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useMemo,
@@ -67,6 +67,7 @@ export function PaginatedList<Item extends { id: string }>({
   onScroll,
 }: PaginatedListProps<Item>): React.JSX.Element {
   const colors = useColors();
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
   // Separate from the query's state, so that a background refetch shows no spinner.
@@ -81,10 +82,16 @@ export function PaginatedList<Item extends { id: string }>({
     setIsRefreshing(false);
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
+  async function loadNextPage(): Promise<void> {
+    // A covered screen can have no layout, and its list then reports the end after every page.
+    if (!query.hasNextPage || query.isFetchNextPageError || !navigation.isFocused()) {
+      return;
     }
+    if (query.isRefetching) {
+      // Waits for the refetch in flight, which replaces the cursor.
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderEmptyList(): ReactNode {
@@ -126,7 +133,7 @@ export function PaginatedList<Item extends { id: string }>({
           progressBackgroundColor={colors.surface}
         />
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       onScroll={onScroll}
       // The default would leave an item that is added at the top outside the viewport.

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,6 +49,7 @@ export function QueryState<Data>({
 /** The unavailable, error or loading state alone, for a screen whose content has its own layout. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   function renderState(): ReactNode {
     if (isUnavailableError(query.error)) {
@@ -56,6 +58,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JS
           illustration="noResults"
           title={t('common.unavailable')}
           message={getErrorMessage(query.error, t)}
+          action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
         />
       );
     }

@@ -6,7 +6,7 @@ export const application = {
   jobClosedTitle: 'This job has closed',
   jobClosedMessage: 'The employer can still reply to you, but keep looking in the meantime.',
   notSent: 'Not sent',
-  reviewAndResend: 'Edit and resend',
+  review: 'Open application',
   history: 'History',
   note: 'Your note',
   sentCv: 'The CV you sent',

@@ -10,6 +10,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
   moreOptions: 'More options',
   openSettings: 'Open settings',

@@ -5,7 +5,7 @@ export const myJobs = {
   applications: {
     loadFailed: 'We couldn’t load your applications',
     emptyTitle: 'No applications yet',
-    emptyMessage: 'Apply with your CV, then follow each step here.',
+    emptyMessage: 'Apply to a job and follow each step here.',
   },
   saved: {
     loadFailed: 'We couldn’t load your saved jobs',

@@ -8,7 +8,7 @@ export const application: typeof en = {
   jobClosedTitle: 'Kjo punë u mbyll',
   jobClosedMessage: 'Punëdhënësi ende mund të të përgjigjet, por ndërkohë vazhdo kërkimin.',
   notSent: 'Nuk u dërgua',
-  reviewAndResend: 'Ndrysho dhe ridërgo',
+  review: 'Hap aplikimin',
   history: 'Ecuria',
   note: 'Shënimi yt',
   sentCv: 'CV-ja që dërgove',

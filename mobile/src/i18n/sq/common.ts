@@ -12,6 +12,7 @@ export const common: typeof en = {
   dismiss: 'Largo',
   done: 'U krye',
   edit: 'Ndrysho',
+  goBack: 'Kthehu pas',
   loading: 'Po ngarkohet',
   moreOptions: 'Më shumë veprime',
   openSettings: 'Hap cilësimet',

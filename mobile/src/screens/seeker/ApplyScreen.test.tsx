@@ -1,10 +1,13 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { buildApplication, buildJob, buildSeekerProfile } from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import { getUserServices } from '../../../dev/testing/sessionFixture';
+import type { Application, Job } from '../../api/schema';
+import { queryKeys } from '../../data/queryKeys';
 import { ApplyScreen } from './ApplyScreen';
 
 const APPLY_ROUTE = 'POST /jobs/{job_id}/applications';
@@ -13,11 +16,19 @@ const NOTE_LABEL = 'Note to the employer (optional)';
 const job = buildJob();
 let apiServer: FakeApiServer;
 
+/** As on the server, the job includes the application from now on. */
+function storeApplication(fields: Partial<Application>) {
+  const application = buildApplication({ ...fields, job });
+  const { id, status } = application;
+  apiServer.respondWith('GET /jobs/{job_id}', { ...job, application: { id, status } });
+  return application;
+}
+
 beforeEach(() => {
   apiServer = startFakeApiServer();
   apiServer.respondWith('GET /jobs/{job_id}', job);
   apiServer.respondWith('GET /me/profile', buildSeekerProfile());
-  apiServer.handleRoute(APPLY_ROUTE, ({ body }) => buildApplication({ ...body, job }));
+  apiServer.handleRoute(APPLY_ROUTE, ({ body }) => storeApplication(body));
 });
 
 async function renderForm() {
@@ -83,6 +94,21 @@ it('confirms a waiting application when the connection returns', async () => {
   expect(await screen.findByText('Application sent')).toBeOnTheScreen();
 });
 
+it('keeps the application when an earlier job request answers after it', async () => {
+  const { store } = await renderForm();
+  const staleResponse = createDeferred<Job>();
+  apiServer.handleRoute('GET /jobs/{job_id}', () => staleResponse.promise);
+  const { queryClient } = getUserServices(store);
+  const refetch = queryClient.refetchQueries({ queryKey: queryKeys.job });
+  await submitNote('');
+  await screen.findByText('Application sent');
+
+  staleResponse.resolve(job);
+  await act(() => refetch);
+
+  expect(queryClient.getQueryData([...queryKeys.job, job.id])).toHaveProperty('application');
+});
+
 it('keeps the note and gives the reason after a refusal', async () => {
   apiServer.respondWithProblem(APPLY_ROUTE, 409, 'job_closed');
   await renderForm();
@@ -94,7 +120,7 @@ it('keeps the note and gives the reason after a refusal', async () => {
 });
 
 it('shows the existing status when the server already has an application', async () => {
-  apiServer.respondWith(APPLY_ROUTE, buildApplication({ job, stage: 'shortlisted' }));
+  apiServer.handleRoute(APPLY_ROUTE, () => storeApplication({ stage: 'shortlisted' }));
   await renderForm();
 
   await submitNote('');

@@ -61,10 +61,11 @@ interface ApplyContentProps extends Pick<RootScreenProps<'Apply'>, 'navigation'>
 
 function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Element {
   const queuedItem = useQueuedApplication(job.id);
+  const waitingItem = queuedItem?.refusal ? undefined : queuedItem;
   const enqueueMutation = useEnqueueItem('application');
   const promptForNotifications = useNotificationPrompt();
   // One id for all attempts, so that repeated taps and replays name the same application.
-  const [applicationId] = useState(() => queuedItem?.payload.applicationId ?? randomUUID());
+  const [applicationId] = useState(() => waitingItem?.payload.applicationId ?? randomUUID());
 
   function submitApplication(note: string): void {
     enqueueMutation.mutate(
@@ -86,7 +87,7 @@ function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Ele
     if (job.application) {
       return job.application.id === applicationId ? 'sent' : 'existing';
     }
-    return queuedItem && !queuedItem.refusal && !enqueueMutation.isPending ? 'waiting' : undefined;
+    return waitingItem && !enqueueMutation.isPending ? 'waiting' : undefined;
   }
 
   const outcome = getOutcome();

@@ -4,7 +4,13 @@ import { FlatList, RefreshControl } from 'react-native';
 
 import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
-import { buildJobCard, buildPage, buildSeekerProfile } from '../../../dev/testing/fixtures';
+import { createFakeDependencies } from '../../../dev/testing/fakeDependencies';
+import {
+  buildJobCard,
+  buildPage,
+  buildSeekerProfile,
+  buildUser,
+} from '../../../dev/testing/fixtures';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import type { JobCard } from '../../api/schema';
@@ -38,6 +44,19 @@ describe('states', () => {
     await renderScreen(FeedScreen);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('shows the stored feed after a restart while no request is answered', async () => {
+    const options = { user: buildUser(), dependencies: createFakeDependencies() };
+    await renderScreen(FeedScreen, options);
+    await screen.findByText('Bariste');
+    await screen.unmountAsync();
+    apiServer.handleRoute('GET /feed', () => createDeferred<never>().promise);
+    apiServer.handleRoute('GET /me/profile', () => createDeferred<never>().promise);
+
+    await renderScreen(FeedScreen, options);
+
+    expect(screen.getByText('Bariste')).toBeOnTheScreen();
   });
 
   it('shows the empty state when no job matches', async () => {
