@@ -52,7 +52,7 @@ export function ApplicationTimeline({ events }: { events: ApplicationEvent[] }):
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 0 },
+  card: { gap: 0, paddingBottom: 0 },
   event: { flexDirection: 'row', gap: SPACING.md },
   marker: { alignItems: 'center' },
   connector: {
@@ -63,5 +63,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: 1,
     backgroundColor: colors.border,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingBottom: SPACING.card },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
-import { HEIGHT, RADIUS, SPACING, type IconName, type ToneName } from '../../theme';
+import { HEIGHT, SPACING, type IconName, type ToneName } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="badge" color={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" color={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: HEIGHT.badge,
     paddingHorizontal: 9,
-    borderRadius: RADIUS.round,
+    paddingVertical: 2,
+    borderRadius: HEIGHT.badge / 2,
   },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -5,6 +5,9 @@ import { SPACING } from '../../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
+/** A larger label breaks inside a word when three tiles share a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 interface StatisticTileProps {
   value: string;
   label: string;
@@ -29,7 +32,7 @@ export function StatisticTile({
       >
         {value}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={2}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
     </Card>

@@ -1,56 +1,80 @@
-import { Switch as NativeSwitch, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useColors } from '../../hooks/useColors';
-import { HEIGHT, OPACITY, OVERLAY_COLORS, SPACING } from '../../theme';
+import { createStylesHook } from '../../hooks/useColors';
+import { HEIGHT, OPACITY, OVERLAY_COLORS, RADIUS, SPACING } from '../../theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const SWITCH_HIT_SLOP = 10;
+const THUMB_SIZE = 26;
+const THUMB_INSET = 2;
+const THUMB_TRANSLATION = 20;
+const TOGGLE_DURATION_MS = 160;
 
 interface SwitchProps {
   label: string;
+  hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
 
-/** The platform's switch in the app's colors. `label` is read by screen readers only. */
-export function Switch({ label, value, onChange, isDisabled }: SwitchProps): React.JSX.Element {
-  const colors = useColors();
+/**
+ * A switch whose `children` share its touch target. `label` and `hint` are for screen readers.
+ * React Native's own Switch has a touch target below 44 points.
+ */
+export function Switch({
+  label,
+  hint,
+  value,
+  onChange,
+  isDisabled = false,
+  children,
+}: SwitchProps & { children?: ReactNode }): React.JSX.Element {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRANSLATION : 0, { duration: TOGGLE_DURATION_MS }) },
+    ],
+  }));
+
   return (
-    <NativeSwitch
+    <Touchable
+      role="switch"
       aria-label={label}
-      value={value}
-      onValueChange={onChange}
+      accessibilityHint={hint}
+      aria-checked={value}
       disabled={isDisabled}
-      hitSlop={SWITCH_HIT_SLOP}
-      trackColor={{ false: colors.border, true: colors.accent }}
-      thumbColor={OVERLAY_COLORS.foreground}
-      ios_backgroundColor={colors.border}
-    />
+      onPress={() => onChange(!value)}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {children}
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
   );
 }
 
-interface SwitchRowProps extends SwitchProps {
-  hint?: string;
-}
-
-export function SwitchRow({ hint, ...switchProps }: SwitchRowProps): React.JSX.Element {
+/** A Switch that also shows its label and hint. */
+export function SwitchRow(props: SwitchProps): React.JSX.Element {
+  const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <View style={[styles.texts, switchProps.isDisabled && styles.disabled]}>
-        <Text aria-hidden>{switchProps.label}</Text>
-        {hint ? (
+    <Switch {...props}>
+      <View style={styles.texts}>
+        <Text>{props.label}</Text>
+        {props.hint ? (
           <Text variant="caption" color="textMuted">
-            {hint}
+            {props.hint}
           </Text>
         ) : null}
       </View>
-      <Switch {...switchProps} />
-    </View>
+    </Switch>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -59,4 +83,17 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   disabled: { opacity: OPACITY.disabled },
-});
+  track: {
+    width: THUMB_SIZE + THUMB_TRANSLATION + 2 * THUMB_INSET,
+    padding: THUMB_INSET,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.border,
+  },
+  activeTrack: { backgroundColor: colors.accent },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.round,
+    backgroundColor: OVERLAY_COLORS.foreground,
+  },
+}));

@@ -18,8 +18,8 @@ const ICON_BY_TONE: Record<ToastTone, IconName> = {
 };
 
 /**
- * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. It is at the
- * top of the screen, clear of the keyboard, the tab bar and a screen's main button.
+ * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. It is under
+ * the header, clear of the keyboard, the tab bar and a screen's main button.
  */
 export function ToastHost(): React.JSX.Element {
   const toast = useToastStore((state) => state.toast);
@@ -36,7 +36,7 @@ export function ToastHost(): React.JSX.Element {
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.xs }]}>
+    <View style={[styles.host, { top: insets.top + HEIGHT.control }]}>
       {toast && (
         <Animated.View
           accessible
@@ -56,12 +56,17 @@ export function ToastHost(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    left: SPACING.screen,
+    right: SPACING.screen,
+    pointerEvents: 'none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: HEIGHT.touchTarget,
+    minHeight: HEIGHT.control,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.button,
