@@ -5,7 +5,10 @@ import { createElement } from 'react';
 import { App } from './App';
 import type { Dependencies } from './src/dependencies';
 import { registerBackgroundTask } from './src/native/backgroundTask';
+import { uploadFile } from './src/native/fileUpload';
 import { location } from './src/native/location';
+import { openMediaDirectory } from './src/native/mediaDirectory';
+import { mediaPicker } from './src/native/mediaPicker';
 import { createNotifier } from './src/native/notifier';
 import { sharePdf } from './src/native/pdfSharing';
 import { getPinMapComponent } from './src/native/PinMap';
@@ -25,6 +28,9 @@ const dependencies: Dependencies = {
   location,
   PinMap: getPinMapComponent(),
   notifier: createNotifier(),
+  mediaPicker,
+  openMediaDirectory,
+  uploadFile,
   sharePdf,
 };
 

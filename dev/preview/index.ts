@@ -7,6 +7,9 @@ import { createElement } from 'react';
 
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
+import { uploadFile } from './standIns/fileUpload';
+import { openMediaDirectory } from './standIns/mediaDirectory';
+import { mediaPicker } from './standIns/mediaPicker';
 import { notifier } from './standIns/notifier';
 import { sharePdf } from './standIns/pdfSharing';
 import { PinMap } from './standIns/PinMap';
@@ -21,6 +24,9 @@ const dependencies: Dependencies = {
   location,
   PinMap,
   notifier,
+  mediaPicker,
+  openMediaDirectory,
+  uploadFile,
   sharePdf,
 };
 

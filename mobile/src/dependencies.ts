@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { NotificationPayload } from './api/schema';
+import type { MediaKind, NotificationPayload } from './api/schema';
 import type { Position } from './lib/position';
 
 /** Small secrets, encrypted at rest. */
@@ -14,6 +14,56 @@ export type SqlValue = string | number | null;
 
 /** Runs one SQLite statement and returns its rows, each as an array of column values. */
 export type SqlExecutor = (sql: string, parameters?: SqlValue[]) => Promise<unknown[][]>;
+
+export type PickSource = 'library' | 'camera';
+
+export interface PickRequest {
+  source: PickSource;
+  kinds: MediaKind[];
+  maxCount: number;
+  /** Lets the user crop the photo. It requires a `maxCount` of 1. */
+  shouldCropSquare: boolean;
+}
+
+/** A file in a cache that the system may clear. */
+export type PickedAsset =
+  | { kind: 'photo'; uri: string }
+  | { kind: 'video'; uri: string; byteCount: number; durationMs: number | undefined };
+
+/** The array is empty when the user cancels. */
+export type PickResult = PickedAsset[] | 'denied';
+
+export interface MediaPicker {
+  pickAssets: (request: PickRequest) => Promise<PickResult>;
+  /** Returns the URI of a JPEG copy whose longer side is at most 1600 px. */
+  compressPhoto: (uri: string) => Promise<string>;
+}
+
+/** One user's files that wait for an upload. They survive a restart and a cleared cache. */
+export interface MediaDirectory {
+  listFileNames: () => string[];
+  /** The URI can change between launches, so store only `fileName`. */
+  getFileUri: (fileName: string) => string;
+  importFile: (sourceUri: string, fileName: string) => Promise<void>;
+  deleteFile: (fileName: string) => Promise<void>;
+}
+
+export interface FileUpload {
+  url: string;
+  fileUri: string;
+  fields: Record<string, string>;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+export interface FileUploadResponse {
+  status: number;
+  body: string;
+}
+
+/** Posts a multipart form whose `file` part is the file. Rejects only when no response arrives. */
+export type FileUploader = (upload: FileUpload) => Promise<FileUploadResponse>;
 
 export interface PdfDocument {
   html: string;
@@ -75,6 +125,9 @@ export interface Dependencies {
   /** A map that fills its parent, or null on a device that cannot show one. */
   PinMap: ComponentType<PinMapProps> | null;
   notifier: Notifier;
+  mediaPicker: MediaPicker;
+  openMediaDirectory: (userId: string) => Promise<MediaDirectory>;
+  uploadFile: FileUploader;
   /** Renders the document on A4 pages and opens the share sheet. */
   sharePdf: (document: PdfDocument) => Promise<void>;
 }

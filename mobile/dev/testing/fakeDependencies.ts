@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { Dependencies, SecureStorage, SqlExecutor } from '../../src/dependencies';
 import { createFakeLocation } from './fakeLocation';
+import { createFakeMediaDependencies } from './fakeMedia';
 import { FakeNotifier } from './fakeNotifier';
 
 /** One device. Pass the same value to a second render to simulate a restart. */
@@ -13,6 +14,7 @@ export function createFakeDependencies(): Dependencies {
     location: createFakeLocation(),
     PinMap: () => null,
     notifier: new FakeNotifier(),
+    ...createFakeMediaDependencies(),
     sharePdf: jest.fn(),
   };
 }

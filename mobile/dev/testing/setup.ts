@@ -22,6 +22,8 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+// The package has no mock, and throws on import without its native module.
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );

@@ -8,7 +8,7 @@ import {
 
 import { readData, readOptionalData } from '../api/client';
 import type { Company, CompanyInput, JobCardPage } from '../api/schema';
-import { useApiClient } from '../context/SessionContext';
+import { useApiClient, useUserServices } from '../context/SessionContext';
 import { getPositionParams } from '../stores/locationStore';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
@@ -25,9 +25,17 @@ export function useOwnCompany(): UseQueryResult<Company | null> {
 export function useSaveCompany(): UseMutationResult<Company, Error, CompanyInput> {
   const api = useApiClient();
   const queryClient = useQueryClient();
+  const { mediaUploader } = useUserServices();
 
   return useMutation({
-    mutationFn: (input) => readData(api.PUT('/me/company', { body: input })),
+    mutationFn: async (input) => {
+      const body = {
+        ...input,
+        logo_key: await mediaUploader.resolveOptionalKey(input.logo_key),
+        cover_key: await mediaUploader.resolveOptionalKey(input.cover_key),
+      };
+      return readData(api.PUT('/me/company', { body }));
+    },
     onSuccess: async (company) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.ownCompany });
       queryClient.setQueryData(queryKeys.ownCompany, company);

@@ -9,7 +9,7 @@ import { useState } from 'react';
 
 import { readData, readOptionalData } from '../api/client';
 import type { SeekerProfile } from '../api/schema';
-import { useApiClient } from '../context/SessionContext';
+import { useApiClient, useUserServices } from '../context/SessionContext';
 import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** The user's CV, or null before its first save. A saved CV is complete enough to apply with. */
@@ -39,9 +39,13 @@ export function useInitialProfile(): SeekerProfile {
 export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, SeekerProfile> {
   const api = useApiClient();
   const queryClient = useQueryClient();
+  const { mediaUploader } = useUserServices();
 
   return useMutation({
-    mutationFn: (profile) => readData(api.PUT('/me/profile', { body: profile })),
+    mutationFn: async (profile) => {
+      const photoKey = await mediaUploader.resolveOptionalKey(profile.photo_key);
+      return readData(api.PUT('/me/profile', { body: { ...profile, photo_key: photoKey } }));
+    },
     onSuccess: async (profile) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.profile });
       queryClient.setQueryData(queryKeys.profile, profile);

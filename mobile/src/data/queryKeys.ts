@@ -12,6 +12,7 @@ export const queryKeys = {
   company: ['company'],
   companyJobs: ['companyJobs'],
   conversation: ['conversation'],
+  cvPhoto: ['cvPhoto'],
   employerJobs: ['employerJobs'],
   feed: ['feed'],
   hiringSummary: ['hiringSummary'],

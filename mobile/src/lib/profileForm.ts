@@ -21,6 +21,8 @@ const MIN_BIRTH_YEAR = 1920;
 export type ProfileDetails = Omit<SeekerProfile, 'experiences' | 'skills' | 'languages'>;
 
 export interface ProfileFormValues {
+  /** Empty without a photo. */
+  photo_key: string;
   full_name: string;
   birth_year: string;
   city_id: CityId | null;
@@ -34,6 +36,7 @@ export function createProfileFormValues(
   t: TFunction,
 ): ProfileFormValues {
   return {
+    photo_key: profile?.photo_key ?? '',
     full_name: profile?.full_name ?? '',
     birth_year: String(profile?.birth_year ?? ''),
     city_id: profile?.city_id ?? null,
@@ -54,6 +57,7 @@ export function createProfileFormSchema(
   t: TFunction,
 ): z.ZodType<ProfileDetails, ProfileFormValues> {
   return z.object({
+    photo_key: z.string().transform((key) => key || undefined),
     full_name: createTextSchema(MAX_NAME_LENGTH, t).min(1, t('profile.details.fullNameRequired')),
     birth_year: createBirthYearSchema(t),
     city_id: z

@@ -1,5 +1,6 @@
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { CompanyProfileScreen } from '../screens/company/CompanyProfileScreen';
+import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
 import { JobDetailScreen } from '../screens/seeker/JobDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
@@ -10,6 +11,11 @@ import { Stack } from './Stack';
 export const commonScreens = (
   <Stack.Group>
     <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen
+      name="MediaViewer"
+      component={MediaViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
     <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

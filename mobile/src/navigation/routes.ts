@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ApplicationStatus } from '../api/schema';
+import type { ApplicationStatus, Media } from '../api/schema';
 import type { ChatAddress, ChatHeading } from '../lib/chat';
 
 export const MY_JOBS_SEGMENTS = ['applications', 'saved', 'alerts'] as const;
@@ -53,6 +53,7 @@ export type RootStackParamList = {
   ApplicantDetail: { applicationId: string };
 
   JobDetail: { jobId: string };
+  MediaViewer: { media: Media[]; initialIndex: number; isPrivate: boolean };
   CompanyProfile: { companyId: string };
   /** `heading` is shown until the conversation is loaded, so a chat can be started offline. */
   Chat: ChatAddress & { heading?: ChatHeading };

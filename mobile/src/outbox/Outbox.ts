@@ -71,7 +71,10 @@ export class Outbox {
       throw error;
     }
 
-    await this.processOrderingKey(item.orderingKey);
+    const firstAttempt = this.processOrderingKey(item.orderingKey);
+    if (!sender.isLongRunning?.(payload)) {
+      await firstAttempt;
+    }
     return this.getOutcome(item.id);
   }
 

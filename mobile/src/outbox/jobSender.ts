@@ -2,18 +2,26 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { readData, type ApiClient } from '../api/client';
 import { cacheEmployerJob, invalidateEmployerJob } from '../data/employerJobCache';
+import type { MediaUploader } from './MediaUploader';
 import type { JobPayload, OutboxSender } from './types';
 
 export function createJobSender(
   api: ApiClient,
   queryClient: QueryClient,
+  mediaUploader: MediaUploader,
 ): OutboxSender<JobPayload> {
   return {
     getDeduplicationKey: ({ jobId }) => jobId,
     getOrderingKey: ({ jobId }) => jobId,
+    isLongRunning: ({ input }) =>
+      input.media_keys.some((key) => mediaUploader.getState(key).status !== 'uploaded'),
     async sendPayload({ jobId, input, shouldPublish }) {
+      const mediaKeys = await Promise.all(
+        input.media_keys.map((key) => mediaUploader.resolveKey(key)),
+      );
+      const body = { ...input, media_keys: mediaKeys };
       const params = { path: { job_id: jobId } };
-      const job = await readData(api.PUT('/jobs/{job_id}', { params, body: input }));
+      const job = await readData(api.PUT('/jobs/{job_id}', { params, body }));
       // Cached before publishing, because the draft exists even if publishing is refused.
       cacheEmployerJob(queryClient, job);
 

@@ -13,7 +13,7 @@ export interface ApplicationPayload {
 export interface JobPayload {
   /** Generated on the device for a new job. */
   jobId: string;
-  /** The trade selects the cover that lists show before the job is sent. */
+  /** `media_keys` may hold local keys. Without a photo, the trade selects the cover in lists. */
   input: JobInput & { trade_id: TradeId };
   /** When false, a new job becomes a draft and an existing job keeps its state. */
   shouldPublish: boolean;
@@ -61,6 +61,8 @@ export interface OutboxSender<Payload> {
   getDeduplicationKey: (payload: Payload) => string;
   /** Items of the same kind and key are sent in order. Other items never wait for them. */
   getOrderingKey: (payload: Payload) => string;
+  /** Whether sending can take minutes, so that `enqueueItem` must not wait for it. */
+  isLongRunning?: (payload: Payload) => boolean;
   /**
    * Sends the payload and writes the result to the caches before it resolves. It must be
    * idempotent, since a lost response causes another call. A transient `ApiError` is retried,

@@ -7,16 +7,18 @@ import type { Database } from '../db/database';
 import { MessageStorage } from '../db/messageStorage';
 import { OutboxStorage } from '../db/outboxStorage';
 import { QueryPersister } from '../db/queryPersister';
-import type { Dependencies } from '../dependencies';
+import type { Dependencies, MediaDirectory } from '../dependencies';
 import { PushReceiver } from '../notifications/PushReceiver';
 import { createApplicationSender } from '../outbox/applicationSender';
 import { createJobSender } from '../outbox/jobSender';
+import { MediaUploader } from '../outbox/MediaUploader';
 import { createMessageSender } from '../outbox/messageSender';
 import { Outbox } from '../outbox/Outbox';
 import { RetryingTask } from '../outbox/RetryingTask';
 import { MessageCache } from '../realtime/MessageCache';
 import { handleServerEvent } from '../realtime/serverEvents';
 import { SocketClient } from '../realtime/SocketClient';
+import { deleteUnusedFiles } from './mediaFiles';
 
 /**
  * Everything that holds one user's token or data. Each session gets new instances, so a late
@@ -25,6 +27,8 @@ import { SocketClient } from '../realtime/SocketClient';
 export interface UserServices {
   api: ApiClient;
   database: Database;
+  mediaDirectory: MediaDirectory;
+  mediaUploader: MediaUploader;
   queryClient: QueryClient;
   outbox: Outbox;
   socket: SocketClient;
@@ -55,6 +59,15 @@ export async function startUserServices({
     onUnauthenticated,
   });
 
+  const mediaDirectory = await dependencies.openMediaDirectory(user.id);
+  await deleteUnusedFiles(mediaDirectory, database, user.id);
+  const mediaUploader = new MediaUploader(mediaDirectory, {
+    apiUrl: dependencies.apiUrl,
+    uploadFile: dependencies.uploadFile,
+    token,
+    onUnauthenticated,
+  });
+
   const queryClient = createQueryClient();
   const stopCachePersistence = await startCachePersistence(
     queryClient,
@@ -73,7 +86,7 @@ export async function startUserServices({
 
   const outbox: Outbox = new Outbox(new OutboxStorage(database, user.id), {
     application: createApplicationSender(api, queryClient),
-    job: createJobSender(api, queryClient),
+    job: createJobSender(api, queryClient, mediaUploader),
     message: createMessageSender(socket, messageCache),
   });
   await outbox.start();
@@ -86,8 +99,20 @@ export async function startUserServices({
     messageCache.stop();
     stopCachePersistence();
     abortController.abort();
+    mediaUploader.stop();
     queryClient.clear();
   }
 
-  return { api, database, queryClient, outbox, socket, messageCache, pushReceiver, dispose };
+  return {
+    api,
+    database,
+    mediaDirectory,
+    mediaUploader,
+    queryClient,
+    outbox,
+    socket,
+    messageCache,
+    pushReceiver,
+    dispose,
+  };
 }

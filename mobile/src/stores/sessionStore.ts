@@ -6,6 +6,7 @@ import { deleteUserRows, openDatabase } from '../db/database';
 import { CACHE_TABLES, UNSENT_INPUT_TABLES } from '../db/tables';
 import type { Dependencies } from '../dependencies';
 import { Mutex } from '../lib/mutex';
+import { eraseMedia } from '../session/mediaFiles';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -74,6 +75,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     void notifier.dismissAllNotifications();
     void revokeToken(apiUrl, session.token);
     await deleteUserRows(database, [...UNSENT_INPUT_TABLES, ...CACHE_TABLES], session.user.id);
+    await eraseMedia(await dependencies.openMediaDirectory(session.user.id));
   }
 
   async function expireSession(rejectedToken: string): Promise<void> {

@@ -11,7 +11,8 @@ import { formatRelativeTime } from '../../lib/dateFormat';
 import { isNewApplication } from '../../lib/stageChanges';
 import { capitalizeText, joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
-import { Avatar, Badge, BadgeGroup, IconText, Text } from '../ui';
+import { SeekerAvatar } from '../media/Avatars';
+import { Badge, BadgeGroup, IconText, Text } from '../ui';
 
 const AVATAR_SIZE = 48;
 const MAX_LANGUAGE_BADGES = 3;
@@ -33,7 +34,7 @@ export function ApplicantSummary({
   return (
     <>
       <View style={styles.identity}>
-        <Avatar name={application.seeker_name} size={AVATAR_SIZE} />
+        <SeekerAvatar name={application.seeker_name} photoKey={cv?.photo_key} size={AVATAR_SIZE} />
         <View style={styles.texts}>
           <View style={styles.nameRow}>
             <Text variant="heading" numberOfLines={2} style={styles.name}>

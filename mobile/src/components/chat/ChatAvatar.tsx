@@ -1,5 +1,5 @@
 import type { ChatHeading } from '../../lib/chat';
-import { Avatar } from '../ui';
+import { CompanyLogo, SeekerAvatar } from '../media/Avatars';
 
 interface ChatAvatarProps {
   heading: ChatHeading;
@@ -7,5 +7,9 @@ interface ChatAvatarProps {
 }
 
 export function ChatAvatar({ heading, size }: ChatAvatarProps): React.JSX.Element {
-  return <Avatar name={heading.name} shape={heading.isCompany ? 'square' : 'circle'} size={size} />;
+  const { name, imageKey } = heading;
+  if (heading.isCompany) {
+    return <CompanyLogo company={{ name, logo_key: imageKey }} size={size} />;
+  }
+  return <SeekerAvatar name={name} photoKey={imageKey} size={size} />;
 }

@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Company } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
-import { getTradeCover } from '../../lib/tradeCovers';
 import { RADIUS, SPACING } from '../../theme';
-import { Avatar } from '../ui';
+import { CompanyLogo } from '../media/Avatars';
+import { MediaImage } from '../media/MediaImage';
+import { TradeCover } from '../media/TradeCover';
 
 const COVER_ASPECT_RATIO = 1.95;
 const LOGO_SIZE = 72;
@@ -20,12 +20,15 @@ export function CompanyCover({ company }: { company: Company }): React.JSX.Eleme
   const height = useCompanyCoverHeight();
   return (
     <View aria-hidden>
-      <Image
-        source={getTradeCover(company.trade_id, company.id)}
-        style={[styles.cover, { height }]}
-      />
+      <View style={[styles.cover, { height }]}>
+        <MediaImage
+          mediaKey={company.cover_key}
+          variant="full"
+          fallback={<TradeCover tradeId={company.trade_id} ownerId={company.id} />}
+        />
+      </View>
       <View style={styles.logo}>
-        <Avatar name={company.name} shape="square" size={LOGO_SIZE} />
+        <CompanyLogo company={company} size={LOGO_SIZE} />
       </View>
     </View>
   );

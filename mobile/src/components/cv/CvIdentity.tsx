@@ -5,7 +5,8 @@ import type { CvSnapshot } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
 import { formatAgeAndCity } from '../../lib/cvFormat';
 import { SPACING } from '../../theme';
-import { Avatar, Text } from '../ui';
+import { SeekerAvatar } from '../media/Avatars';
+import { Text } from '../ui';
 
 const LAYOUT_BY_SIZE = {
   regular: { avatarSize: 52, nameVariant: 'heading', detailVariant: 'caption' },
@@ -25,7 +26,7 @@ export function CvIdentity({ cv, size = 'regular' }: CvIdentityProps): React.JSX
 
   return (
     <View style={styles.row}>
-      <Avatar name={cv.full_name} size={avatarSize} />
+      <SeekerAvatar name={cv.full_name} photoKey={cv.photo_key} size={avatarSize} />
       <View style={styles.texts}>
         <Text variant={nameVariant}>{cv.full_name}</Text>
         <Text variant={detailVariant} color="textMuted">

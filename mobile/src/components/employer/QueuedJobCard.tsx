@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
+import { getCoverKey } from '../../lib/media';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
@@ -11,19 +12,31 @@ import { Banner, Button, Card, ConfirmationSheet, IconText } from '../ui';
 
 interface QueuedJobCardProps {
   item: OutboxItem<'job'>;
+  isUploading: boolean;
   onEdit: () => void;
   onDiscard: () => void;
 }
 
 /** A job, or an edit of one, that is waiting in the outbox or that the server refused. */
-export function QueuedJobCard({ item, onEdit, onDiscard }: QueuedJobCardProps): React.JSX.Element {
+export function QueuedJobCard({
+  item,
+  isUploading,
+  onEdit,
+  onDiscard,
+}: QueuedJobCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const discardSheet = useSheet();
   const { jobId, input, shouldPublish } = item.payload;
   const title = getOwnJobTitle(input, t);
   const summary = (
     <JobSummary
-      job={{ id: jobId, title, trade_id: input.trade_id, state: 'draft' }}
+      job={{
+        id: jobId,
+        title,
+        trade_id: input.trade_id,
+        state: 'draft',
+        cover_key: getCoverKey(input.media_keys),
+      }}
       subtitle={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
     />
   );
@@ -33,10 +46,10 @@ export function QueuedJobCard({ item, onEdit, onDiscard }: QueuedJobCardProps): 
       <Card onPress={onEdit}>
         {summary}
         <IconText
-          icon="time-outline"
+          icon={isUploading ? 'cloud-upload-outline' : 'time-outline'}
           variant="label"
-          color="warning"
-          text={t('common.waitingForConnection')}
+          color={isUploading ? 'accent' : 'warning'}
+          text={t(isUploading ? 'media.uploading.title' : 'common.waitingForConnection')}
         />
       </Card>
     );

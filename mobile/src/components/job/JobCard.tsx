@@ -9,7 +9,8 @@ import { formatJobAge, formatJobLocation } from '../../lib/jobFormat';
 import { joinDetails } from '../../lib/text';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
-import { Avatar, Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
+import { CompanyLogo } from '../media/Avatars';
+import { Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
 import { JobCover } from './JobCover';
 import { JobPay } from './JobPay';
@@ -48,7 +49,7 @@ export const JobCard = memo(function JobCard({
         <JobCover job={job} style={styles.cover} />
         <View style={styles.body}>
           <View style={styles.row}>
-            <Avatar name={job.company.name} shape="square" size={LOGO_SIZE} />
+            <CompanyLogo company={job.company} size={LOGO_SIZE} />
             <View style={styles.titles}>
               <Text variant="heading" numberOfLines={2}>
                 {job.title}

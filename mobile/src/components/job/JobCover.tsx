@@ -1,29 +1,32 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
-import { getTradeCover } from '../../lib/tradeCovers';
+import { hasPrivateMedia } from '../../lib/jobMedia';
 import { RADIUS } from '../../theme';
+import { MediaImage } from '../media/MediaImage';
+import { TradeCover } from '../media/TradeCover';
 
-export type JobCoverFields = Pick<JobCard, 'id' | 'trade_id' | 'state'>;
+export type JobCoverFields = Pick<JobCard, 'id' | 'trade_id' | 'state' | 'cover_key'>;
 
 interface JobCoverProps {
   job: JobCoverFields;
+  variant?: 'card' | 'square';
   /** Must give the cover a size. */
   style: StyleProp<ViewStyle>;
 }
 
-/** The job's image, greyed when the job is closed or hidden. */
-export function JobCover({ job, style }: JobCoverProps): React.JSX.Element {
+/** The job's first photo or its trade's cover, greyed when the job is closed or hidden. */
+export function JobCover({ job, variant = 'card', style }: JobCoverProps): React.JSX.Element {
   const styles = useStyles();
   const isGreyed = job.state === 'closed' || job.state === 'hidden';
   return (
     <View aria-hidden style={[styles.cover, isGreyed && styles.greyed, style]}>
-      <Image
-        source={getTradeCover(job.trade_id, job.id)}
-        recyclingKey={job.id}
-        style={StyleSheet.absoluteFill}
+      <MediaImage
+        mediaKey={job.cover_key}
+        variant={variant}
+        isPrivate={hasPrivateMedia(job)}
+        fallback={<TradeCover tradeId={job.trade_id} ownerId={job.id} />}
       />
     </View>
   );
@@ -35,7 +38,13 @@ interface JobThumbnailProps {
 }
 
 export function JobThumbnail({ job, size }: JobThumbnailProps): React.JSX.Element {
-  return <JobCover job={job} style={{ width: size, height: size, borderRadius: RADIUS.input }} />;
+  return (
+    <JobCover
+      job={job}
+      variant="square"
+      style={{ width: size, height: size, borderRadius: RADIUS.input }}
+    />
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

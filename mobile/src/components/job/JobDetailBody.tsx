@@ -12,7 +12,8 @@ import {
 } from '../../lib/jobFormat';
 import { joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
-import { Avatar, Badge, BadgeGroup, Card, Icon, IconText, Section, Text } from '../ui';
+import { CompanyLogo } from '../media/Avatars';
+import { Badge, BadgeGroup, Card, Icon, IconText, Section, Text } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
 import { JobPay } from './JobPay';
 
@@ -80,7 +81,7 @@ function CompanyLink({ company, onPress }: CompanyLinkProps): React.JSX.Element 
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} style={styles.company}>
-      <Avatar name={company.name} shape="square" />
+      <CompanyLogo company={company} />
       <View style={styles.companyTexts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {company.name}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Company } from '../../api/schema';
 import { convertValuesToInput, type JobFormValues } from '../../lib/jobFormValues';
+import { getCoverKey } from '../../lib/media';
 import { RADIUS } from '../../theme';
 import { JobCover } from '../job/JobCover';
 import { JobDetailBody, type PartialJob } from '../job/JobDetailBody';
@@ -36,7 +37,10 @@ export function JobPreviewSheet({
       title={t('jobForm.previewTitle')}
       action={{ label: t('common.done'), onPress: sheetProps.onClose }}
     >
-      <JobCover job={job} style={styles.cover} />
+      <JobCover
+        job={{ ...job, state: 'draft', cover_key: getCoverKey(values.mediaKeys) }}
+        style={styles.cover}
+      />
       <JobDetailBody job={job} />
     </Sheet>
   );

@@ -15,6 +15,7 @@ export { job } from './job';
 export { jobForm } from './jobForm';
 export { location } from './location';
 export { notifications } from './notifications';
+export { media } from './media';
 export { profile } from './profile';
 export { search } from './search';
 export { settings } from './settings';

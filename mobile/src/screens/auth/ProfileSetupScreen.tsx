@@ -26,6 +26,7 @@ import {
   createProfileFormValues,
 } from '../../lib/profileForm';
 import { showErrorToast } from '../../stores/toastStore';
+import { PhotoField } from '../media/PhotoField';
 
 export function ProfileSetupScreen(): React.JSX.Element {
   const { t } = useTranslation();
@@ -70,6 +71,7 @@ export function ProfileSetupScreen(): React.JSX.Element {
         />
       }
     >
+      <PhotoField control={control} name="photo_key" purpose="cvPhoto" />
       <FullNameField control={control} />
       <HomeCityField control={control} />
       <DesiredTradesField control={control} isInitiallyCollapsed />

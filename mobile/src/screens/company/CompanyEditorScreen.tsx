@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CompanyForm } from '../../components/company/CompanyForm';
 import { FormSkeleton } from '../../components/employer/FormSkeleton';
 import { QueryFallback, Screen, StackHeader } from '../../components/ui';
 import { useOwnCompany, useSaveCompany } from '../../data/company';
 import { showToast } from '../../stores/toastStore';
+import { CompanyForm } from './CompanyForm';
 
 export function CompanyEditorScreen(): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { CompanyInput } from '../../api/schema';
-import { CompanyForm } from '../../components/company/CompanyForm';
 import { useSwitchRole } from '../../data/account';
 import { useSaveCompany } from '../../data/company';
+import { CompanyForm } from './CompanyForm';
 
 /** The last onboarding step of an employer. Storing the role replaces it with the tabs. */
 export function CompanySetupScreen(): React.JSX.Element {

@@ -21,6 +21,7 @@ import {
 import { useOwnCompany } from '../../data/company';
 import { useEmployerJobs, useHiringSummary } from '../../data/employerJobs';
 import { useDismissItem, useOutboxItems } from '../../data/outbox';
+import { useUploadActivity } from '../../data/uploads';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { SPACING } from '../../theme';
 import { useJobActions } from './useJobActions';
@@ -46,6 +47,7 @@ function EmployerJobList(): React.JSX.Element {
   const summaryQuery = useHiringSummary();
   const queuedJobs = useOutboxItems('job');
   const dismissItem = useDismissItem();
+  const isUploading = useUploadActivity();
   const jobActions = useJobActions();
   useRefetchOnFocus(jobsQuery);
   useRefetchOnFocus(summaryQuery);
@@ -83,6 +85,7 @@ function EmployerJobList(): React.JSX.Element {
         <QueuedJobCard
           key={item.id}
           item={item}
+          isUploading={isUploading(item.payload.input.media_keys)}
           onEdit={() => editJob(item.payload.jobId)}
           onDiscard={() => dismissItem.mutate(item.id)}
         />

@@ -15,11 +15,13 @@ import { RestoredFormBanner } from '../../components/jobForm/RestoredFormBanner'
 import { RoleSection } from '../../components/jobForm/RoleSection';
 import { Banner, ConfirmationSheet, FormScreen, StackHeader, TextLink } from '../../components/ui';
 import type { FormSnapshot } from '../../data/formSnapshot';
+import { useCancelUpload, useUploadActivity } from '../../data/uploads';
 import { playSuccessHaptic } from '../../haptics';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useSheet } from '../../hooks/useSheet';
 import { convertInputToValues, type JobFormValues } from '../../lib/jobFormValues';
 import { showToast } from '../../stores/toastStore';
+import { JobMediaField } from '../media/JobMediaField';
 import { PublishResult } from './PublishResult';
 import { useJobForm } from './useJobForm';
 import { useJobSubmission, type AcceptedSubmission } from './useJobSubmission';
@@ -50,6 +52,8 @@ export function JobForm({
   );
   const form = useJobForm(defaultValues, snapshot);
   const discardConfirmation = useDiscardConfirmation(form.formState.isDirty);
+  const isUploading = useUploadActivity();
+  const cancelUpload = useCancelUpload();
   const previewSheet = useSheet();
   const [publication, setPublication] = useState<AcceptedSubmission>();
 
@@ -62,7 +66,14 @@ export function JobForm({
       return;
     }
     if (accepted.isWaiting) {
-      showToast(t('jobForm.savedOffline'), 'info');
+      showToast(
+        t(
+          isUploading(form.getValues('mediaKeys'))
+            ? 'media.uploading.saveMessage'
+            : 'jobForm.savedOffline',
+        ),
+        'info',
+      );
     } else {
       showToast(t(wasPublished ? 'jobForm.changesSaved' : 'jobForm.draftSaved'));
     }
@@ -70,12 +81,13 @@ export function JobForm({
   });
 
   function discardChanges(): void {
+    form.getValues('mediaKeys').forEach(cancelUpload);
     snapshot.deleteValues();
     discardConfirmation.sheetProps.onConfirm();
   }
 
   if (publication) {
-    return <PublishResult jobId={publication.jobId} isWaiting={publication.isWaiting} />;
+    return <PublishResult jobId={publication.jobId} />;
   }
   return (
     <FormProvider {...form}>
@@ -106,6 +118,7 @@ export function JobForm({
         }
       >
         {snapshot.restoredValues && <RestoredFormBanner onStartOver={() => form.reset()} />}
+        <JobMediaField />
         <RoleSection companyTradeId={company.trade_id} />
         <PaySection />
         <DescriptionSection />

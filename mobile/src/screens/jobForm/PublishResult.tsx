@@ -3,26 +3,53 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResultScreen, type Action } from '../../components/ui';
+import { useOutboxItems } from '../../data/outbox';
+import { useUploadActivity } from '../../data/uploads';
 import { useNotificationPrompt } from '../../notifications/permission';
 
-interface PublishResultProps {
-  jobId: string;
-  isWaiting: boolean;
-}
-
-export function PublishResult({ jobId, isWaiting }: PublishResultProps): React.JSX.Element {
+/** Follows the job's outbox item until it is sent or refused. */
+export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const promptForNotifications = useNotificationPrompt();
   useEffect(() => promptForNotifications('post'), [promptForNotifications]);
 
+  const queuedJob = useOutboxItems('job').find(({ payload }) => payload.jobId === jobId);
+  const isUploading = useUploadActivity();
   const goToJobsAction: Action = {
     label: t('jobForm.published.goToJobs'),
     onPress: () =>
       navigation.dispatch(StackActions.popTo('EmployerTabs', { screen: 'EmployerJobs' })),
   };
 
-  if (isWaiting) {
+  if (queuedJob?.refusal) {
+    return (
+      <ResultScreen
+        tone="danger"
+        icon="alert"
+        title={t('employerJobs.queued.notPublished')}
+        message={t(`errors.${queuedJob.refusal.code}`)}
+        primaryAction={{
+          label: t('employerJobs.queued.edit'),
+          onPress: () =>
+            navigation.dispatch(StackActions.replace('JobForm', { mode: 'edit', jobId })),
+        }}
+        secondaryAction={goToJobsAction}
+      />
+    );
+  }
+  if (queuedJob && isUploading(queuedJob.payload.input.media_keys)) {
+    return (
+      <ResultScreen
+        tone="accent"
+        icon="cloud-upload-outline"
+        title={t('media.uploading.title')}
+        message={t('media.uploading.publishMessage')}
+        primaryAction={goToJobsAction}
+      />
+    );
+  }
+  if (queuedJob) {
     return (
       <ResultScreen
         tone="warning"

@@ -13,6 +13,7 @@ import {
   createProfileFormValues,
 } from '../../lib/profileForm';
 import type { RootScreenProps } from '../../navigation/routes';
+import { PhotoField } from '../media/PhotoField';
 import { CvSections } from './CvSections';
 import { ProfileEditorLayout } from './ProfileEditorLayout';
 import { useProfileEditor } from './useProfileEditor';
@@ -70,6 +71,7 @@ function CvForm({ profile, isApplying, onSaved }: CvFormProps): React.JSX.Elemen
       {isApplying && !profile && (
         <Banner tone="info" icon="information-circle" message={t('profile.details.applyNotice')} />
       )}
+      <PhotoField control={control} name="photo_key" purpose="cvPhoto" />
       <FullNameField control={control} />
       <HomeCityField control={control} />
       <BirthYearField control={control} />

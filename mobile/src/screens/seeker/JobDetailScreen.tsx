@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Job } from '../../api/schema';
-import { JobCover } from '../../components/job/JobCover';
 import { JobDetailBody, type PartialJob } from '../../components/job/JobDetailBody';
 import { JobDetailSkeleton, JobTextFallback } from '../../components/job/JobDetailFallback';
 import { JobFootnotes } from '../../components/job/JobFootnotes';
 import { JobMap } from '../../components/location/JobMap';
+import { JobGallery } from '../../components/media/JobGallery';
 import {
   Banner,
   CoverHeader,
@@ -22,6 +22,7 @@ import {
 } from '../../components/ui';
 import { useCachedJobCard, useJob, useRecordJobView } from '../../data/jobs';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { hasPrivateMedia } from '../../lib/jobMedia';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 import { JobDetailFooter } from './JobDetailFooter';
@@ -59,11 +60,16 @@ function JobDetailContent({ job, jobQuery }: JobDetailContentProps): React.JSX.E
   const coverScroll = useCoverScroll(coverHeight);
   useRecordJobView(job.id);
 
+  function openMediaViewer(initialIndex: number): void {
+    const { media = [] } = job;
+    navigation.navigate('MediaViewer', { media, initialIndex, isPrivate: hasPrivateMedia(job) });
+  }
+
   return (
     <Screen isEdgeToEdge>
       <CoverHeader title={job.title} isSolid={coverScroll.isSolid} />
       <ScrollView onScroll={coverScroll.onScroll} scrollEventThrottle={16}>
-        <JobCover job={job} style={{ height: coverHeight }} />
+        <JobGallery job={job} height={coverHeight} onOpen={openMediaViewer} />
         <View style={styles.content}>
           <StaleDataBanner query={jobQuery} />
           {job.state === 'closed' && (

@@ -3,9 +3,6 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Company, CompanyInput } from '../../api/schema';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { createCompanySchema, MAX_ABOUT_LENGTH } from '../../lib/companyForm';
-import { showErrorToast } from '../../stores/toastStore';
 import {
   Button,
   CityField,
@@ -15,7 +12,11 @@ import {
   StackHeader,
   Text,
   TradeField,
-} from '../ui';
+} from '../../components/ui';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { createCompanySchema, MAX_ABOUT_LENGTH } from '../../lib/companyForm';
+import { showErrorToast } from '../../stores/toastStore';
+import { PhotoField } from '../media/PhotoField';
 
 interface CompanyFormProps {
   /** Null sets up a new company. */
@@ -57,6 +58,7 @@ export function CompanyForm({ company, onSave, onSaved }: CompanyFormProps): Rea
       }
     >
       <Text color="textMuted">{t('company.form.introduction')}</Text>
+      <PhotoField control={control} name="logo_key" purpose="logo" />
       <FormTextField
         control={control}
         name="name"
@@ -92,6 +94,7 @@ export function CompanyForm({ company, onSave, onSaved }: CompanyFormProps): Rea
         characterLimit={MAX_ABOUT_LENGTH}
         multiline
       />
+      <PhotoField control={control} name="cover_key" purpose="companyCover" />
       <ConfirmationSheet {...discardConfirmation.sheetProps} />
     </FormScreen>
   );

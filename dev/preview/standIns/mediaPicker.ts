@@ -1,0 +1,17 @@
+import type { MediaPicker, PickedAsset } from '@zanat/mobile/src/dependencies';
+import { mediaPicker as phonePicker } from '@zanat/mobile/src/native/mediaPicker';
+
+/** In a browser the library opens a file dialog, and reports durations in seconds. */
+export const mediaPicker: MediaPicker = {
+  ...phonePicker,
+  async pickAssets(request) {
+    const result = await phonePicker.pickAssets(request);
+    return result === 'denied' ? result : result.map(convertDuration);
+  },
+};
+
+function convertDuration(asset: PickedAsset): PickedAsset {
+  return asset.kind === 'video' && asset.durationMs
+    ? { ...asset, durationMs: asset.durationMs * 1000 }
+    : asset;
+}

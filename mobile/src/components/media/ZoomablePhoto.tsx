@@ -1,0 +1,50 @@
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useMediaSource } from '../../hooks/useMediaSource';
+import { OVERLAY_COLORS } from '../../theme';
+import { CenteredOverlay } from './Overlays';
+import { ViewerError } from './ViewerError';
+
+interface ZoomablePhotoProps {
+  mediaKey: string;
+  isPrivate: boolean;
+}
+
+/** Zooms by pinch or double tap. A drag pans a zoomed photo, and otherwise reaches the pager. */
+export function ZoomablePhoto({ mediaKey, isPrivate }: ZoomablePhotoProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const source = useMediaSource({ mediaKey, variant: 'full', isPrivate });
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  if (status === 'failed') {
+    return <ViewerError title={t('media.photoFailed')} onRetry={() => setStatus('loading')} />;
+  }
+  return (
+    <View style={styles.page}>
+      {status === 'loading' && (
+        <CenteredOverlay>
+          <ActivityIndicator aria-label={t('common.loading')} color={OVERLAY_COLORS.foreground} />
+        </CenteredOverlay>
+      )}
+      <Zoomable isDoubleTapEnabled>
+        <Image
+          source={source}
+          accessibilityLabel={t('media.workplacePhoto')}
+          contentFit="contain"
+          allowDownscaling={false}
+          onLoad={() => setStatus('loaded')}
+          onError={() => setStatus('failed')}
+          style={StyleSheet.absoluteFill}
+        />
+      </Zoomable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,42 @@
+export const media = {
+  title: 'Photos and video',
+  hint: 'Show the workplace: up to 8 photos and one video of up to 60 seconds.',
+  photoCount: '{{photoCount}} of {{limit}}',
+  add: 'Add photos or video',
+  chooseFromLibrary: 'Choose from library',
+  capture: { photo: 'Take a photo', video: 'Record a video' },
+  coverBadge: 'Cover',
+  useAsCover: 'Use as cover',
+  tile: { cover: 'Cover photo', photo: 'Photo {{number}}', video: 'Video' },
+  status: {
+    waiting: 'waiting for connection',
+    uploading: 'uploading',
+    uploaded: 'uploaded',
+    failed: 'upload failed',
+  },
+  uploading: {
+    title: 'Uploading photos and video',
+    publishMessage: 'Your job goes live as soon as they’re uploaded. You can keep using Zanat.',
+    saveMessage: 'We’ll save this as soon as the upload finishes.',
+  },
+  failures: {
+    camera_denied: 'Zanat isn’t allowed to use the camera. Allow it in the phone’s settings.',
+    library_denied: 'Zanat isn’t allowed to open your photos. Allow it in the phone’s settings.',
+    import_failed:
+      'We couldn’t add that file. It may be damaged, or the phone may be out of space.',
+    too_many_photos: 'A job can have up to 8 photos, so the rest were left out.',
+    too_many_videos: 'A job can have one video. Remove it to add another.',
+  },
+  cvPhoto: { add: 'Add a photo', change: 'Change photo', hint: 'Optional' },
+  logo: { add: 'Add a logo', change: 'Change logo', hint: 'Shown on every job you post' },
+  companyCover: {
+    add: 'Add a cover photo',
+    change: 'Change cover photo',
+    hint: 'Shown at the top of your profile',
+  },
+  open: { photo: 'Open photo {{number}}', video: 'Open video' },
+  playVideo: 'Play video',
+  workplacePhoto: 'Photo of the workplace',
+  photoFailed: 'We couldn’t load this photo',
+  videoFailed: 'We couldn’t play this video',
+};

@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+import { Image } from 'expo-image';
+
+import type { Database } from '../db/database';
+import { formSnapshots, outboxItems } from '../db/tables';
+import type { MediaDirectory } from '../dependencies';
+
+/**
+ * Deletes the files whose local key is in none of the user's outbox items and form snapshots. Call
+ * it only while no form is open, since a form without a snapshot holds its keys in memory.
+ */
+export async function deleteUnusedFiles(
+  directory: MediaDirectory,
+  database: Database,
+  userId: string,
+): Promise<void> {
+  const unsentInput = JSON.stringify([
+    await database.select().from(outboxItems).where(eq(outboxItems.userId, userId)),
+    await database.select().from(formSnapshots).where(eq(formSnapshots.userId, userId)),
+  ]);
+  const unusedNames = directory.listFileNames().filter((name) => !unsentInput.includes(name));
+  await Promise.all(unusedNames.map(directory.deleteFile)).catch(logFailure);
+}
+
+/** Erases the user's files and the image caches, which can hold applicants' photos. */
+export async function eraseMedia(directory: MediaDirectory): Promise<void> {
+  await Promise.all([
+    ...directory.listFileNames().map(directory.deleteFile),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]).catch(logFailure);
+}
+
+/** A file that cannot be deleted must not stop a session from starting or ending. */
+function logFailure(error: unknown): void {
+  console.warn('Failed to delete media files', error);
+}
