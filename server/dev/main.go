@@ -91,6 +91,9 @@ func runServer(ctx context.Context, settings devSettings) error {
 		return err
 	}
 	defer server.Close()
+	if err := seed.AddModerator(ctx, settings.Server.Database.URL); err != nil {
+		return err
+	}
 	control.app = server
 	// The browser preview runs on another origin. Phones need no CORS.
 	server.Handler = cors.AllowAll().Handler(server.Handler)

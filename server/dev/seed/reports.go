@@ -45,7 +45,8 @@ func (s *seeder) createReports(ctx context.Context) {
 	}
 }
 
-func addModerator(ctx context.Context, databaseURL string) error {
+// AddModerator gives the moderator test login access to the console of a migrated database.
+func AddModerator(ctx context.Context, databaseURL string) error {
 	database, err := postgres.Open(ctx, databaseURL)
 	if err != nil {
 		return err

@@ -76,9 +76,6 @@ func Run(ctx context.Context, settings config.Server) error {
 			return fmt.Errorf("seed the database: %w", s.err)
 		}
 	}
-	if err := addModerator(ctx, settings.Database.URL); err != nil {
-		return err
-	}
 	s.clock.Set(time.Now())
 	return server.RunTasks(ctx)
 }

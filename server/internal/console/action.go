@@ -77,9 +77,6 @@ func buildActionForm(request *http.Request, action db.ModeratorAction, targetID 
 
 // getResultText describes the action after which submitAction redirected to this page, if any.
 func getResultText(request *http.Request) string {
-	if request.URL.Query().Has("unchanged") {
-		return "Nothing changed. Another moderator may have acted first."
-	}
 	return descriptionByAction[db.ModeratorAction(request.URL.Query().Get("applied"))].Result
 }
 

@@ -159,6 +159,15 @@ func TestRepeatedActionIsAuditedOnce(t *testing.T) {
 	require.Equal(t, 1, strings.Count(moderator.GetPage(t, "/console/audit").Body, "Job hidden"))
 }
 
+func TestActionWithoutEffectSaysSo(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+
+	page := fixture.Server.CreateModerator(t).SubmitForm(t, "/console/actions/restore_job/"+fixture.Job.ID.String(), nil)
+
+	require.Contains(t, page.Body, "Nothing changed")
+}
+
 func TestPagesShowDeletedAuthor(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithPersonalData(t)

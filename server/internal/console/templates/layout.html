@@ -26,6 +26,8 @@
 <main class="container page stack-large">
   {{with getResultText .Request}}
   <p class="notice tone-success" role="status">{{renderIcon "checkmark-circle"}}<strong>{{.}}</strong></p>
+  {{else with .Request.URL.Query.Has "unchanged"}}
+  <p class="notice tone-warning" role="status">{{renderIcon "alert-circle"}}Nothing changed. Another moderator may have acted first.</p>
   {{end}}
   {{template "content" .}}
 </main>

@@ -132,6 +132,17 @@
   font-size: 1rem;
 }
 
+.field select {
+  padding-right: 36px;
+  background: var(--background) url('/static/chevron-down.svg') no-repeat right 12px center / 16px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.field ::placeholder {
+  color: var(--text-muted);
+}
+
 .field .code {
   font-size: 1.375rem;
   font-weight: 600;
@@ -161,6 +172,11 @@
   margin-inline: auto;
   padding: 40px 16px;
   text-align: center;
+}
+
+.empty-state > .button {
+  width: 100%;
+  margin-block: 8px;
 }
 
 .tone-accent {

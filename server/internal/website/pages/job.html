@@ -55,7 +55,13 @@
       <p class="user-text">{{.}}</p>
     </section>
     {{end}}
-    <p class="notice tone-accent">{{renderIcon "shield-checkmark"}}{{translate "job.safetyNote"}}</p>
+    {{if eq .State "open"}}
+    <div class="stack">
+      <p class="muted">{{renderIcon "time"}} {{translate "job.openUntil" (formatDate .ExpiresAt)}}</p>
+      <p class="notice tone-accent">{{renderIcon "shield-checkmark"}}{{translate "job.safetyNote"}}</p>
+    </div>
+    {{end}}
+    {{template "storeLinks" $}}
   </article>
   <aside class="stack job-action">
     <div class="job-action-summary">
@@ -64,11 +70,9 @@
     </div>
     {{if eq .State "open"}}
     <a class="button primary" href="zanat://j/{{.ID}}">{{translate "job.apply"}}</a>
-    <p class="caption">{{translate "job.openUntil" (formatDate .ExpiresAt)}}</p>
     {{else}}
     <a class="button primary" href="zanat://">{{translate "job.browse"}}</a>
     {{end}}
-    {{template "storeLinks" $}}
   </aside>
 </div>
 {{end}}

@@ -47,7 +47,7 @@
       <div>
         <dt>Notifications</dt>
         <dd>A random identifier of your installation, until you sign out, and the notifications that your phone has
-          not fetched yet.</dd>
+          not fetched yet, for up to 3 days.</dd>
       </div>
       <div>
         <dt>Reports</dt>

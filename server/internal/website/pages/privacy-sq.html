@@ -49,7 +49,7 @@
       <div>
         <dt>Njoftimet</dt>
         <dd>Një identifikues të rastësishëm të instalimit, derisa të dalësh nga llogaria, dhe njoftimet që telefoni
-          yt nuk i ka marrë ende.</dd>
+          yt nuk i ka marrë ende, deri në 3 ditë.</dd>
       </div>
       <div>
         <dt>Raportimet</dt>

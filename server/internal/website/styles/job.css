@@ -29,12 +29,10 @@
 .job-action {
   position: sticky;
   bottom: 0;
-  gap: 8px;
   margin: 24px -16px -40px;
   padding: 12px 16px;
   border-top: 1px solid var(--border);
   background: var(--background);
-  text-align: center;
 }
 
 .job-action-summary {
@@ -68,6 +66,5 @@
 
   .job-action-summary {
     display: block;
-    text-align: left;
   }
 }

@@ -60,6 +60,16 @@
   font-weight: 600;
 }
 
+.store-links {
+  width: 100%;
+}
+
+.store-links .button {
+  min-height: 44px;
+  padding-inline: 8px;
+  font-size: 0.9375rem;
+}
+
 .result-icon {
   width: 80px;
   height: 80px;

@@ -26,10 +26,12 @@
 
 {{define "storeLinks"}}
 {{if or .Settings.PlayStoreURL .Settings.AppStoreURL}}
-<p class="caption">
-  {{translate "site.installApp"}}
-  {{with .Settings.PlayStoreURL}}&nbsp;<a class="link" href="{{.}}">Google Play</a>{{end}}
-  {{with .Settings.AppStoreURL}}&nbsp;<a class="link" href="{{.}}">App Store</a>{{end}}
-</p>
+<section class="card stack store-links">
+  <h2>{{translate "site.installApp"}}</h2>
+  <div class="row">
+    {{with .Settings.PlayStoreURL}}<a class="button grow" href="{{.}}">Google Play</a>{{end}}
+    {{with .Settings.AppStoreURL}}<a class="button grow" href="{{.}}">App Store</a>{{end}}
+  </div>
+</section>
 {{end}}
 {{end}}
