@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { readData } from './apiClient';
+export * from './console';
 export * from './control';
 export { test } from './fixtures';
 export * from './jobForm';

@@ -76,7 +76,11 @@ func (f *PersonalDataFixture) createEmployerData(t testing.TB) {
 func (f *PersonalDataFixture) createSeekerData(t testing.TB) {
 	t.Helper()
 	f.CvPhotoKey = f.Seeker.UploadPhoto(t)
-	experience := api.Experience{Title: "Arkëtare", Employer: "Market Ylli", StartMonth: types.Date{Time: time.Now().AddDate(-1, 0, 0)}}
+	experience := api.Experience{
+		Title:      "Arkëtare",
+		Employer:   "Market Ylli",
+		StartMonth: types.Date{Time: time.Now().AddDate(-1, 0, 0)},
+	}
 	profile := BuildProfile()
 	profile.PhotoKey, profile.Skills, profile.Experiences = &f.CvPhotoKey, []string{"Latte art"}, []api.Experience{experience}
 	f.Seeker.SaveProfile(t, profile)

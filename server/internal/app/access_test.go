@@ -54,7 +54,11 @@ func listAccessCases(f servertest.PersonalDataFixture, pushID uuid.UUID) map[str
 		"addSavedJob":    {fmt.Sprintf("PUT /me/saved-jobs/%s", f.Draft.ID), nil, notFound},
 		"removeSavedJob": {fmt.Sprintf("DELETE /me/saved-jobs/%s", f.Job.ID), nil, noContent},
 
-		"createApplication":       {"POST " + job + "/applications", api.ApplicationInput{ID: f.Application.ID}, http.StatusConflict},
+		"createApplication": {
+			"POST " + job + "/applications",
+			api.ApplicationInput{ID: f.Application.ID},
+			http.StatusConflict,
+		},
 		"listJobApplications":     {"GET " + job + "/applications", nil, notFound},
 		"changeApplicationStages": {"PUT " + job + "/applications/stage", bulkChange, notFound},
 		"getApplication":          {"GET " + application, nil, notFound},
@@ -69,9 +73,13 @@ func listAccessCases(f servertest.PersonalDataFixture, pushID uuid.UUID) map[str
 		"listMessages":    {fmt.Sprintf("GET /conversations/%s/messages", f.SeekerMessage.ConversationID), nil, notFound},
 
 		// A device token is a secret that belongs to whoever registered it last, so this case uses a new one.
-		"registerDevice":    {fmt.Sprintf("PUT /me/devices/%s", uuid.New()), nil, noContent},
-		"listPushes":        {"GET " + device + "/pushes", nil, ok},
-		"acknowledgePushes": {"POST " + device + "/acknowledgements", api.PushAcknowledgement{IDs: []uuid.UUID{pushID}}, noContent},
+		"registerDevice": {fmt.Sprintf("PUT /me/devices/%s", uuid.New()), nil, noContent},
+		"listPushes":     {"GET " + device + "/pushes", nil, ok},
+		"acknowledgePushes": {
+			"POST " + device + "/acknowledgements",
+			api.PushAcknowledgement{IDs: []uuid.UUID{pushID}},
+			noContent,
+		},
 
 		"uploadMedia":   {"POST /media", upload, ok},
 		"downloadMedia": {"GET /media/" + f.CvPhotoKey, nil, notFound},

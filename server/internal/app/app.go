@@ -84,7 +84,14 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		CheckReadiness: database.Pool.Ping,
 		TrustedProxies: settings.TrustedProxies,
 	})
-	return &App{Handler: handler, settings: settings, database: database, bucket: bucket, hub: hub, tasks: listTasks(services)}, nil
+	return &App{
+		Handler:  handler,
+		settings: settings,
+		database: database,
+		bucket:   bucket,
+		hub:      hub,
+		tasks:    listTasks(services),
+	}, nil
 }
 
 // Run serves requests and runs the scheduled tasks until ctx is done, then drains both.

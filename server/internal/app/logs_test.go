@@ -41,7 +41,8 @@ func TestDebugLogsHoldNoPersonalData(t *testing.T) {
 	seeker.ListJobIDs(t, "/jobs?query=floktare&radius_km=5&lat=41.32765&lng=19.81876")
 	moderator.GetPage(t, "/console/messages/"+fixture.SeekerMessage.ID.String())
 	server.Sms.IsUnreachable.Store(true)
-	server.Anonymous.Send(t, "POST /auth/code", api.CodeRequest{Phone: seeker.Phone}).RequireProblem(t, api.ErrorCodeSmsUnavailable)
+	server.Anonymous.Send(t, "POST /auth/code", api.CodeRequest{Phone: seeker.Phone}).
+		RequireProblem(t, api.ErrorCodeSmsUnavailable)
 	// PostgreSQL reports the whole row with a constraint violation.
 	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), "ALTER TABLE seeker_profiles ADD CHECK (false) NOT VALID")
 	require.NoError(t, err)

@@ -96,7 +96,12 @@ func TestMessagePageShowsTenMessagesOnEachSide(t *testing.T) {
 	fixture := servertest.StartWithApplication(t)
 	messages := make([]api.Message, 23)
 	for index := range messages {
-		messages[index] = fixture.Employer.CreateChatMessage(t, fixture.Job.ID, fixture.Seeker.ID, fmt.Sprintf("Mesazhi %02d", index))
+		messages[index] = fixture.Employer.CreateChatMessage(
+			t,
+			fixture.Job.ID,
+			fixture.Seeker.ID,
+			fmt.Sprintf("Mesazhi %02d", index),
+		)
 	}
 	fixture.Seeker.ReportMessage(t, messages[11].ID)
 

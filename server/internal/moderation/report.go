@@ -126,6 +126,9 @@ func copyJob(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time
 }
 
 func copyMessage(ctx context.Context, queries *db.Queries, messageID uuid.UUID) (contentCopy, error) {
-	message, err := queries.GetReceivedMessage(ctx, db.GetReceivedMessageParams{ID: messageID, RecipientID: session.GetUserID(ctx)})
+	message, err := queries.GetReceivedMessage(
+		ctx,
+		db.GetReceivedMessageParams{ID: messageID, RecipientID: session.GetUserID(ctx)},
+	)
 	return contentCopy{authorID: message.SenderID, authorName: message.SenderName, body: message.Body}, err
 }

@@ -31,7 +31,11 @@ func TestSuspendedUserCannotSignIn(t *testing.T) {
 	server, phone := fixture.Server, fixture.Employer.Phone
 	server.Anonymous.Send(t, "POST /auth/code", api.CodeRequest{Phone: phone}).RequireSuccess(t)
 
-	response := server.Anonymous.Send(t, "POST /auth/verify", api.CodeVerification{Phone: phone, Code: server.Sms.GetLastCode(phone)})
+	response := server.Anonymous.Send(
+		t,
+		"POST /auth/verify",
+		api.CodeVerification{Phone: phone, Code: server.Sms.GetLastCode(phone)},
+	)
 
 	response.RequireProblem(t, api.ErrorCodeAccountSuspended)
 }

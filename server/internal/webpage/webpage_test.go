@@ -22,7 +22,11 @@ func TestBothLocalesHaveSameKeys(t *testing.T) {
 func TestLocaleFollowsAcceptLanguage(t *testing.T) {
 	t.Parallel()
 	expectedByHeader := map[string]api.Locale{
-		"": api.LocaleSq, "sq-AL,en;q=0.8": api.LocaleSq, "it,sq;q=0.5": api.LocaleSq, "sq;q=0.2,en-GB": api.LocaleEn, "it": api.LocaleEn,
+		"":               api.LocaleSq,
+		"sq-AL,en;q=0.8": api.LocaleSq,
+		"it,sq;q=0.5":    api.LocaleSq,
+		"sq;q=0.2,en-GB": api.LocaleEn,
+		"it":             api.LocaleEn,
 	}
 	for header, expected := range expectedByHeader {
 		request := httptest.NewRequest(http.MethodGet, "/terms", nil)

@@ -46,7 +46,12 @@ func buildJobPosting(job db.GetPublishedJobRow) jsonObject {
 		posting["baseSalary"] = jsonObject{
 			"@type":    "MonetaryAmount",
 			"currency": "ALL",
-			"value":    jsonObject{"@type": "QuantitativeValue", "minValue": job.PayMin, "maxValue": job.PayMax, "unitText": "MONTH"},
+			"value": jsonObject{
+				"@type":    "QuantitativeValue",
+				"minValue": job.PayMin,
+				"maxValue": job.PayMax,
+				"unitText": "MONTH",
+			},
 		}
 	}
 	return posting
