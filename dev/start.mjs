@@ -60,7 +60,10 @@ function startBundlers() {
     cwd: resolve('dev/preview'),
     env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: LOCAL_API_URL },
   };
-  return concurrently([metro, preview], { killOthersOn: ['success', 'failure'] });
+  return concurrently([metro, preview], {
+    killOthersOn: ['success', 'failure'],
+    successCondition: 'first',
+  });
 }
 
 function printSummary() {
