@@ -14,10 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-// FlashList renders no rows without native layout measurements.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual<{ FlatList: unknown }>('react-native').FlatList,
-}));
+jest.mock('@shopify/flash-list', () => jest.requireActual<object>('./flashListMock'));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
 }));

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { readData } from '../api/client';
-import type { Role, User, UserUpdate } from '../api/schema';
+import type { Role, UserUpdate } from '../api/schema';
 import { useApiClient, useSession, useSessionStore } from '../context/SessionContext';
 import { queryKeys } from './queryKeys';
 

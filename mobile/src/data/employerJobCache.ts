@@ -7,6 +7,7 @@ import {
   removeCachedItems,
   updateCachedItem,
 } from './pagination';
+import { refetchAfterWrite } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const NEW_JOB_STATISTICS = {
@@ -53,5 +54,5 @@ export async function invalidateEmployerJob(
     queryKeys.hiringSummary,
     queryKeys.companyJobs,
   ];
-  await Promise.all(affectedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(affectedKeys.map((queryKey) => refetchAfterWrite(queryClient, queryKey)));
 }

@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient, type Persister } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
@@ -31,6 +31,18 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
     return false;
   }
   return error.isTransient && error.code !== 'timeout' && error.retryAfterSeconds === undefined;
+}
+
+/**
+ * Refetches the queries that a write has changed. `invalidateQueries` alone would keep a first
+ * fetch that is in flight, although the server may have answered it before the write.
+ */
+export async function refetchAfterWrite(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** Restores the stored cache, then stores each change until the returned function is called. */

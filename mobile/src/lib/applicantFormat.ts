@@ -23,5 +23,7 @@ export function formatExperienceSummary(experience: Experience, t: TFunction): s
   const end = getLocalDateTime(experience.end_month ?? Date.now());
   const monthCount = (end.year - start.year) * 12 + end.month - start.month + 1;
   const position = [experience.title, experience.employer].filter(Boolean).join(', ');
-  return joinDetails([position, monthCount > 0 && formatMonthCount(monthCount, t)]);
+  // No-break spaces keep the duration on one line when the summary wraps.
+  const duration = formatMonthCount(monthCount, t).replaceAll(' ', '\u00A0');
+  return joinDetails([position, monthCount > 0 && duration]);
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { readData, type ApiClient } from '../api/client';
 import { updateCachedJob } from '../data/jobCache';
 import { prependCachedItem } from '../data/pagination';
+import { refetchAfterWrite } from '../data/queryClient';
 import { queryKeys } from '../data/queryKeys';
 import type { ApplicationPayload, OutboxSender } from './types';
 
@@ -29,7 +30,7 @@ export function createApplicationSender(
       updateCachedJob(queryClient, job.id, { application: { id, status } });
       queryClient.setQueryData([...queryKeys.application, id], application);
       prependCachedItem(queryClient, queryKeys.ownApplications, application);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.ownApplications });
+      void refetchAfterWrite(queryClient, queryKeys.ownApplications);
       void queryClient.invalidateQueries(jobFilter);
     },
   };

@@ -1,5 +1,11 @@
-import { onlineManager, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryObserver,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 
+import { createDeferred } from '../../dev/testing/deferred';
 import { startFakeApiServer } from '../../dev/testing/fakeApiServer';
 import { createFakeDependencies } from '../../dev/testing/fakeDependencies';
 import {
@@ -31,7 +37,7 @@ async function createSenderFixture() {
   const readList = (queryKey: QueryKey) =>
     getPageItems(queryClient.getQueryData<InfiniteData<Page<unknown>>>(queryKey));
 
-  return { apiServer, outbox, cacheList, readList };
+  return { apiServer, outbox, queryClient, cacheList, readList };
 }
 
 describe('application', () => {
@@ -71,6 +77,18 @@ describe('application', () => {
     await outbox.enqueueItem('application', buildApplicationPayload());
 
     expect(visibleCounts).toEqual([1, 1]);
+  });
+
+  it('restarts a first fetch of the list that began before the send', async () => {
+    const { apiServer, outbox, queryClient } = await createSenderFixture();
+    apiServer.respondWith(APPLY, buildApplication());
+    const queryFn = jest.fn(() => createDeferred().promise);
+    const queryKey = queryKeys.ownApplications;
+    new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(jest.fn());
+
+    await outbox.enqueueItem('application', buildApplicationPayload());
+
+    expect(queryFn).toHaveBeenCalledTimes(2);
   });
 
   it('marks the job as applied in the feed', async () => {

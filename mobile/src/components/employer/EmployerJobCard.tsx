@@ -182,5 +182,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.sm,
   },
-  reopenLink: { paddingHorizontal: SPACING.card },
+  reopenLink: { marginRight: 0 },
 });

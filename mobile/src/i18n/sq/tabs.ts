@@ -1,7 +1,7 @@
 import type { tabs as en } from '../en/tabs';
 
 export const tabs: typeof en = {
-  company: 'Kompania',
+  company: 'Biznesi',
   jobs: 'Punë',
   myJobs: 'Të miat',
   post: 'Publiko',

@@ -10,7 +10,7 @@ import { HiringSummaryTiles } from '../../components/employer/HiringSummaryTiles
 import { JobActionSheets } from '../../components/employer/JobActionSheets';
 import { QueuedJobCard } from '../../components/employer/QueuedJobCard';
 import {
-  ChipGroup,
+  ChipRow,
   EmptyState,
   PaginatedList,
   RowSkeleton,
@@ -23,6 +23,7 @@ import { useEmployerJobs, useHiringSummary } from '../../data/employerJobs';
 import { useDismissItem, useOutboxItems } from '../../data/outbox';
 import { useUploadActivity } from '../../data/uploads';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { showErrorToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
 import { useJobActions } from './useJobActions';
 
@@ -71,23 +72,25 @@ function EmployerJobList(): React.JSX.Element {
         onApplicationsPress={(status) => navigation.navigate('ReceivedApplications', { status })}
         onOpenJobsPress={() => setFilter('open')}
       />
-      <ChipGroup role="radiogroup" label={t('employerJobs.filters.label')}>
-        <SingleSelectChips
-          options={STATE_FILTERS.map((value) => ({
-            value,
-            label: t(`employerJobs.filters.${value}`),
-          }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      </ChipGroup>
+      <View style={styles.filters}>
+        <ChipRow role="radiogroup" label={t('employerJobs.filters.label')}>
+          <SingleSelectChips
+            options={STATE_FILTERS.map((value) => ({
+              value,
+              label: t(`employerJobs.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </ChipRow>
+      </View>
       {queuedJobs.map((item) => (
         <QueuedJobCard
           key={item.id}
           item={item}
           isUploading={isUploading(item.payload.input.media_keys)}
           onEdit={() => editJob(item.payload.jobId)}
-          onDiscard={() => dismissItem.mutate(item.id)}
+          onDiscard={() => dismissItem.mutate(item.id, { onError: showErrorToast })}
         />
       ))}
     </View>
@@ -131,4 +134,6 @@ function EmployerJobList(): React.JSX.Element {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, marginBottom: SPACING.md },
+  // The row brings its own padding on every side.
+  filters: { marginHorizontal: -SPACING.screen, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });
