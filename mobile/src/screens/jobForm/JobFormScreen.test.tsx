@@ -169,6 +169,36 @@ describe('trade', () => {
   });
 });
 
+describe('map point', () => {
+  it('comes from the device position when the device has no map', async () => {
+    dependencies.PinMap = null;
+    await renderStoredJob('edit', buildJob({ city_id: 1 }));
+
+    await pressButton('Use my location');
+    await pressButton('Save changes');
+
+    expect(await waitForSavedInput()).toMatchObject({ lat: 41.321, lng: 19.818 });
+  });
+
+  it('is refused more than 50 km from the city', async () => {
+    await renderStoredJob('edit', buildJob({ city_id: 8 }));
+
+    await pressButton('Use my location');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/Choose a point within 50 km/)).toBeOnTheScreen();
+  });
+
+  it('can be removed from a stored job', async () => {
+    await renderStoredJob('edit', buildJob({ lat: 41.31, lng: 19.45 }));
+
+    await pressButton('Remove the map point');
+    await pressButton('Save changes');
+
+    expect(await waitForSavedInput()).not.toHaveProperty('lat');
+  });
+});
+
 describe('a stored job', () => {
   it('keeps its map point and media through an edit', async () => {
     const media = [{ key: 'photo-key', kind: 'photo' as const }];

@@ -1,0 +1,56 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { CITY_IDS, createEmployer, createSeeker, expect, publishJob, test } from '../harness';
+
+function getResultRows(page: Page): Locator {
+  return page.getByRole('button', { name: /60,000–80,000 ALL/ });
+}
+
+test('acceptance check 5: the city filter lists only the jobs in Vlore', async ({
+  startServer,
+  openApp,
+}) => {
+  const server = await startServer();
+  const employer = await createEmployer(server);
+  await publishJob(employer, { title: 'Kamarier', city_id: CITY_IDS.vlore });
+  await publishJob(employer, { title: 'Shofer', city_id: CITY_IDS.tirana });
+  await publishJob(employer, { title: 'Kuzhinier', city_id: CITY_IDS.vlore });
+  await publishJob(employer, { title: 'Shitëse', city_id: CITY_IDS.durres });
+  const page = await openApp(await createSeeker(server));
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'Vlore' }).click();
+  await page.getByRole('button', { name: 'Show 2 jobs' }).click();
+
+  await expect(getResultRows(page)).toHaveText([/Kuzhinier.*Vlore/, /Kamarier.*Vlore/]);
+});
+
+test('an English role name finds the Albanian job while typing', async ({
+  startServer,
+  openApp,
+}) => {
+  const server = await startServer();
+  const employer = await createEmployer(server);
+  await publishJob(employer, { title: 'Kërkohen kamarierë' });
+  await publishJob(employer, { title: 'Kuzhinier' });
+  const page = await openApp(await createSeeker(server));
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').pressSequentially('waiter');
+
+  await expect(getResultRows(page)).toHaveText([/Kërkohen kamarierë/]);
+});
+
+test('a submitted search is offered again after a restart', async ({ server, openApp }) => {
+  const page = await openApp(await createSeeker(server));
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('astronaut');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByText('No jobs match this search')).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Search' }).click();
+
+  await expect(page.getByRole('button', { name: 'astronaut' })).toBeVisible();
+});
