@@ -20,6 +20,6 @@ it('uses the first of two roles', () => {
   expect(suggestTradeId('Shofer-shitës')).toBe(suggestTradeId('Shofer'));
 });
 
-it.each(['', 'Punë sezonale', 'Kamar', 'Cookie packer'])('suggests nothing for "%s"', (title) => {
+it.each(['', 'Punë sezonale', 'Kamar', 'Cookie taster'])('suggests nothing for "%s"', (title) => {
   expect(suggestTradeId(title)).toBeUndefined();
 });

@@ -29,7 +29,7 @@ func (s *seeder) createAlerts(ctx context.Context) {
 		},
 		{Query: "barist", CityIDs: []int{tiranaID}, MinPay: new(60000)},
 	}
-	s.setAge(s.jobsByTitle["Bariste, turni i parë"].ageHours + 1)
+	s.setAge(s.jobsByTitle["Barist/e për pasditen"].ageHours + 1)
 	for _, alert := range alerts {
 		s.call(ctx, s.seekers[0].account, fmt.Sprintf("PUT /me/alerts/%s", uuid.New()), alert, nil)
 	}

@@ -126,6 +126,20 @@ func TestRoleNameMatchesNoOtherRole(t *testing.T) {
 	}
 }
 
+func TestTypoMatchesNoSimilarRole(t *testing.T) {
+	t.Parallel()
+	for typo, similarRole := range map[string]string{
+		"picer":     "pastiçier",
+		"pasticer":  "picier",
+		"kamareir":  "kuzhinier",
+		"korier":    "portier",
+		"arkitket":  "arkëtar",
+		"magazinir": "kuzhinier",
+	} {
+		assert.False(t, matchesWord(typo, similarRole), "query %q must not match %q", typo, similarRole)
+	}
+}
+
 func generateTypo(random *rand.Rand, word string) string {
 	letter := string(rune('a' + random.IntN(26)))
 	index := random.IntN(len(word))

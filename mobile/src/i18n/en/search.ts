@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  field: 'Role, company or city',
+  field: 'Role or company',
   recent: 'Recent searches',
   clearRecent: 'Clear recent searches',
   browseTrades: 'Browse by trade',

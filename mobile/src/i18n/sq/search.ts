@@ -2,7 +2,7 @@ import type { search as en } from '../en/search';
 
 export const search: typeof en = {
   title: 'Kërko',
-  field: 'Punë, kompani ose qytet',
+  field: 'Profesion ose biznes',
   recent: 'Kërkimet e fundit',
   clearRecent: 'Pastro kërkimet e fundit',
   browseTrades: 'Kërko sipas zanatit',

@@ -13,7 +13,7 @@ import { AlertResultsScreen } from './AlertResultsScreen';
 import { AlertsSegment } from './AlertsSegment';
 import { SearchScreen } from './SearchScreen';
 
-const SEARCH_FIELD = 'Role, company or city';
+const SEARCH_FIELD = 'Role or company';
 const SAVE_ALERT = 'PUT /me/alerts/{alert_id}';
 
 let apiServer: FakeApiServer;

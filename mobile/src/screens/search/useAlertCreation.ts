@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SearchFilter } from '../../api/schema';
 import { useSaveAlert } from '../../data/alerts';
+import { useNotificationPrompt } from '../../notifications/permission';
 import { showToast } from '../../stores/toastStore';
 
 interface AlertCreation {
@@ -13,10 +14,12 @@ interface AlertCreation {
 export function useAlertCreation(onCreated?: () => void): AlertCreation {
   const { t } = useTranslation();
   const { mutate: saveAlert, isPending } = useSaveAlert();
+  const promptForNotifications = useNotificationPrompt();
 
   function confirmCreation(): void {
     onCreated?.();
     showToast(t('alerts.saved'));
+    promptForNotifications('alert');
   }
 
   function createAlert(filter: SearchFilter): void {

@@ -1,8 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
+import { createFakeDependencies } from '../../../dev/testing/fakeDependencies';
 import { buildJob, buildJobCard, buildPage, buildUser } from '../../../dev/testing/fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { getUserServices } from '../../../dev/testing/sessionFixture';
 import { queryKeys } from '../../data/queryKeys';
@@ -25,6 +28,18 @@ it('shows the cached card while the job loads', async () => {
   getUserServices(store).queryClient.setQueryData(queryKeys.feed, { pages, pageParams: [] });
 
   expect(await screen.findByRole('heading', { name: 'Picier' })).toBeOnTheScreen();
+});
+
+it('opens the map point in the maps app on a device without a map', async () => {
+  apiServer.respondWith('GET /jobs/{job_id}', { ...job, lat: 41.31, lng: 19.45 });
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  const dependencies = { ...createFakeDependencies(), PinMap: null };
+  await renderScreen(JobDetailScreen, { params, dependencies });
+  await screen.findByText(job.description);
+
+  await pressButton(/Open in maps/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('41.31,19.45'));
 });
 
 it('records one view', async () => {
