@@ -140,7 +140,7 @@ func TestDigestDropsObsoleteMatch(t *testing.T) {
 		},
 		"company blocked": func(t *testing.T, f fixture, _ api.Job) {
 			t.Helper()
-			f.blockEmployer(t)
+			f.seeker.SendBlock(t, f.employer.ID).RequireSuccess(t)
 		},
 		"alert deactivated": func(t *testing.T, f fixture, _ api.Job) {
 			t.Helper()

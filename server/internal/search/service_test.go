@@ -111,8 +111,7 @@ func TestSearchOmitsBlockedCompanies(t *testing.T) {
 	employer, seeker := server.CreateEmployer(t), server.CreateSeeker(t)
 	employer.PublishJob(t, api.JobInput{})
 
-	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), "INSERT INTO blocks VALUES ($1, $2, now())", seeker.ID, employer.ID)
-	require.NoError(t, err)
+	seeker.SendBlock(t, employer.ID).RequireSuccess(t)
 
 	require.Empty(t, seeker.ListJobIDs(t, "/jobs"))
 }

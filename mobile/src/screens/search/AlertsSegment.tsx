@@ -14,12 +14,14 @@ import {
   type SheetVisibilityProps,
 } from '../../components/ui';
 import { useAlerts, useDeleteAlert, useToggleAlert } from '../../data/alerts';
+import { getPageItems } from '../../data/pagination';
 import { useLocale } from '../../hooks/useLocale';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSheet } from '../../hooks/useSheet';
 import { describeFilter } from '../../lib/searchFormat';
 import { showToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
+import { PermissionBanner } from '../settings/NotificationSettingsScreen';
 import { NewAlertSheet } from './NewAlertSheet';
 
 export function AlertsSegment(): React.JSX.Element {
@@ -30,6 +32,7 @@ export function AlertsSegment(): React.JSX.Element {
   const newAlertSheet = useSheet();
   const deletionSheet = useSheet();
   const [alertToDelete, setAlertToDelete] = useState<Alert>();
+  const hasActiveAlert = getPageItems(alertsQuery.data).some((alert) => alert.active);
   useRefetchOnFocus(alertsQuery);
 
   function requestDeletion(alert: Alert): void {
@@ -43,6 +46,7 @@ export function AlertsSegment(): React.JSX.Element {
         query={alertsQuery}
         skeleton={<RowSkeleton />}
         errorTitle={t('alerts.loadFailed')}
+        header={hasActiveAlert && <PermissionBanner style={styles.banner} />}
         emptyState={
           <EmptyState
             illustration="noAlerts"
@@ -102,5 +106,6 @@ function AlertDeletionSheet({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
   createButton: { marginTop: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { NotificationSettings } from '../../api/schema';
 import {
@@ -56,7 +56,11 @@ export function NotificationSettingsScreen(): React.JSX.Element {
   );
 }
 
-function PermissionBanner(): React.JSX.Element | null {
+export function PermissionBanner({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): React.JSX.Element | null {
   const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
 
@@ -73,6 +77,7 @@ function PermissionBanner(): React.JSX.Element | null {
       icon="notifications-off"
       message={t('notifications.notAllowed')}
       action={action}
+      style={style}
     />
   );
 }
