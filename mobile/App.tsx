@@ -43,7 +43,7 @@ export function App({ dependencies }: { dependencies: Dependencies }): React.JSX
       {sessionLoad.status === 'failed' ? (
         <CrashScreen onRetry={sessionLoad.retry} />
       ) : (
-        <ErrorBoundary>
+        <ErrorBoundary onError={dependencies.crashReporter.reportError}>
           <SessionProvider store={sessionLoad.store}>
             <SessionEffects />
             <BottomSheetModalProvider>

@@ -26,7 +26,9 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const PLUGINS: ExpoConfig['plugins'] = [
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const PLUGINS: Plugins = [
   '@react-native-community/datetimepicker',
   'expo-background-task',
   [
@@ -71,6 +73,14 @@ function checkReleaseApiUrl(): void {
   }
 }
 
+/** The plugin uploads source maps during a native build, which fails without a Sentry project. */
+function listSentryPlugins(): Plugins {
+  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+  return organization && project
+    ? [['@sentry/react-native/expo', { organization, project, url }]]
+    : [];
+}
+
 export default function createAppConfig(): ExpoConfig {
   checkReleaseApiUrl();
 
@@ -102,7 +112,7 @@ export default function createAppConfig(): ExpoConfig {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
     },
-    plugins: PLUGINS,
+    plugins: [...PLUGINS, ...listSentryPlugins()],
     extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   };
 }

@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { App } from './App';
 import type { Dependencies } from './src/dependencies';
 import { registerBackgroundTask } from './src/native/backgroundTask';
+import { createCrashReporter } from './src/native/crashReporter';
 import { uploadFile } from './src/native/fileUpload';
 import { location } from './src/native/location';
 import { openMediaDirectory } from './src/native/mediaDirectory';
@@ -13,6 +14,7 @@ import { createNotifier } from './src/native/notifier';
 import { sharePdf } from './src/native/pdfSharing';
 import { getPinMapComponent } from './src/native/PinMap';
 import { secureStorage } from './src/native/secureStorage';
+import { shareSheet } from './src/native/shareSheet';
 import { createSqlExecutor } from './src/native/sqlite';
 import { receivePushesInBackground } from './src/notifications/PushReceiver';
 
@@ -23,6 +25,7 @@ if (!apiUrl) {
 
 const dependencies: Dependencies = {
   apiUrl,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   secureStorage,
   executeSql: createSqlExecutor(),
   location,
@@ -31,6 +34,7 @@ const dependencies: Dependencies = {
   mediaPicker,
   openMediaDirectory,
   uploadFile,
+  shareSheet,
   sharePdf,
 };
 

@@ -7,6 +7,7 @@ import { createElement } from 'react';
 
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
+import { crashReporter } from './standIns/crashReporter';
 import { uploadFile } from './standIns/fileUpload';
 import { openMediaDirectory } from './standIns/mediaDirectory';
 import { mediaPicker } from './standIns/mediaPicker';
@@ -14,6 +15,7 @@ import { notifier } from './standIns/notifier';
 import { sharePdf } from './standIns/pdfSharing';
 import { PinMap } from './standIns/PinMap';
 import { secureStorage } from './standIns/secureStorage';
+import { shareSheet } from './standIns/shareSheet';
 import { installSystemSettings } from './standIns/systemSettings';
 import { installTextInputState } from './standIns/textInputState';
 
@@ -27,6 +29,8 @@ const dependencies: Dependencies = {
   mediaPicker,
   openMediaDirectory,
   uploadFile,
+  shareSheet,
+  crashReporter,
   sharePdf,
 };
 

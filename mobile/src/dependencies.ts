@@ -116,6 +116,21 @@ export interface Notifier {
   subscribeToTaps: (listener: (data: NotificationData) => void) => () => void;
 }
 
+/** The system's share sheet. Cancelling it is not an error. */
+export interface ShareSheet {
+  shareLink: (url: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Deletes the app's copies of the files that were shared, PDFs included. */
+  deleteSharedFiles: () => Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError: (error: Error) => void;
+  /** The id is the only personal value in a report. It is null while nobody is signed in. */
+  setUserId: (userId: string | null) => void;
+}
+
 /** The settings and device services that an entry point hands to the app. */
 export interface Dependencies {
   apiUrl: string;
@@ -128,6 +143,8 @@ export interface Dependencies {
   mediaPicker: MediaPicker;
   openMediaDirectory: (userId: string) => Promise<MediaDirectory>;
   uploadFile: FileUploader;
+  shareSheet: ShareSheet;
+  crashReporter: CrashReporter;
   /** Renders the document on A4 pages and opens the share sheet. */
   sharePdf: (document: PdfDocument) => Promise<void>;
 }

@@ -15,6 +15,13 @@ export function createFakeDependencies(): Dependencies {
     PinMap: () => null,
     notifier: new FakeNotifier(),
     ...createFakeMediaDependencies(),
+    shareSheet: {
+      shareLink: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareJsonFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
+    },
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     sharePdf: jest.fn(),
   };
 }

@@ -9,6 +9,7 @@ export const queryKeys = {
   account: ['account'],
   alerts: ['alerts'],
   application: ['application'],
+  blocks: ['blocks'],
   company: ['company'],
   companyJobs: ['companyJobs'],
   conversation: ['conversation'],

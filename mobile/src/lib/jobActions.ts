@@ -1,6 +1,6 @@
 import type { EmployerJob, JobState } from '../api/schema';
 
-export type JobAction = 'view' | 'edit' | 'duplicate' | 'close' | 'reopen' | 'delete';
+export type JobAction = 'view' | 'share' | 'edit' | 'duplicate' | 'close' | 'reopen' | 'delete';
 
 export type JobActionTarget = Pick<
   EmployerJob,
@@ -10,7 +10,7 @@ export type JobActionTarget = Pick<
 /** What the owner can do with a job in each state, in menu order. */
 export const JOB_ACTIONS_BY_STATE: Record<JobState, JobAction[]> = {
   draft: ['edit', 'duplicate', 'delete'],
-  open: ['view', 'edit', 'duplicate', 'close'],
+  open: ['view', 'share', 'edit', 'duplicate', 'close'],
   closed: ['reopen', 'view', 'edit', 'duplicate'],
   hidden: ['view'],
 };

@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { sharePdf } from './pdfSharing';
+import { openSharedDirectory } from './shareSheet';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -37,6 +38,6 @@ describe('sharePdf', () => {
 
     await sharePdf({ ...DOCUMENT, html: 'newer' });
 
-    expect(await new File(Paths.cache, DOCUMENT.fileName).text()).toBe('newer');
+    expect(await new File(openSharedDirectory(), DOCUMENT.fileName).text()).toBe('newer');
   });
 });

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApplicationStatus, Media } from '../api/schema';
 import type { ChatAddress, ChatHeading } from '../lib/chat';
+import type { ReportTarget } from '../lib/safetyTargets';
 
 export const MY_JOBS_SEGMENTS = ['applications', 'saved', 'alerts'] as const;
 
@@ -57,7 +58,10 @@ export type RootStackParamList = {
   CompanyProfile: { companyId: string };
   /** `heading` is shown until the conversation is loaded, so a chat can be started offline. */
   Chat: ChatAddress & { heading?: ChatHeading };
+  Report: ReportTarget;
   Settings: undefined;
+  Blocked: undefined;
+  DeleteAccount: undefined;
   NotificationSettings: undefined;
   About: undefined;
 };

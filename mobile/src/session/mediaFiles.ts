@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import type { Database } from '../db/database';
 import { formSnapshots, outboxItems } from '../db/tables';
-import type { MediaDirectory } from '../dependencies';
+import type { MediaDirectory, ShareSheet } from '../dependencies';
 
 /**
  * Deletes the files whose local key is in none of the user's outbox items and form snapshots. Call
@@ -29,6 +29,11 @@ export async function eraseMedia(directory: MediaDirectory): Promise<void> {
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]).catch(logFailure);
+}
+
+/** Erases the CV PDFs and data exports that were written for the share sheet. */
+export async function eraseSharedFiles(shareSheet: ShareSheet): Promise<void> {
+  await shareSheet.deleteSharedFiles().catch(logFailure);
 }
 
 /** A file that cannot be deleted must not stop a session from starting or ending. */

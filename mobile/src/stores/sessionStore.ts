@@ -6,7 +6,7 @@ import { deleteUserRows, openDatabase } from '../db/database';
 import { CACHE_TABLES, UNSENT_INPUT_TABLES } from '../db/tables';
 import type { Dependencies } from '../dependencies';
 import { Mutex } from '../lib/mutex';
-import { eraseMedia } from '../session/mediaFiles';
+import { eraseMedia, eraseSharedFiles } from '../session/mediaFiles';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -14,6 +14,11 @@ import {
   type StoredSession,
 } from '../session/storedSession';
 import { startUserServices, type UserServices } from '../session/userServices';
+
+export interface AccountDeletionOptions {
+  /** When false, an account with open jobs is refused with `open_jobs_exist`. */
+  shouldCloseOpenJobs: boolean;
+}
 
 export interface SessionState {
   /** `session` and `services` are both null while nobody is signed in. */
@@ -24,6 +29,8 @@ export interface SessionState {
   signIn: (session: Session) => Promise<void>;
   /** Erases the user's local data, unsent items included. It needs no connection. */
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, then erases the user's local data. */
+  deleteAccount: (options: AccountDeletionOptions) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
   setActiveRole: (role: Role) => Promise<void>;
 }
@@ -43,6 +50,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     hasExpired: false,
     signIn: (session) => mutex.runExclusive(() => signIn(session)),
     signOut: () => mutex.runExclusive(signOut),
+    deleteAccount: (options) => mutex.runExclusive(() => deleteAccount(options)),
     updateUser: (user) => mutex.runExclusive(() => updateUser(user)),
     setActiveRole: (role) => mutex.runExclusive(() => setActiveRole(role)),
   }));
@@ -76,6 +84,15 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     void revokeToken(apiUrl, session.token);
     await deleteUserRows(database, [...UNSENT_INPUT_TABLES, ...CACHE_TABLES], session.user.id);
     await eraseMedia(await dependencies.openMediaDirectory(session.user.id));
+    await eraseSharedFiles(dependencies.shareSheet);
+  }
+
+  // The server can close the socket before it responds. Holding the mutex across the request keeps
+  // that from expiring the session, which would abort the request and retain the unsent items.
+  async function deleteAccount({ shouldCloseOpenJobs }: AccountDeletionOptions): Promise<void> {
+    const query = { close_open_jobs: shouldCloseOpenJobs };
+    await store.getState().services?.api.DELETE('/me', { params: { query } });
+    await signOut();
   }
 
   async function expireSession(rejectedToken: string): Promise<void> {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,9 +12,10 @@ interface ChatHeaderProps {
   heading: ChatHeading | undefined;
   /** What a press on the name does. Its label is the hint for screen readers. */
   link: Action | undefined;
+  menu: ReactNode;
 }
 
-export function ChatHeader({ heading, link }: ChatHeaderProps): React.JSX.Element {
+export function ChatHeader({ heading, link, menu }: ChatHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
 
   const identity = heading && (
@@ -40,7 +42,7 @@ export function ChatHeader({ heading, link }: ChatHeaderProps): React.JSX.Elemen
 
   return (
     <>
-      <StackHeader leading={identity} />
+      <StackHeader leading={identity} action={menu} />
       <Divider />
     </>
   );

@@ -38,10 +38,12 @@ export function MessageBubble({ entry }: { entry: ChatEntry }): React.JSX.Elemen
   const styles = useStyles();
   const appearance = getAppearance(entry);
   const colors = COLORS_BY_APPEARANCE[appearance];
+  // A long press on a received message opens its menu, and text selection would take that gesture.
+  const isSelectable = appearance !== 'received' && appearance !== 'hidden';
 
   return (
     <View style={[styles.bubble, entry.status ? styles.own : styles.other, styles[appearance]]}>
-      <Text selectable={!entry.isHidden} color={colors.body}>
+      <Text selectable={isSelectable} color={colors.body}>
         {entry.isHidden ? t('chat.hiddenMessage') : entry.body}
       </Text>
       <View style={styles.footer}>

@@ -20,6 +20,7 @@ interface MessageListProps {
   /** Shown above the oldest entry. */
   header: ReactElement | null;
   onStartReached: () => void;
+  onEntryLongPress: (entry: ChatEntry) => void;
 }
 
 /** The only component that knows the chat library. */
@@ -27,6 +28,7 @@ export function MessageList({
   entries,
   header,
   onStartReached,
+  onEntryLongPress,
 }: MessageListProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
@@ -41,6 +43,7 @@ export function MessageList({
       // The composer is a sibling of the list, so that it also exists in an empty chat.
       customBottomComponent={() => null}
       onSendPress={() => undefined}
+      onMessageLongPress={(message) => onEntryLongPress(message.metadata as ChatEntry)}
       usePreviewData={false}
       flatListProps={{
         // The list is inverted, so its footer is at the top.

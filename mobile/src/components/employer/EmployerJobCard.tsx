@@ -8,6 +8,7 @@ import type { JobAction } from '../../lib/jobActions';
 import { joinDetails } from '../../lib/text';
 import { HEIGHT, SPACING, type ToneName } from '../../theme';
 import { JobThumbnail } from '../job/JobCover';
+import { HiddenJobBanner } from '../safety/HiddenJobBanner';
 import { Badge, Banner, Card, Divider, IconButton, Text, TextLink, Touchable } from '../ui';
 
 const THUMBNAIL_SIZE = 52;
@@ -68,15 +69,7 @@ function JobNotice({ job, isReopening, onAction }: EmployerJobCardProps): React.
   const { t } = useTranslation();
 
   if (job.state === 'hidden') {
-    return (
-      <Banner
-        tone="danger"
-        icon="eye-off"
-        title={t('employerJobs.hiddenTitle')}
-        message={t(`employerJobs.hiddenReason.${job.hidden_reason ?? 'other'}`)}
-        style={styles.notice}
-      />
-    );
+    return <HiddenJobBanner reason={job.hidden_reason} style={styles.notice} />;
   }
   if (job.is_expiring) {
     const renewAction = {

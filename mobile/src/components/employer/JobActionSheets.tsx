@@ -10,6 +10,7 @@ import { ActionSheet, Button, ConfirmationSheet, Sheet, Text } from '../ui';
 
 const ICON_BY_ACTION: Record<JobAction, IconName> = {
   view: 'eye',
+  share: 'share',
   edit: 'create',
   duplicate: 'copy',
   close: 'lock-closed',

@@ -44,7 +44,7 @@ export const chat = {
   },
   state: {
     closed: 'A moderator closed this conversation.',
-    blocked_by_caller: 'You blocked this account. You can unblock it in Settings.',
+    blocked_by_caller: 'You blocked this account.',
     blocked_by_counterpart: 'You can’t reply to this conversation.',
     counterpart_deleted: 'This account was deleted, so you can’t reply.',
   },

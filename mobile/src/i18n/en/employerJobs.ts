@@ -50,6 +50,7 @@ export const employerJobs = {
   actions: {
     view: 'View job',
     edit: 'Edit',
+    share: 'Share',
     duplicate: 'Duplicate',
     close: 'Close job',
     reopen: 'Reopen',

@@ -1,6 +1,7 @@
 export const job = {
   save: 'Save {{title}}',
   unsave: 'Remove {{title}} from saved',
+  share: 'Share this job',
   matchReason: { nearby: 'Close to you', desired_trade: 'Your trade' },
   repliesInDay: 'Replies in a day',
   usuallyRepliesInDay: 'Usually replies within a day',
@@ -19,6 +20,7 @@ export const job = {
   closedMessage: 'It no longer takes applications.',
   browseOpenJobs: 'See open jobs',
   ownJob: 'This is your job, as job seekers see it.',
+  ownHiddenJob: 'Job seekers can’t see this job.',
   seekerRoleRequired: 'Switch to job seeker in Settings to apply.',
   detailsFailed: 'We couldn’t load the description',
 };

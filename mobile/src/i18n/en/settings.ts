@@ -8,6 +8,7 @@ export const settings = {
   appearance: { title: 'Appearance', system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   about: {
     title: 'About Zanat',
+    summary: 'Privacy, terms, version',
     version: 'Version {{version}}',
     description: 'Jobs from all over Albania in one place, free for job seekers and employers.',
     credits: 'Credits',

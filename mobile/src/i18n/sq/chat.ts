@@ -46,7 +46,7 @@ export const chat: typeof en = {
   },
   state: {
     closed: 'Një moderator e mbylli këtë bisedë.',
-    blocked_by_caller: 'E ke bllokuar këtë llogari. Mund ta zhbllokosh te Cilësimet.',
+    blocked_by_caller: 'E ke bllokuar këtë llogari.',
     blocked_by_counterpart: 'Nuk mund të përgjigjesh në këtë bisedë.',
     counterpart_deleted: 'Kjo llogari është fshirë, ndaj nuk mund të përgjigjesh.',
   },

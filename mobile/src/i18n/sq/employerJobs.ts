@@ -58,6 +58,7 @@ export const employerJobs: typeof en = {
   actions: {
     view: 'Shiko punën',
     edit: 'Ndrysho',
+    share: 'Shpërndaj',
     duplicate: 'Bëj një kopje',
     close: 'Mbyll punën',
     reopen: 'Rihap',

@@ -3,6 +3,7 @@ import type { job as en } from '../en/job';
 export const job: typeof en = {
   save: 'Ruaj {{title}}',
   unsave: 'Hiq {{title}} nga të ruajturat',
+  share: 'Shpërndaje këtë punë',
   matchReason: { nearby: 'Afër teje', desired_trade: 'Zanati yt' },
   repliesInDay: 'Përgjigjet brenda ditës',
   usuallyRepliesInDay: 'Zakonisht përgjigjet brenda ditës',
@@ -21,6 +22,7 @@ export const job: typeof en = {
   closedMessage: 'Nuk pranon më aplikime.',
   browseOpenJobs: 'Shiko punë të tjera',
   ownJob: 'Kjo është puna jote, siç e shohin punëkërkuesit.',
+  ownHiddenJob: 'Punëkërkuesit nuk e shohin këtë punë.',
   seekerRoleRequired: 'Për të aplikuar, kalo te punëkërkuesi nga Cilësimet.',
   detailsFailed: 'Nuk e ngarkuam dot përshkrimin',
 };

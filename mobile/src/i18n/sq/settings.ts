@@ -10,6 +10,7 @@ export const settings: typeof en = {
   appearance: { title: 'Pamja', system: 'Si telefoni', light: 'E çelët', dark: 'E errët' },
   about: {
     title: 'Rreth aplikacionit',
+    summary: 'Privatësia, kushtet, versioni',
     version: 'Versioni {{version}}',
     description: 'Punët e gjithë Shqipërisë në një vend, falas për punëkërkuesit dhe punëdhënësit.',
     credits: 'Burimet',

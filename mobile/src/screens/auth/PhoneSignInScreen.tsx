@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { LegalNotice } from '../../components/auth/LegalNotice';
 import { Wordmark } from '../../components/auth/Wordmark';
 import { AppLanguageSheet, LOCALE_NAMES } from '../../components/settings/AppLanguageSheet';
 import { Banner, Chip, Screen, Text } from '../../components/ui';
@@ -67,6 +68,7 @@ export function PhoneSignInScreen(): React.JSX.Element {
             <Banner tone="info" icon="information-circle" message={t('errors.unauthenticated')} />
           )}
           <PhoneForm />
+          <LegalNotice />
         </View>
       </KeyboardAwareScrollView>
       <AppLanguageSheet {...languageSheet.sheetProps} />

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { getErrorCode } from '../../api/ApiError';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { RetryCountdownBanner } from '../../components/auth/RetryCountdownBanner';
+import { SuspensionBanner } from '../../components/auth/SuspensionBanner';
 import { Banner, FieldError, Screen, StackHeader, Text, TextLink } from '../../components/ui';
 import { useVerifySignInCode } from '../../data/auth';
 import { useColors } from '../../hooks/useColors';
@@ -35,8 +36,10 @@ export function SignInCodeScreen({
 
   const isLocked = lockSeconds > 0;
   const isRejected = isCodeRejection(verifyCode.error);
+  const errorCode = getErrorCode(verifyCode.error);
+  const isSuspended = errorCode === 'account_suspended';
   const canRetry =
-    verifyCode.isError && !isRejected && getErrorCode(verifyCode.error) !== 'sign_in_locked';
+    verifyCode.isError && !isRejected && !isSuspended && errorCode !== 'sign_in_locked';
 
   function submitCode(completeCode: string): void {
     verifyCode.mutate(completeCode, {
@@ -83,7 +86,7 @@ export function SignInCodeScreen({
           value={code}
           onChange={changeCode}
           isInvalid={isRejected}
-          isDisabled={isLocked}
+          isDisabled={isLocked || isSuspended}
         />
         {isRejected && <FieldError message={getErrorMessage(verifyCode.error, t)} />}
         {canRetry && (
@@ -104,7 +107,11 @@ export function SignInCodeScreen({
         {verifyCode.isPending && (
           <ActivityIndicator aria-label={t('auth.code.checking')} color={colors.accent} />
         )}
-        <ResendCodeButton phone={phone} isLocked={isLocked} onSent={() => resetCode('')} />
+        {isSuspended ? (
+          <SuspensionBanner />
+        ) : (
+          <ResendCodeButton phone={phone} isLocked={isLocked} onSent={() => resetCode('')} />
+        )}
       </KeyboardAwareScrollView>
     </Screen>
   );

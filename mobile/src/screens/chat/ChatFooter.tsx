@@ -9,8 +9,10 @@ import { useFormSnapshot, type FormSnapshot } from '../../data/formSnapshot';
 import { useQueuedMessages } from '../../data/messages';
 import { useDismissItem, useEnqueueItem } from '../../data/outbox';
 import { getChatKey, type ChatAddress, type ChatHeading } from '../../lib/chat';
+import type { BlockTarget } from '../../lib/safetyTargets';
 import type { OutboxItem } from '../../outbox/types';
 import { showErrorToast } from '../../stores/toastStore';
+import { UnblockButton } from '../safety/UnblockButton';
 
 interface Draft {
   text: string;
@@ -19,12 +21,19 @@ interface Draft {
 interface ChatFooterProps {
   address: ChatAddress;
   heading: ChatHeading;
+  /** Undefined while the conversation is unknown. */
+  counterpart: BlockTarget | undefined;
   /** `unavailable` is a conversation that cannot be started. */
   state: ConversationState | 'unavailable';
 }
 
 /** The composer, or the reason why the user cannot write. */
-export function ChatFooter({ address, heading, state }: ChatFooterProps): React.ReactNode {
+export function ChatFooter({
+  address,
+  heading,
+  counterpart,
+  state,
+}: ChatFooterProps): React.ReactNode {
   const { t } = useTranslation();
   const chatKey = getChatKey(address);
   const draftSnapshot = useFormSnapshot<Draft>(`chat:${chatKey}`);
@@ -53,12 +62,13 @@ export function ChatFooter({ address, heading, state }: ChatFooterProps): React.
     state !== 'unavailable' && (
       <ScreenFooter>
         <Banner tone="neutral" icon="lock-closed" message={t(`chat.state.${state}`)} />
+        {state === 'blocked_by_caller' && counterpart && <UnblockButton target={counterpart} />}
       </ScreenFooter>
     )
   );
 }
 
-interface ComposerProps extends Omit<ChatFooterProps, 'state'> {
+interface ComposerProps extends Pick<ChatFooterProps, 'address' | 'heading'> {
   draftSnapshot: FormSnapshot<Draft>;
   refusedItem: OutboxItem<'message'> | undefined;
 }

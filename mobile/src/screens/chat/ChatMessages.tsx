@@ -5,7 +5,14 @@ import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../api/schema';
 import { ChatSkeleton, OlderMessagesStatus } from '../../components/chat/ChatStates';
 import { MessageList } from '../../components/chat/MessageList';
-import { Banner, EmptyState, QueryFallback, ScreenScrollView } from '../../components/ui';
+import { PaymentWarning } from '../../components/safety/PaymentWarning';
+import {
+  ActionSheet,
+  Banner,
+  EmptyState,
+  QueryFallback,
+  ScreenScrollView,
+} from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useFetchOlderMessages } from '../../data/messages';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,6 +21,7 @@ import { getErrorMessage } from '../../lib/errorMessage';
 import { hasOlderMessages, type MessageHistory } from '../../lib/messageHistory';
 import { SPACING } from '../../theme';
 import { useChatEntries } from './useChatEntries';
+import { useMessageMenu } from './useMessageMenu';
 
 interface ChatMessagesProps {
   address: ChatAddress;
@@ -32,6 +40,8 @@ export function ChatMessages({
   const chatKey = getChatKey(address);
   const entries = useChatEntries(chatKey, history?.messages ?? [], conversationQuery.data);
   const olderMessagesMutation = useFetchOlderMessages(chatKey);
+  const messageMenu = useMessageMenu(conversationQuery.data);
+  const role = getChatRole(address, useSession().user.id);
 
   if (!history) {
     return <ScreenScrollView />;
@@ -42,6 +52,7 @@ export function ChatMessages({
 
   const { isPending, isError, mutate: fetchOlderMessages } = olderMessagesMutation;
   const hasOlder = hasOlderMessages(history);
+  const introduction = role === 'seeker' ? <PaymentWarning /> : null;
   return (
     <>
       {isOnline && conversationQuery.isError && !conversationQuery.isFetching && (
@@ -58,10 +69,14 @@ export function ChatMessages({
         header={
           hasOlder ? (
             <OlderMessagesStatus hasFailed={isError} onRetry={() => fetchOlderMessages()} />
-          ) : null
+          ) : (
+            introduction
+          )
         }
         onStartReached={() => hasOlder && !isPending && !isError && fetchOlderMessages()}
+        onEntryLongPress={messageMenu.openMenu}
       />
+      <ActionSheet {...messageMenu.sheetProps} />
     </>
   );
 }

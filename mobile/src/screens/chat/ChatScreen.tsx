@@ -15,9 +15,11 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getChatHeading, getChatKey, type ChatHeading } from '../../lib/chat';
 import { getErrorMessage } from '../../lib/errorMessage';
+import { getCounterpartTarget } from '../../lib/safetyTargets';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { useMutedChat } from '../../notifications/useMutedChat';
 import { ChatFooter } from './ChatFooter';
+import { ChatMenu } from './ChatMenu';
 import { ChatMessages } from './ChatMessages';
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>): React.JSX.Element {
@@ -47,7 +49,15 @@ function ChatContent({
 
   return (
     <Screen>
-      <ChatHeader heading={heading} link={headerLink} />
+      <ChatHeader
+        heading={heading}
+        link={headerLink}
+        menu={
+          conversation && (
+            <ChatMenu conversation={conversation} messages={history?.messages ?? []} />
+          )
+        }
+      />
       {!isOnline && <OfflineBar />}
       {/* The keyboard covers the bottom safe area, so the footer's padding for it is not needed. */}
       <KeyboardAvoidingView
@@ -70,6 +80,7 @@ function ChatContent({
           <ChatFooter
             address={address}
             heading={heading}
+            counterpart={conversation && getCounterpartTarget(conversation, t)}
             state={isUnavailable ? 'unavailable' : (conversation?.state ?? 'open')}
           />
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { JobActionSheetsProps, JobSheetName } from '../../components/employer/JobActionSheets';
 import { useCloseJob, useDeleteDraft, useReopenJob } from '../../data/employerJobs';
+import { useShareJob } from '../../hooks/usePublicPages';
 import { hasFreeOpening, type JobAction, type JobActionTarget } from '../../lib/jobActions';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
@@ -21,6 +22,7 @@ export function useJobActions(): JobActions {
   const closeJob = useCloseJob();
   const reopenJob = useReopenJob();
   const deleteDraft = useDeleteDraft();
+  const shareJob = useShareJob();
   // The job outlives `openSheet`, so that a sheet keeps its content while it slides away.
   const [sheetJob, setSheetJob] = useState<JobActionTarget>();
   const [openSheet, setOpenSheet] = useState<JobSheetName>();
@@ -48,6 +50,8 @@ export function useJobActions(): JobActions {
     switch (action) {
       case 'view':
         return navigation.navigate('JobDetail', { jobId: job.id });
+      case 'share':
+        return shareJob(job.id);
       case 'edit':
       case 'duplicate':
         return navigation.navigate('JobForm', { mode: action, jobId: job.id });

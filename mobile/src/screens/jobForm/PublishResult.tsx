@@ -2,15 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ResultScreen, type Action } from '../../components/ui';
+import { Button, ResultScreen, type Action } from '../../components/ui';
 import { useOutboxItems } from '../../data/outbox';
 import { useUploadActivity } from '../../data/uploads';
+import { useShareJob } from '../../hooks/usePublicPages';
 import { useNotificationPrompt } from '../../notifications/permission';
 
 /** Follows the job's outbox item until it is sent or refused. */
 export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shareJob = useShareJob();
   const promptForNotifications = useNotificationPrompt();
   useEffect(() => promptForNotifications('post'), [promptForNotifications]);
 
@@ -69,6 +71,13 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
         label: t('jobForm.published.viewJob'),
         onPress: () => navigation.dispatch(StackActions.replace('JobDetail', { jobId })),
       }}
-    />
+    >
+      <Button
+        label={t('job.share')}
+        icon="share-outline"
+        variant="tinted"
+        onPress={() => shareJob(jobId)}
+      />
+    </ResultScreen>
   );
 }

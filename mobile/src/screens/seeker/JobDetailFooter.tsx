@@ -19,6 +19,7 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
   const { user, activeRole } = useSession();
   const toggleSavedJob = useToggleSavedJob();
   const isOwnJob = job.employer_id === user.id;
+  const ownJobMessage = t(job.state === 'hidden' ? 'job.ownHiddenJob' : 'job.ownJob');
 
   if (isOwnJob || activeRole !== 'seeker') {
     return (
@@ -26,7 +27,7 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
         <Banner
           tone="info"
           icon="information-circle"
-          message={t(isOwnJob ? 'job.ownJob' : 'job.seekerRoleRequired')}
+          message={isOwnJob ? ownJobMessage : t('job.seekerRoleRequired')}
         />
       </ScreenFooter>
     );

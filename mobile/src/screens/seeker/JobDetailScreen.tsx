@@ -10,6 +10,7 @@ import { JobDetailSkeleton, JobTextFallback } from '../../components/job/JobDeta
 import { JobFootnotes } from '../../components/job/JobFootnotes';
 import { JobMap } from '../../components/location/JobMap';
 import { JobGallery } from '../../components/media/JobGallery';
+import { HiddenJobBanner } from '../../components/safety/HiddenJobBanner';
 import {
   Banner,
   CoverHeader,
@@ -25,6 +26,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { hasPrivateMedia } from '../../lib/jobMedia';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme';
+import { JobDetailActions } from './JobDetailActions';
 import { JobDetailFooter } from './JobDetailFooter';
 
 const COVER_HEIGHT_BELOW_STATUS_BAR = 208;
@@ -67,11 +69,16 @@ function JobDetailContent({ job, jobQuery }: JobDetailContentProps): React.JSX.E
 
   return (
     <Screen isEdgeToEdge>
-      <CoverHeader title={job.title} isSolid={coverScroll.isSolid} />
+      <CoverHeader
+        title={job.title}
+        isSolid={coverScroll.isSolid}
+        actions={jobQuery.data && <JobDetailActions job={jobQuery.data} />}
+      />
       <ScrollView onScroll={coverScroll.onScroll} scrollEventThrottle={16}>
         <JobGallery job={job} height={coverHeight} onOpen={openMediaViewer} />
         <View style={styles.content}>
           <StaleDataBanner query={jobQuery} />
+          {job.state === 'hidden' && <HiddenJobBanner reason={job.hidden_reason} />}
           {job.state === 'closed' && (
             <Banner
               tone="neutral"

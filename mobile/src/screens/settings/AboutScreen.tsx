@@ -12,6 +12,7 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
+import { useOpenLegalPage } from '../../hooks/usePublicPages';
 import { showErrorToast } from '../../stores/toastStore';
 import { RADIUS, SPACING } from '../../theme';
 
@@ -26,6 +27,7 @@ function openUrl(url: string): void {
 
 export function AboutScreen(): React.JSX.Element {
   const { t } = useTranslation();
+  const openLegalPage = useOpenLegalPage();
 
   return (
     <Screen>
@@ -41,6 +43,20 @@ export function AboutScreen(): React.JSX.Element {
             {t('settings.about.description')}
           </Text>
         </View>
+        <ListGroup>
+          <ListRow
+            icon="lock-closed"
+            title={t('privacy.pages.privacy')}
+            trailing={externalLinkIcon}
+            onPress={() => openLegalPage('privacy')}
+          />
+          <ListRow
+            icon="document-text"
+            title={t('privacy.pages.terms')}
+            trailing={externalLinkIcon}
+            onPress={() => openLegalPage('terms')}
+          />
+        </ListGroup>
         <Text role="heading" variant="label">
           {t('settings.about.credits')}
         </Text>

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Screen, ScreenScrollView, StackHeader } from '../../components/ui';
 import { AboutRow } from './rows/AboutRow';
 import { AppearanceRow } from './rows/AppearanceRow';
+import { BlockedRow } from './rows/BlockedRow';
+import { DataExportRow } from './rows/DataExportRow';
+import { DeleteAccountRow } from './rows/DeleteAccountRow';
 import { LanguageRow } from './rows/LanguageRow';
 import { LocationRow } from './rows/LocationRow';
 import { NotificationsRow } from './rows/NotificationsRow';
@@ -26,10 +29,13 @@ export function SettingsScreen(): React.JSX.Element {
           <LocationRow />
         </ListGroup>
         <ListGroup>
+          <BlockedRow />
+          <DataExportRow />
           <AboutRow />
         </ListGroup>
         <ListGroup>
           <SignOutRow />
+          <DeleteAccountRow />
         </ListGroup>
       </ScreenScrollView>
     </Screen>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui';
@@ -12,7 +11,7 @@ export function AboutRow(): React.JSX.Element {
     <ListRow
       icon="information-circle"
       title={t('settings.about.title')}
-      subtitle={t('settings.about.version', { version: Constants.expoConfig?.version })}
+      subtitle={t('settings.about.summary')}
       onPress={() => navigation.navigate('About')}
     />
   );

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenLegalPage } from '../../hooks/usePublicPages';
+import { Banner } from '../ui';
+
+export function SuspensionBanner(): React.JSX.Element {
+  const { t } = useTranslation();
+  const openLegalPage = useOpenLegalPage();
+
+  return (
+    <Banner
+      tone="danger"
+      icon="ban"
+      title={t('errors.account_suspended')}
+      message={t('safety.suspensionAppeal')}
+      action={{ label: t('privacy.pages.terms'), onPress: () => openLegalPage('terms') }}
+    />
+  );
+}

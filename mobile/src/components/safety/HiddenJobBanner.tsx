@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ReportReason } from '../../api/schema';
+import { Banner } from '../ui';
+
+interface HiddenJobBannerProps {
+  reason: ReportReason | undefined;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Tells a job's owner why a moderator hid it. */
+export function HiddenJobBanner({
+  reason = 'other',
+  style,
+}: HiddenJobBannerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="danger"
+      icon="eye-off"
+      title={t('employerJobs.hiddenTitle')}
+      message={t(`employerJobs.hiddenReason.${reason}`)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+export const safety = {
+  neverPay: 'Never pay anyone to get a job.',
+  suspensionAppeal: 'If you think this is a mistake, write to the address in our terms.',
+  message: 'Message',
+  shareMessage: 'Copy or share the text',
+  report: {
+    title: { job: 'Report this job', message: 'Report this message' },
+    anyMessage: 'Report a message',
+    chooseMessage: 'Which message?',
+    reason: 'What’s wrong?',
+    reasonRequired: 'Choose a reason.',
+    reasons: {
+      scam: 'It looks like a scam',
+      asks_for_money: 'It asks for money',
+      discrimination: 'It discriminates',
+      harassment: 'It harasses or threatens',
+      wrong_pay: 'The pay isn’t real',
+      already_filled: 'The job is already filled',
+      other: 'Something else',
+    },
+    note: 'Details',
+    notePlaceholder: 'Tell us what happened',
+    send: 'Send report',
+    dailyLimit: 'You’ve reached the daily limit for reports. Try again tomorrow.',
+    thanksTitle: 'Thank you',
+    thanksMessage: 'A moderator will review your report. We don’t tell the other side who sent it.',
+  },
+  block: {
+    company: 'Block this company',
+    seeker: 'Block this person',
+    question: 'Block {{name}}?',
+    companyEffect:
+      'Their jobs leave your feed, search and alerts. You can’t message each other or apply to them. You can undo this in Settings.',
+    seekerEffect:
+      'You can’t message each other, and they can’t apply to your jobs. You can undo this in Settings.',
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  unblock: { action: 'Unblock', namedAction: 'Unblock {{name}}', done: '{{name}} is unblocked' },
+  blocked: {
+    title: 'Blocked',
+    since: 'Since {{date}}',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'If someone bothers you, block them from the menu of a chat or a job.',
+  },
+};
