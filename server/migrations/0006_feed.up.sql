@@ -37,7 +37,8 @@ CREATE FUNCTION compute_bounding_box(lat float8, lng float8, radius_km float8)
 RETURNS TABLE (south float8, north float8, west float8, east float8) LANGUAGE sql IMMUTABLE AS $$
   SELECT lat - lat_radius, lat + lat_radius, lng - lng_radius, lng + lng_radius
   FROM (SELECT radius_km / compute_distance_km(0, 0, 1, 0) AS lat_radius,
-               radius_km / compute_distance_km(lat, 0, lat, 1) AS lng_radius) AS degrees
+               -- A degree of longitude shrinks to 0 km at the poles.
+               least(180, radius_km / compute_distance_km(lat, 0, lat, 1)) AS lng_radius) AS degrees
 $$;
 
 -- The map is a grid of quarter degrees, about 28 by 21 km.
