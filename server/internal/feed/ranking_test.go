@@ -23,8 +23,8 @@ const (
 	mainTradeCount = 4
 )
 
-// The limits of rank_feed's rounds, the end of freshness, and an age beyond it.
-var ageLimitsInHours = []time.Duration{1, 6, 30, 120, 336, 576}
+// The age limits of list_feed_partitions, the end of freshness, and an age beyond it.
+var ageLimitsInHours = []time.Duration{2, 16, 96, 336, 576}
 
 // seekerCase holds every input of one seeker's ranking.
 type seekerCase struct {
@@ -45,12 +45,12 @@ func generateJobInput(random *rand.Rand) api.JobInput {
 		input.Lat, input.Lng = new(city.Lat+random.Float64()*0.6-0.3), new(city.Lng+random.Float64()*0.8-0.4)
 	}
 	if random.IntN(4) > 0 {
-		input.PayMin, input.PayMax = new(40_000), new(40_000+10_000*random.IntN(8))
+		input.PayMin, input.PayMax = new(40_000), new(40_000+10_000*random.IntN(1+random.IntN(16)))
 	}
 	return servertest.BuildJob(input)
 }
 
-// generateAge gives each round of the ranking more than a page of jobs. A fifth of the ages equal a limit, and tie.
+// generateAge gives each age range more than a page of jobs. A fifth of the ages equal a limit, and tie.
 func generateAge(random *rand.Rand) time.Duration {
 	limit := ageLimitsInHours[random.IntN(len(ageLimitsInHours))] * time.Hour
 	if random.IntN(5) == 0 {
@@ -85,7 +85,7 @@ func generateSeekerCases(jobs []api.Job) *rapid.Generator[seekerCase] {
 			FullName:      "Elira",
 			CityID:        rapid.IntRange(1, len(referencedata.Cities)).Draw(t, "city_id"),
 			DesiredTrades: rapid.SliceOfNDistinct(rapid.IntRange(1, 6), 0, 3, rapid.ID).Draw(t, "desired_trades"),
-			MinPayAll:     rapid.Ptr(rapid.SampledFrom([]int{50_000, 110_000, 500_000}), true).Draw(t, "min_pay_all"),
+			MinPayAll:     rapid.Ptr(rapid.SampledFrom([]int{50_000, 100_000, 150_000, 500_000}), true).Draw(t, "min_pay_all"),
 		}
 	})
 	positions := rapid.Custom(func(t *rapid.T) [2]float64 {
