@@ -15,9 +15,12 @@ import (
 func (u User) CreateChatMessage(t testing.TB, jobID, seekerID uuid.UUID, body string) api.Message {
 	t.Helper()
 	ctx := t.Context()
-	connection, _, err := websocket.Dial(ctx, u.API.BaseURL+"/ws", nil)
+	connection, response, err := websocket.Dial(ctx, u.API.BaseURL+"/ws", nil)
 	require.NoError(t, err)
-	defer connection.CloseNow()
+	if response.Body != nil {
+		defer response.Body.Close()
+	}
+	defer func() { require.NoError(t, connection.CloseNow()) }()
 	require.NoError(t, wsjson.Write(ctx, connection, api.AuthenticateFrame{Type: "session:authenticate", Token: u.API.Token}))
 	frame := api.MessageSendFrame{Type: "message:send", ID: uuid.New(), JobID: jobID, SeekerID: seekerID, Body: body}
 	require.NoError(t, wsjson.Write(ctx, connection, frame))
