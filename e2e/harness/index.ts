@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 
 export { readData } from './apiClient';
 export * from './console';
+export * from './chat';
 export * from './control';
 export { test } from './fixtures';
 export * from './jobForm';

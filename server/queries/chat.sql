@@ -82,10 +82,11 @@ ORDER BY sequence_number;
 -- name: ListRecentMessageTimes :many
 SELECT sent_at FROM messages WHERE sender_id = @sender_id AND sent_at > @since ORDER BY sent_at DESC;
 
--- name: MarkMessagesRead :execrows
+-- name: MarkMessagesRead :many
 UPDATE messages SET read_at = @now::timestamptz
 WHERE conversation_id = @conversation_id AND sender_id <> @reader_id AND read_at IS NULL
-  AND sequence_number <= @sequence_number;
+  AND sequence_number <= @sequence_number
+RETURNING id;
 
 -- name: MarkApplicationAnswered :exec
 UPDATE applications SET answered_at = @now::timestamptz

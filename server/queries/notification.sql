@@ -21,6 +21,14 @@ ORDER BY claimed.sequence_number;
 -- name: DeleteNotifications :exec
 DELETE FROM notifications WHERE id = ANY (@ids::uuid[]);
 
+-- name: DeleteMessageNotifications :exec
+WITH deleted_pushes AS (
+  DELETE FROM queued_pushes
+  WHERE device_token IN (SELECT token FROM device_tokens WHERE user_id = @recipient_id::uuid)
+    AND (content->'payload'->>'message_id')::uuid = ANY (@ids::uuid[])
+)
+DELETE FROM notifications WHERE NOT is_bulk AND (payload->>'message_id')::uuid = ANY (@ids::uuid[]);
+
 -- name: DeleteStaleNotifications :exec
 WITH deleted_pushes AS (DELETE FROM queued_pushes WHERE queued_pushes.created_at < @cutoff)
 DELETE FROM notifications WHERE notifications.created_at < @cutoff;

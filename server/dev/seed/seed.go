@@ -67,6 +67,7 @@ func Run(ctx context.Context, settings config.Server) error {
 		s.createCompanies,
 		s.createSeekers,
 		s.createApplications,
+		s.createConversations,
 		s.createSavedJobs,
 		s.createAlerts,
 		s.createReports,

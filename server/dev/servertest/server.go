@@ -90,3 +90,8 @@ func (s *Server) TryTasks(t testing.TB) error {
 	t.Helper()
 	return s.app.RunTasks(t.Context())
 }
+
+// Stop shuts the server down before the test ends.
+func (s *Server) Stop() {
+	s.app.Close()
+}

@@ -46,20 +46,25 @@ func getPageEnd(parameters api.ListMessagesParams, lastSequenceNumber int) int {
 	}
 }
 
-// MarkMessagesRead implements realtime.Chat.
+// MarkMessagesRead implements realtime.Chat. No device is notified of those messages afterwards.
 func (s *Service) MarkMessagesRead(ctx context.Context, frame api.MessageReadFrame) error {
 	conversation, err := s.getOwnConversation(ctx, frame.ConversationID)
 	if err != nil {
 		return err
 	}
+	readerID := session.GetUserID(ctx)
 	return s.database.RunInTransaction(ctx, func(queries *db.Queries) error {
-		rowCount, err := queries.MarkMessagesRead(ctx, db.MarkMessagesReadParams{
+		messageIDs, err := queries.MarkMessagesRead(ctx, db.MarkMessagesReadParams{
 			ConversationID: conversation.ID,
-			ReaderID:       session.GetUserID(ctx),
+			ReaderID:       readerID,
 			SequenceNumber: frame.SequenceNumber,
 			Now:            s.clock.Now(),
 		})
-		if err != nil || rowCount == 0 {
+		if err != nil || len(messageIDs) == 0 {
+			return err
+		}
+		err = queries.DeleteMessageNotifications(ctx, db.DeleteMessageNotificationsParams{RecipientID: readerID, IDs: messageIDs})
+		if err != nil {
 			return err
 		}
 		return realtime.Publish(ctx, queries, buildSignal(realtime.SignalMessageRead, conversation))

@@ -20,7 +20,9 @@ const (
 func (h *Hub) openListener(ctx context.Context) (*pgx.Conn, error) {
 	ctx, cancel := context.WithTimeout(ctx, listenerTimeout)
 	defer cancel()
-	connection, err := pgx.ConnectConfig(ctx, h.options.ConnectionConfig)
+	config := h.options.ConnectionConfig.Copy()
+	config.RuntimeParams["application_name"] = "zanat_listener"
+	connection, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("open the LISTEN connection: %w", err)
 	}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { ClientFrame, ServerEvent } from '../../mobile/src/api/schema';
+import type { TestUser } from './users';
+
+interface MessageOptions {
+  sender: TestUser;
+  jobId: string;
+  seekerId: string;
+  bodies: string[];
+}
+
+/** Sends messages on a socket of their own. `page` only supplies the WebSocket that Node 20 lacks. */
+export async function sendMessages(page: Page, options: MessageOptions): Promise<void> {
+  const { sender, jobId, seekerId, bodies } = options;
+  const url = `${sender.server.apiUrl.replace('http', 'ws')}/ws`;
+  const frames: ClientFrame[] = [{ type: 'session:authenticate', token: sender.session.token }];
+  for (const body of bodies) {
+    frames.push({ type: 'message:send', id: randomUUID(), job_id: jobId, seeker_id: seekerId, body });
+  }
+  await page.evaluate(exchangeFrames, { url, frames });
+}
+
+/** Runs in the browser. Sends each frame after the reply to the previous one. */
+function exchangeFrames({ url, frames }: { url: string; frames: ClientFrame[] }): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const socket = new WebSocket(url);
+    const sendNextFrame = (): void => {
+      if (frames.length > 0) {
+        socket.send(JSON.stringify(frames.shift()));
+      } else {
+        resolve();
+        socket.close();
+      }
+    };
+    socket.onopen = sendNextFrame;
+    socket.onclose = ({ code }) => reject(new Error(`the socket closed with code ${code}`));
+    socket.onmessage = ({ data }) => {
+      const { type } = JSON.parse(data) as ServerEvent;
+      if (type === 'error') {
+        reject(new Error(data));
+      } else if (type === 'session:ready' || type === 'message:ack') {
+        sendNextFrame();
+      }
+    };
+  });
+}
+
+/** Opens the conversation with `name` from the Inbox tab. */
+export async function openChat(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+export async function submitMessage(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
