@@ -1571,7 +1571,7 @@ components:
         conversation: { $ref: '#/components/schemas/Conversation' }
 
     ConversationEvent:
-      description: Reports that a participant read messages, or that `state` or `revision` changed.
+      description: Reports that a participant read messages, or that `state`, `revision` or the job's visibility changed.
       type: object
       required: [type, conversation]
       properties:

@@ -18,7 +18,13 @@ export async function sendMessages(page: Page, options: MessageOptions): Promise
   const url = `${sender.server.apiUrl.replace('http', 'ws')}/ws`;
   const frames: ClientFrame[] = [{ type: 'session:authenticate', token: sender.session.token }];
   for (const body of bodies) {
-    frames.push({ type: 'message:send', id: randomUUID(), job_id: jobId, seeker_id: seekerId, body });
+    frames.push({
+      type: 'message:send',
+      id: randomUUID(),
+      job_id: jobId,
+      seeker_id: seekerId,
+      body,
+    });
   }
   await page.evaluate(exchangeFrames, { url, frames });
 }

@@ -72,6 +72,22 @@ END $$;
 CREATE TRIGGER signal_change AFTER INSERT OR DELETE ON blocks
 FOR EACH ROW EXECUTE FUNCTION signal_block_change();
 
+CREATE FUNCTION signal_account_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM signal_conversation(conversations) FROM conversations WHERE seeker_id = NEW.id OR employer_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER signal_deletion AFTER UPDATE OF deleted_at ON users
+FOR EACH ROW EXECUTE FUNCTION signal_account_deletion();
+
+CREATE FUNCTION signal_job_visibility_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM signal_conversation(conversations) FROM conversations WHERE job_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER signal_visibility_change AFTER UPDATE OF state ON jobs
+FOR EACH ROW WHEN ('hidden' IN (OLD.state, NEW.state)) EXECUTE FUNCTION signal_job_visibility_change();
+
 CREATE FUNCTION increment_conversation_revision() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE conversations SET revision = revision + 1 WHERE id = NEW.conversation_id;

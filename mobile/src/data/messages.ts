@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,9 +18,34 @@ export function useMessageHistory(chatKey: string): MessageHistory | undefined {
   return useStore(messageCache.store, (histories) => histories[chatKey]);
 }
 
-export function useFetchOlderMessages(chatKey: string): UseMutationResult<void, Error, void> {
+interface OlderMessages {
+  hasFailed: boolean;
+  /** Does nothing while the same page is loading or after it failed. */
+  fetchPage: () => void;
+  retryPage: () => void;
+}
+
+/** Loads the page before `history`. Returns undefined if there is none. */
+export function useOlderMessages(
+  chatKey: string,
+  history: MessageHistory | undefined,
+): OlderMessages | undefined {
   const { messageCache } = useUserServices();
-  return useMutation({ mutationFn: () => messageCache.fetchOlderMessages(chatKey) });
+  const mutation = useMutation({
+    mutationFn: (before: number) => messageCache.fetchOlderMessages(chatKey, before),
+  });
+  const oldestSequenceNumber = history?.messages[0]?.sequence_number ?? 1;
+  if (oldestSequenceNumber === 1) {
+    return undefined;
+  }
+
+  const isRequested = mutation.variables === oldestSequenceNumber && !mutation.isSuccess;
+  const retryPage = (): void => mutation.mutate(oldestSequenceNumber);
+  return {
+    hasFailed: isRequested && mutation.isError,
+    fetchPage: isRequested ? () => undefined : retryPage,
+    retryPage,
+  };
 }
 
 /** A chat's waiting and refused messages, oldest first. */

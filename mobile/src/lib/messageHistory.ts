@@ -39,7 +39,3 @@ export function restartHistory(
     history.messages.filter((message) => message.sequence_number > syncedSequenceNumber),
   );
 }
-
-export function hasOlderMessages(history: MessageHistory): boolean {
-  return (history.messages[0]?.sequence_number ?? 1) > 1;
-}

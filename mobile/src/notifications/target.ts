@@ -1,9 +1,9 @@
 import type { NotificationPayload } from '../api/schema';
+import type { RootStackParamList } from '../navigation/routes';
 
-interface Target {
-  name: string;
-  params: object;
-}
+type Target = {
+  [Name in keyof RootStackParamList]: { name: Name; params: RootStackParamList[Name] };
+}[keyof RootStackParamList];
 
 /** The screen that a tap opens. A kind from a newer server has none, and only opens the app. */
 export function getNotificationTarget(payload: NotificationPayload): Target | undefined {

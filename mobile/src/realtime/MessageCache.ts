@@ -4,12 +4,7 @@ import { readData, type ApiClient } from '../api/client';
 import type { Conversation, Message } from '../api/schema';
 import type { MessageStorage } from '../db/messageStorage';
 import { getChatAddress, getChatKey } from '../lib/chat';
-import {
-  hasOlderMessages,
-  mergeMessages,
-  restartHistory,
-  type MessageHistory,
-} from '../lib/messageHistory';
+import { mergeMessages, restartHistory, type MessageHistory } from '../lib/messageHistory';
 import { Mutex } from '../lib/mutex';
 
 /** The number of messages that one request returns. */
@@ -68,12 +63,11 @@ export class MessageCache {
     });
   }
 
-  fetchOlderMessages(chatKey: string): Promise<void> {
+  /** Does nothing unless `before` is still the oldest number, so repeated calls cost one request. */
+  fetchOlderMessages(chatKey: string, before: number): Promise<void> {
     return this.getRequestMutex(chatKey).runExclusive(async () => {
-      const currentHistory = await this.loadHistory(chatKey);
-      const [oldest] = currentHistory.messages;
-      if (oldest && hasOlderMessages(currentHistory)) {
-        const before = oldest.sequence_number;
+      const [oldest] = (await this.loadHistory(chatKey)).messages;
+      if (oldest?.sequence_number === before) {
         const page = await this.fetchPage(oldest.conversation_id, { before });
         await this.updateHistory(chatKey, (history) => mergeMessages(history, page));
       }

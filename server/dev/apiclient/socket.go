@@ -71,5 +71,11 @@ func (s Socket) ExchangeFrame(ctx context.Context, frame any, replyType string) 
 
 // BuildMessageFrame returns a `message:send` frame with a new id.
 func BuildMessageFrame(jobID, seekerID uuid.UUID, body string) api.MessageSendFrame {
-	return api.MessageSendFrame{Type: api.MessageSendFrameTypeMessageSend, ID: uuid.New(), JobID: jobID, SeekerID: seekerID, Body: body}
+	return api.MessageSendFrame{
+		Type:     api.MessageSendFrameTypeMessageSend,
+		ID:       uuid.New(),
+		JobID:    jobID,
+		SeekerID: seekerID,
+		Body:     body,
+	}
 }

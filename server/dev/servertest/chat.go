@@ -26,6 +26,12 @@ func (u User) OpenChat(t testing.TB, jobID, seekerID uuid.UUID) ChatUser {
 	return ChatUser{User: u, Socket: u.OpenSocket(t), JobID: jobID, SeekerID: seekerID}
 }
 
+// CreateChatMessage sends one message, which must be accepted, on a socket of its own.
+func (u User) CreateChatMessage(t testing.TB, jobID, seekerID uuid.UUID, body string) api.Message {
+	t.Helper()
+	return u.OpenChat(t, jobID, seekerID).SendMessage(t, body)
+}
+
 // TryMessage sends body under a new id, and returns the acknowledgement or the error event.
 func (c ChatUser) TryMessage(t testing.TB, body string) apiclient.Event {
 	t.Helper()

@@ -16,7 +16,10 @@ import (
 const messagePageSize = 50
 
 // ListMessages returns one page of a conversation of the caller.
-func (s *Service) ListMessages(ctx context.Context, request api.ListMessagesRequestObject) (api.ListMessagesResponseObject, error) {
+func (s *Service) ListMessages(
+	ctx context.Context,
+	request api.ListMessagesRequestObject,
+) (api.ListMessagesResponseObject, error) {
 	conversation, err := s.getOwnConversation(ctx, request.ConversationID)
 	if err != nil {
 		return nil, err

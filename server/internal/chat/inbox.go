@@ -68,7 +68,10 @@ func (s *Service) GetConversation(
 }
 
 // GetUnreadCounts counts the conversations with unread messages in each of the caller's inboxes.
-func (s *Service) GetUnreadCounts(ctx context.Context, _ api.GetUnreadCountsRequestObject) (api.GetUnreadCountsResponseObject, error) {
+func (s *Service) GetUnreadCounts(
+	ctx context.Context,
+	_ api.GetUnreadCountsRequestObject,
+) (api.GetUnreadCountsResponseObject, error) {
 	counts, err := s.database.CountUnreadConversations(ctx, session.GetUserID(ctx))
 	if err != nil {
 		return nil, fmt.Errorf("count unread conversations: %w", err)

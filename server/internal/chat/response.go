@@ -52,7 +52,10 @@ func loadConversations(ctx context.Context, queries *db.Queries, jobIDs, seekerI
 	if err != nil {
 		return nil, err
 	}
-	lastMessageIDs := lo.Map(rows, func(row db.ListConversationDetailsRow, _ int) uuid.UUID { return lo.FromPtr(row.LastMessageID) })
+	lastMessageIDs := lo.Map(
+		rows,
+		func(row db.ListConversationDetailsRow, _ int) uuid.UUID { return lo.FromPtr(row.LastMessageID) },
+	)
 	lastMessages, err := queries.ListMessagesByID(ctx, lastMessageIDs)
 	if err != nil {
 		return nil, err

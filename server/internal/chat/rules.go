@@ -92,7 +92,12 @@ func checkConversationLimit(ctx context.Context, queries *db.Queries, now time.T
 		return err
 	}
 	retryAfter := dayEnd.Sub(now)
-	return apierror.NewRetryable(api.ErrorCodeRateLimited, retryAfter, "the limit is %d new conversations a day", maxDailyConversationCount)
+	return apierror.NewRetryable(
+		api.ErrorCodeRateLimited,
+		retryAfter,
+		"the limit is %d new conversations a day",
+		maxDailyConversationCount,
+	)
 }
 
 func checkMessageLimit(ctx context.Context, queries *db.Queries, now time.Time) error {
@@ -105,5 +110,10 @@ func checkMessageLimit(ctx context.Context, queries *db.Queries, now time.Time) 
 		return err
 	}
 	retryAfter := sendTimes[maxMessageCountPerMinute-1].Sub(windowStart)
-	return apierror.NewRetryable(api.ErrorCodeRateLimited, retryAfter, "the limit is %d messages a minute", maxMessageCountPerMinute)
+	return apierror.NewRetryable(
+		api.ErrorCodeRateLimited,
+		retryAfter,
+		"the limit is %d messages a minute",
+		maxMessageCountPerMinute,
+	)
 }

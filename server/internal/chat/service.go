@@ -34,7 +34,11 @@ func (s *Service) LoadChatEvent(ctx context.Context, signal realtime.Signal) (an
 		return api.ConversationEvent{Type: api.ConversationEventType(signal.Type), Conversation: conversation}, nil
 	}
 	row, err := s.database.GetMessage(ctx, signal.MessageID)
-	return api.MessageNewEvent{Type: api.MessageNewEventTypeMessageNew, Message: BuildMessage(row), Conversation: conversation}, err
+	return api.MessageNewEvent{
+		Type:         api.MessageNewEventTypeMessageNew,
+		Message:      BuildMessage(row),
+		Conversation: conversation,
+	}, err
 }
 
 func buildSignal(signalType realtime.SignalType, conversation db.Conversation) realtime.Signal {

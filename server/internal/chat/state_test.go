@@ -95,7 +95,7 @@ func TestHiddenJobHasNoTitle(t *testing.T) {
 
 	executeSQL(t, fixture, "UPDATE jobs SET state = 'hidden', hidden_reason = 'scam'")
 
-	require.Nil(t, fixture.Seeker.GetConversation(t).JobTitle)
+	require.Nil(t, waitForUpdate(t, fixture.Seeker).JobTitle)
 }
 
 func TestDeletedCounterpartHasNoName(t *testing.T) {
@@ -105,7 +105,7 @@ func TestDeletedCounterpartHasNoName(t *testing.T) {
 	fixture.Seeker.Send(t, "DELETE /me", nil).RequireSuccess(t)
 
 	expected := api.Counterpart{UserID: fixture.Seeker.ID, IsDeleted: true}
-	require.Equal(t, expected, fixture.Employer.GetConversation(t).Counterpart)
+	require.Equal(t, expected, waitForUpdate(t, fixture.Employer).Counterpart)
 }
 
 func TestDeletedCounterpartCannotBeMessaged(t *testing.T) {

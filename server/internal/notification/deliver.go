@@ -26,7 +26,10 @@ const (
 // claimed until its retry time.
 func (s *Service) DeliverNotifications(ctx context.Context) error {
 	for {
-		rows, err := s.database.ClaimNotifications(ctx, db.ClaimNotificationsParams{Now: s.clock.Now(), RowLimit: deliveryBatchSize})
+		rows, err := s.database.ClaimNotifications(
+			ctx,
+			db.ClaimNotificationsParams{Now: s.clock.Now(), RowLimit: deliveryBatchSize},
+		)
 		if err != nil || len(rows) == 0 {
 			return err
 		}
@@ -53,7 +56,10 @@ func (s *Service) deliverBatch(ctx context.Context, rows []db.ClaimNotifications
 			return err
 		}
 	}
-	return s.database.DeleteNotifications(ctx, lo.Map(rows, func(row db.ClaimNotificationsRow, _ int) uuid.UUID { return row.ID }))
+	return s.database.DeleteNotifications(
+		ctx,
+		lo.Map(rows, func(row db.ClaimNotificationsRow, _ int) uuid.UUID { return row.ID }),
+	)
 }
 
 // buildMessages omits the notifications that their recipients turned off.

@@ -18,7 +18,10 @@ import (
 
 func buildNotifications(recipientID uuid.UUID, kinds ...api.NotificationKind) []notification.Notification {
 	return lo.Map(kinds, func(kind api.NotificationKind, _ int) notification.Notification {
-		return notification.Notification{RecipientID: recipientID, Payload: api.NotificationPayload{Kind: kind, Role: api.RoleSeeker}}
+		return notification.Notification{
+			RecipientID: recipientID,
+			Payload:     api.NotificationPayload{Kind: kind, Role: api.RoleSeeker},
+		}
 	})
 }
 
@@ -169,7 +172,10 @@ func BenchmarkAlertBurst(b *testing.B) {
 	require.NoError(b, err)
 	userIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	require.NoError(b, err)
-	notifications := lo.FlatMap(userIDs, func(userID uuid.UUID, _ int) []notification.Notification { return buildAlertBurst(userID, 1) })
+	notifications := lo.FlatMap(
+		userIDs,
+		func(userID uuid.UUID, _ int) []notification.Notification { return buildAlertBurst(userID, 1) },
+	)
 
 	for b.Loop() {
 		b.StopTimer()

@@ -14,7 +14,11 @@ import (
 func addTestSocket(t *testing.T, sockets *registry, userID uuid.UUID) (*socket, context.Context) {
 	t.Helper()
 	ctx, disconnect := context.WithCancelCause(t.Context())
-	added := &socket{session: session.Session{UserID: userID}, signals: make(chan *Signal, maxQueuedSignalCount), disconnect: disconnect}
+	added := &socket{
+		session:    session.Session{UserID: userID},
+		signals:    make(chan *Signal, maxQueuedSignalCount),
+		disconnect: disconnect,
+	}
 	require.NoError(t, sockets.addSocket(added))
 	return added, ctx
 }

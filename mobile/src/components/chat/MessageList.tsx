@@ -18,7 +18,7 @@ interface MessageListProps {
   /** Oldest first. */
   entries: ChatEntry[];
   /** Shown above the oldest entry. */
-  header: ReactElement | null;
+  header: ReactElement | undefined;
   onStartReached: () => void;
   onEntryLongPress: (entry: ChatEntry) => void;
 }

@@ -14,11 +14,11 @@ import {
   ScreenScrollView,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { useFetchOlderMessages } from '../../data/messages';
+import { useOlderMessages } from '../../data/messages';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getChatKey, getChatRole, type ChatAddress } from '../../lib/chat';
 import { getErrorMessage } from '../../lib/errorMessage';
-import { hasOlderMessages, type MessageHistory } from '../../lib/messageHistory';
+import type { MessageHistory } from '../../lib/messageHistory';
 import { SPACING } from '../../theme';
 import { useChatEntries } from './useChatEntries';
 import { useMessageMenu } from './useMessageMenu';
@@ -39,7 +39,7 @@ export function ChatMessages({
   const isOnline = useIsOnline();
   const chatKey = getChatKey(address);
   const entries = useChatEntries(chatKey, history?.messages ?? [], conversationQuery.data);
-  const olderMessagesMutation = useFetchOlderMessages(chatKey);
+  const olderMessages = useOlderMessages(chatKey, history);
   const messageMenu = useMessageMenu(conversationQuery.data);
   const role = getChatRole(address, useSession().user.id);
 
@@ -50,9 +50,7 @@ export function ChatMessages({
     return <NoMessages address={address} conversationQuery={conversationQuery} />;
   }
 
-  const { isPending, isError, mutate: fetchOlderMessages } = olderMessagesMutation;
-  const hasOlder = hasOlderMessages(history);
-  const introduction = role === 'seeker' ? <PaymentWarning /> : null;
+  const introduction = role === 'seeker' ? <PaymentWarning /> : undefined;
   return (
     <>
       {isOnline && conversationQuery.isError && !conversationQuery.isFetching && (
@@ -67,13 +65,16 @@ export function ChatMessages({
       <MessageList
         entries={entries}
         header={
-          hasOlder ? (
-            <OlderMessagesStatus hasFailed={isError} onRetry={() => fetchOlderMessages()} />
+          olderMessages ? (
+            <OlderMessagesStatus
+              hasFailed={olderMessages.hasFailed}
+              onRetry={olderMessages.retryPage}
+            />
           ) : (
             introduction
           )
         }
-        onStartReached={() => hasOlder && !isPending && !isError && fetchOlderMessages()}
+        onStartReached={() => olderMessages?.fetchPage()}
         onEntryLongPress={messageMenu.openMenu}
       />
       <ActionSheet {...messageMenu.sheetProps} />
