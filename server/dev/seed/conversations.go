@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/coder/websocket"
+	"github.com/google/uuid"
 
 	"zanat/server/dev/apiclient"
 	"zanat/server/internal/api"
@@ -21,42 +22,54 @@ type scriptedMessage struct {
 func (s *seeder) createConversations(ctx context.Context) {
 	const seeker, employer, day = api.RoleSeeker, api.RoleEmployer, 24 * 60
 
-	s.createConversation(ctx, s.seekers[0], "Kamarier/e", []scriptedMessage{
-		{2*day + 300, seeker, "Përshëndetje! A është ende i lirë vendi?"},
-		{2*day + 120, employer, "Sapo gjetëm një person për provë. Ju faleminderit për interesin."},
-		{2*day + 100, seeker, "Në rregull, punë të mbarë!"},
-	})
-	s.createConversation(ctx, s.seekers[0], "Shitëse", []scriptedMessage{
+	s.createDeletedUserConversation(ctx)
+	s.createConversation(ctx, s.seekers[0], s.jobsByTitle["Shitëse"], []scriptedMessage{
 		{day + 20, employer, "E pamë CV-në tuaj. Ju kthejmë përgjigje brenda javës."},
 		{day, seeker, "Faleminderit, pres përgjigjen."},
 	})
-	s.createConversation(ctx, s.seekers[0], "Bariste, turni i parë", []scriptedMessage{
+	s.createConversation(ctx, s.seekers[0], s.jobsByTitle["Bariste, turni i parë"], []scriptedMessage{
 		{96, employer, "Përshëndetje Elira! Na pëlqeu përvoja juaj."},
 		{95, employer, "A mund të vini për një provë nesër?"},
 	})
-	s.createConversation(ctx, s.seekers[0], receptionJobTitle, []scriptedMessage{
+	s.createConversation(ctx, s.seekers[0], s.jobsByTitle[receptionJobTitle], []scriptedMessage{
 		{38, seeker, "Përshëndetje! A përfshihet fjetja për gjithë sezonin?"},
 		{20, employer, "Po, dhomë për dy veta pranë hotelit."},
 		{12, seeker, "Shumë mirë, faleminderit."},
 		{9, employer, "Cila ditë ju përshtatet për intervistën?"},
 	})
-	s.createConversation(ctx, s.seekers[1], receptionJobTitle, []scriptedMessage{
+	s.createConversation(ctx, s.seekers[1], s.jobsByTitle[receptionJobTitle], []scriptedMessage{
 		{day + 200, seeker, "Mirëdita! Kur fillon sezoni?"},
 		{day + 150, employer, "Më 1 maj, me një javë trajnim të paguar."},
 		{55, seeker, "Shkëlqyeshëm. A duhet të sjell ndonjë dokument?"},
 	})
-	s.createConversation(ctx, s.seekers[2], kitchenJobTitle, []scriptedMessage{
+	s.createConversation(ctx, s.seekers[2], s.jobsByTitle[kitchenJobTitle], []scriptedMessage{
 		{182, seeker, "Përshëndetje! Cili është orari i punës?"},
 		{180, seeker, "A ka transport nga Kavaja?"},
 	})
-	s.createConversation(ctx, s.seekers[3], kitchenJobTitle, []scriptedMessage{
+	s.createConversation(ctx, s.seekers[3], s.jobsByTitle[kitchenJobTitle], []scriptedMessage{
 		{3*day + 45, seeker, "A kërkohet përvojë në kuzhinë?"},
 		{3 * day, employer, "Jo, shefi ju mëson gjithçka në javën e parë."},
 	})
 }
 
-func (s *seeder) createConversation(ctx context.Context, seeker seededSeeker, jobTitle string, messages []scriptedMessage) {
-	job := s.jobsByTitle[jobTitle]
+func (s *seeder) createDeletedUserConversation(ctx context.Context) {
+	const ageHours = 5 * 24
+	job := seededJob{employer: s.createAccount(ctx, "+355690001999", api.RoleEmployer)}
+	input := api.JobInput{Title: "Kamarier/e", Description: "Shërbim në sallë gjatë fundjavave dhe festave.", Negotiable: true}
+	s.setAge(ageHours + 24)
+	s.call(ctx, job.employer, "PUT /me/company", api.CompanyInput{Name: "Bar Liqeni", TradeID: 1, CityID: 1}, nil)
+	s.call(ctx, job.employer, fmt.Sprintf("PUT /jobs/%s", uuid.New()), input, &job.Job)
+	s.call(ctx, job.employer, fmt.Sprintf("POST /jobs/%s/publish", job.ID), nil, nil)
+	s.createConversation(ctx, s.seekers[0], job, []scriptedMessage{
+		{(ageHours + 2) * 60, api.RoleSeeker, "Përshëndetje! A është ende i lirë vendi?"},
+		{ageHours * 60, api.RoleEmployer, "Vendi u plotësua, ju faleminderit."},
+		{ageHours*60 - 10, api.RoleSeeker, "Në rregull, punë të mbarë!"},
+	})
+	s.call(ctx, job.employer, fmt.Sprintf("POST /jobs/%s/close", job.ID), nil, nil)
+	s.call(ctx, job.employer, "DELETE /me", nil, nil)
+}
+
+func (s *seeder) createConversation(ctx context.Context, seeker seededSeeker, job seededJob, messages []scriptedMessage) {
 	sendersByRole := map[api.Role]account{api.RoleSeeker: seeker.account, api.RoleEmployer: job.employer}
 	for _, message := range messages {
 		if s.err == nil {

@@ -12,6 +12,7 @@ import {
   EmptyState,
   QueryFallback,
   ScreenScrollView,
+  SkeletonGroup,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useOlderMessages } from '../../data/messages';
@@ -44,7 +45,13 @@ export function ChatMessages({
   const role = getChatRole(address, useSession().user.id);
 
   if (!history) {
-    return <ScreenScrollView />;
+    return (
+      <ScreenScrollView>
+        <SkeletonGroup>
+          <ChatSkeleton />
+        </SkeletonGroup>
+      </ScreenScrollView>
+    );
   }
   if (entries.length === 0) {
     return <NoMessages address={address} conversationQuery={conversationQuery} />;
