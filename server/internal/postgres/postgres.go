@@ -20,9 +20,15 @@ type Database struct {
 
 // Open connects to the database at databaseURL.
 func Open(ctx context.Context, databaseURL string) (*Database, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// PostgreSQL compiles a query whose estimated cost is high, which takes longer than any request's query runs.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create the pool for DATABASE_URL: %w", err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
