@@ -51,14 +51,15 @@ CREATE TABLE job_media (
 );
 CREATE INDEX ON job_media (key);
 
--- Returns the key of the job's first photo, or '' if it has none.
-CREATE FUNCTION get_job_cover_key(target_job_id uuid)
-RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
-RETURN coalesce((
-  SELECT job_media.key FROM job_media JOIN uploads ON uploads.key = job_media.key
-  WHERE job_media.job_id = target_job_id AND uploads.kind = 'photo'
-  ORDER BY job_media.sort_order LIMIT 1
-), '');
+-- Returns the key of the job's first photo, or '' if it has none. PL/pgSQL keeps its plan between statements.
+CREATE FUNCTION get_job_cover_key(target_job_id uuid) RETURNS text LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+BEGIN
+  RETURN coalesce((
+    SELECT job_media.key FROM job_media JOIN uploads ON uploads.key = job_media.key
+    WHERE job_media.job_id = target_job_id AND uploads.kind = 'photo'
+    ORDER BY job_media.sort_order LIMIT 1
+  ), '');
+END $$;
 
 CREATE TABLE saved_jobs (
   user_id uuid NOT NULL REFERENCES users,
