@@ -19,7 +19,11 @@ describe('the native projects', () => {
     const output = execFileSync(
       process.execPath,
       [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-      { cwd: __dirname, encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1' } },
+      {
+        cwd: __dirname,
+        encoding: 'utf8',
+        env: { ...process.env, EXPO_OFFLINE: '1', ANDROID_MAPS_API_KEY: 'maps-key' },
+      },
     );
     config = JSON.parse(output) as IntrospectedConfig;
   });
@@ -45,6 +49,15 @@ describe('the native projects', () => {
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('get the Android Maps key together with the flag that enables the map', () => {
+    const { manifest } = config._internal.modResults.android.manifest;
+
+    expect(manifest.application?.[0]?.['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'maps-key' },
+    });
+    expect(config.extra?.hasAndroidMapsKey).toBe(true);
   });
 
   it('exclude app data from Android backups', () => {

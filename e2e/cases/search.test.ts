@@ -41,16 +41,3 @@ test('an English role name finds the Albanian job while typing', async ({
 
   await expect(getResultRows(page)).toHaveText([/Kërkohen kamarierë/]);
 });
-
-test('a submitted search is offered again after a restart', async ({ server, openApp }) => {
-  const page = await openApp(await createSeeker(server));
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox').fill('astronaut');
-  await page.getByRole('searchbox').press('Enter');
-  await expect(page.getByText('No jobs match this search')).toBeVisible();
-
-  await page.reload();
-  await page.getByRole('tab', { name: 'Search' }).click();
-
-  await expect(page.getByRole('button', { name: 'astronaut' })).toBeVisible();
-});

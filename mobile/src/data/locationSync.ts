@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
 import { computeDistanceKm, type Position } from '../lib/position';
 import { refreshLocation, useLocationStore } from '../stores/locationStore';
+import { refetchAfterWrite } from './queryClient';
 import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** A refetch reorders the feed, which a smaller move does not justify. */
@@ -45,9 +46,6 @@ function hasMoved(previous: Position | null, current: Position | null): boolean 
 
 function refetchJobs(queryClient: QueryClient): void {
   for (const queryKey of [...JOB_CARD_LIST_KEYS, queryKeys.job]) {
-    // Invalidation alone would join a first load that started with the previous position.
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
+    void refetchAfterWrite(queryClient, queryKey);
   }
 }

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { createFakeDependencies } from '../../../dev/testing/fakeDependencies';
 import { createFakeLocation } from '../../../dev/testing/fakeLocation';
-import { buildJobCard, buildPage } from '../../../dev/testing/fixtures';
+import { buildJobCard, buildPage, buildUser } from '../../../dev/testing/fixtures';
 import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
@@ -37,6 +37,19 @@ describe('search', () => {
 
     await screen.findByText('Bariste');
     expect(listSearchParams()).toEqual([{ query: 'barist' }]);
+  });
+
+  it('offers a submitted search again after a restart', async () => {
+    const device = { user: buildUser(), dependencies: createFakeDependencies() };
+    await renderScreen(SearchScreen, device);
+    await typeText(SEARCH_FIELD, 'shofer');
+    await fireEventAsync(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
+    await screen.findByText('Bariste');
+
+    await screen.unmountAsync();
+    await renderScreen(SearchScreen, device);
+
+    expect(screen.getByRole('button', { name: 'shofer' })).toBeOnTheScreen();
   });
 
   it('returns to the trade tiles when the last filter chip is removed', async () => {
@@ -131,7 +144,7 @@ describe('alerts', () => {
     apiServer.respondWithProblem(SAVE_ALERT, 404, 'not_found');
     await renderScreen(AlertsSegment);
 
-    await fireEventAsync(await screen.findByRole('switch'), 'valueChange', false);
+    await fireEventAsync.press(await screen.findByRole('switch'));
 
     await waitFor(() => expect(apiServer.listRequests(SAVE_ALERT)[0]?.body.active).toBe(false));
     await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
