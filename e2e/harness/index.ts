@@ -7,6 +7,7 @@ export * from './control';
 export { test } from './fixtures';
 export * from './jobForm';
 export * from './jobs';
+export * from './media';
 export * from './notifications';
 export * from './referenceIds';
 export { saveScreenshot } from './screenshot';
