@@ -33,6 +33,7 @@ type jobRecord struct {
 type seededJob struct {
 	api.Job
 
+	input    api.JobInput
 	employer account
 	ageHours int
 }
@@ -60,7 +61,7 @@ func (s *seeder) createCompanies(ctx context.Context) {
 func (s *seeder) createJob(ctx context.Context, employer account, record jobRecord) {
 	// The app picks a job's cover from its id, so a stable id keeps screenshots comparable.
 	jobID := uuid.NewSHA1(uuid.NameSpaceOID, []byte(record.Job.Title))
-	job := seededJob{employer: employer, ageHours: record.AgeHours}
+	job := seededJob{input: record.Job, employer: employer, ageHours: record.AgeHours}
 	s.setAge(record.AgeHours)
 	s.call(ctx, employer, fmt.Sprintf("PUT /jobs/%s", jobID), record.Job, &job.Job)
 	s.jobsByTitle[job.Title] = job

@@ -1,4 +1,4 @@
-// Package testmedia generates the photos and videos that tests and the benchmark upload.
+// Package testmedia provides the photos and videos that tests, the seed and the benchmark upload.
 package testmedia
 
 import (
