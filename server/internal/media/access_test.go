@@ -132,6 +132,17 @@ func TestEmployerCannotReadPhotoSetAfterApplying(t *testing.T) {
 	fixture.Employer.DownloadMedia(t, newKey).RequireProblem(t, api.ErrorCodeNotFound)
 }
 
+func TestChatCounterpartReadsCvPhoto(t *testing.T) {
+	t.Parallel()
+	fixture := startWithJobPhoto(t)
+	seeker := fixture.server.CreateUser(t)
+	key := saveNewCvPhoto(t, seeker)
+
+	seeker.CreateChatMessage(t, fixture.job.ID, seeker.ID, "A ka fjetje?")
+
+	fixture.employer.DownloadMedia(t, key).RequireSuccess(t)
+}
+
 func TestWithdrawalRemovesEmployersAccessToPhoto(t *testing.T) {
 	t.Parallel()
 	fixture, key := startWithCvPhoto(t)

@@ -1,6 +1,7 @@
 package media
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"image"
@@ -25,18 +26,6 @@ const (
 
 	fullSidePx  = 1600
 	fullQuality = 86
-)
-
-type thumbnailFormat struct {
-	variant           api.MediaVariant
-	widthPx, heightPx int
-	quality           int
-}
-
-// A thumbnail is cropped to the shape that the app shows, so none of its bytes are wasted.
-var (
-	cardFormat   = thumbnailFormat{variant: api.MediaVariantCard, widthPx: 864, heightPx: 360, quality: 70}
-	squareFormat = thumbnailFormat{variant: api.MediaVariantSquare, widthPx: 256, heightPx: 256, quality: 78}
 )
 
 type photoProcessor struct {
@@ -65,11 +54,11 @@ func (p photoProcessor) createVariants(ctx context.Context, directory workDirect
 		return apierror.New(api.ErrorCodeFileDamaged, "the image cannot be decoded: %v", err)
 	}
 	photo := imaging.Fit(input, fullSidePx, fullSidePx, imaging.CatmullRom)
-	return errors.Join(
-		writeJPEG(directory.getVariantPath(api.MediaVariantFull), photo, fullQuality),
-		writeThumbnail(directory, photo, cardFormat),
-		writeThumbnail(directory, photo, squareFormat),
-	)
+	photoBytes, err := writeJPEG(directory.getVariantPath(api.MediaVariantFull), photo, fullQuality)
+	if err != nil {
+		return err
+	}
+	return errors.Join(writeCardThumbnail(directory, photo, photoBytes), writeSquareThumbnail(directory, photo))
 }
 
 // readPixelCount reads only the image's header, and refuses dimensions above the limits.
@@ -91,27 +80,15 @@ func readPixelCount(filePath string) (int64, error) {
 	return pixelCount, nil
 }
 
-// writeThumbnail crops the centre of source to the aspect ratio of format, and never enlarges it.
-func writeThumbnail(directory workDirectory, source image.Image, format thumbnailFormat) error {
-	size := source.Bounds().Size()
-	cropWidth := min(size.X, size.Y*format.widthPx/format.heightPx)
-	cropHeight := max(1, min(size.Y, size.X*format.heightPx/format.widthPx))
-	thumbnail := imaging.CropCenter(source, cropWidth, cropHeight)
-	if cropWidth > format.widthPx {
-		thumbnail = imaging.Resize(thumbnail, format.widthPx, format.heightPx, imaging.CatmullRom)
-	}
-	return writeJPEG(directory.getVariantPath(format.variant), thumbnail, format.quality)
-}
-
 // writeJPEG draws source on white, since JPEG would turn a logo's transparent pixels black.
-func writeJPEG(filePath string, source image.Image, quality int) error {
+func writeJPEG(filePath string, source image.Image, quality int) (byteCount int, err error) {
 	canvas := image.NewRGBA(source.Bounds())
 	draw.Draw(canvas, canvas.Rect, image.NewUniform(color.White), image.Point{}, draw.Src)
 	draw.Draw(canvas, canvas.Rect, source, canvas.Rect.Min, draw.Over)
 
-	file, err := os.Create(filePath)
-	if err != nil {
-		return err
+	var output bytes.Buffer
+	if err := jpeg.Encode(&output, canvas, &jpeg.Options{Quality: quality}); err != nil {
+		return 0, err
 	}
-	return errors.Join(jpeg.Encode(file, canvas, &jpeg.Options{Quality: quality}), file.Close())
+	return output.Len(), os.WriteFile(filePath, output.Bytes(), 0o600)
 }

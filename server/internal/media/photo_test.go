@@ -7,6 +7,7 @@ import (
 	"image/png"
 	"testing"
 
+	"github.com/disintegration/imaging"
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/servertest"
@@ -37,6 +38,20 @@ func TestPhotoVariantHasItsSize(t *testing.T) {
 			require.Equal(t, testCase.expected, downloadImage(t, user, uploaded.Key, testCase.variant).Bounds().Size())
 		})
 	}
+}
+
+func TestCardThumbnailIsAtMostFifthOfPhoto(t *testing.T) {
+	t.Parallel()
+	user := servertest.Start(t).CreateUser(t)
+	artwork, err := imaging.Open(testmedia.GetArtworkPath("construction-1"))
+	require.NoError(t, err)
+	photo := testmedia.EncodeJPEG(imaging.Resize(artwork, 1600, 900, imaging.Lanczos))
+
+	key := user.UploadMedia(t, api.MediaKindPhoto, photo).Key
+
+	thumbnail := user.Send(t, "GET /media/"+key+"?variant=card", nil)
+	thumbnail.RequireSuccess(t)
+	require.LessOrEqual(t, len(thumbnail.Body), len(user.DownloadMedia(t, key).Body)/5)
 }
 
 func TestRotatedPhotoIsStoredUpright(t *testing.T) {

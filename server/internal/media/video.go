@@ -152,10 +152,8 @@ func (p videoProcessor) writePoster(ctx context.Context, directory workDirectory
 	if err != nil {
 		return apierror.New(api.ErrorCodeFileDamaged, "the video has no decodable frame")
 	}
-	return errors.Join(
-		writeJPEG(directory.getVariantPath(api.MediaVariantPoster), frame, posterQuality),
-		writeThumbnail(directory, frame, squareFormat),
-	)
+	_, err = writeJPEG(directory.getVariantPath(api.MediaVariantPoster), frame, posterQuality)
+	return errors.Join(err, writeSquareThumbnail(directory, frame))
 }
 
 // runTool returns the tool's standard output. A failure status refuses the file, whereas a timeout
