@@ -200,7 +200,7 @@ paths:
       operationId: uploadMedia
       summary: Upload a photo or a video under a client-generated id
       description: |
-        A photo is JPEG, PNG or WebP of at most 50 megapixels. A video is H.264 or HEVC in MP4 or MOV,
+        A photo is JPEG or PNG of at most 50 megapixels. A video is H.264 or HEVC in MP4 or MOV,
         of at most 60.5 seconds. Either has at most 50 MB. Repeating an id returns the stored upload.
         A body that stalls or ends early gives 408, and can be sent again.
       requestBody:

@@ -3,7 +3,6 @@ package seed
 import (
 	"context"
 	"fmt"
-	"os"
 	"slices"
 
 	"github.com/samber/lo"
@@ -60,11 +59,11 @@ func (s *seeder) uploadArtwork(ctx context.Context, owner account, names ...stri
 	var group errgroup.Group
 	for index, name := range names {
 		group.Go(func() error {
-			content, err := os.ReadFile(testmedia.GetArtworkPath(name))
+			artwork, err := testmedia.DecodeArtwork(name)
 			if err != nil {
 				return err
 			}
-			keys[index], err = owner.client.UploadMedia(ctx, api.MediaKindPhoto, content)
+			keys[index], err = owner.client.UploadMedia(ctx, api.MediaKindPhoto, testmedia.EncodeJPEG(artwork))
 			return err
 		})
 	}

@@ -11,7 +11,6 @@ import (
 	"os"
 
 	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp" // Registers the WebP decoder.
 	"golang.org/x/sync/semaphore"
 
 	"zanat/server/internal/api"

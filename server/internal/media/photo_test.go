@@ -43,7 +43,7 @@ func TestPhotoVariantHasItsSize(t *testing.T) {
 func TestCardThumbnailIsAtMostFifthOfPhoto(t *testing.T) {
 	t.Parallel()
 	user := servertest.Start(t).CreateUser(t)
-	artwork, err := imaging.Open(testmedia.GetArtworkPath("construction-1"))
+	artwork, err := testmedia.DecodeArtwork("construction-1")
 	require.NoError(t, err)
 	photo := testmedia.EncodeJPEG(imaging.Resize(artwork, 1600, 900, imaging.Lanczos))
 

@@ -25,7 +25,7 @@ const (
 )
 
 var acceptedTypesByKind = map[api.MediaKind][]string{
-	api.MediaKindPhoto: {"image/jpeg", "image/png", "image/webp"},
+	api.MediaKindPhoto: {"image/jpeg", "image/png"},
 	api.MediaKindVideo: {"video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp"},
 }
 
