@@ -2,8 +2,10 @@ package seed
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/moderation"
@@ -43,6 +45,24 @@ func (s *seeder) createReports(ctx context.Context) {
 			Note:       record.Note,
 		}, nil)
 	}
+	s.createReportedConversation(ctx, s.seekers[1], s.jobs[len(s.jobs)-1])
+}
+
+// createReportedConversation has seeker report a message from the employer of job, and block them.
+func (s *seeder) createReportedConversation(ctx context.Context, seeker seededSeeker, job seededJob) {
+	s.createConversation(ctx, seeker, job, []scriptedMessage{
+		{260, api.RoleSeeker, "Përshëndetje, në cilin qytet është puna?"},
+		{250, api.RoleEmployer, "Dërgo sot 30 000 lekë dhe foton e kartës, pastaj të tregojmë gjithçka."},
+	})
+	var conversation api.Conversation
+	s.call(ctx, seeker.account, fmt.Sprintf("GET /jobs/%s/conversations/%s", job.ID, seeker.userID), nil, &conversation)
+	s.call(ctx, seeker.account, "POST /reports", api.ReportInput{
+		ID:         uuid.New(),
+		TargetKind: api.ReportTargetKindMessage,
+		TargetID:   lo.FromPtr(conversation.LastMessage).ID,
+		Reason:     api.ReportReasonAsksForMoney,
+	}, nil)
+	s.call(ctx, seeker.account, fmt.Sprintf("PUT /me/blocks/%s", job.employer.userID), nil, nil)
 }
 
 // AddModerator gives the moderator test login access to the console of a migrated database.

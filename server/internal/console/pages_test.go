@@ -93,17 +93,12 @@ func TestJobPageKeepsTextFromBeforeEdit(t *testing.T) {
 
 func TestMessagePageShowsTenMessagesOnEachSide(t *testing.T) {
 	t.Parallel()
-	fixture := servertest.StartWithApplication(t)
+	fixture := servertest.StartWithChat(t)
 	messages := make([]api.Message, 23)
 	for index := range messages {
-		messages[index] = fixture.Employer.CreateChatMessage(
-			t,
-			fixture.Job.ID,
-			fixture.Seeker.ID,
-			fmt.Sprintf("Mesazhi %02d", index),
-		)
+		messages[index] = fixture.Seeker.SendMessage(t, fmt.Sprintf("Mesazhi %02d", index))
 	}
-	fixture.Seeker.ReportMessage(t, messages[11].ID)
+	fixture.Employer.ReportMessage(t, messages[11].ID)
 
 	body := fixture.Server.CreateModerator(t).GetPage(t, "/console/messages/"+messages[11].ID.String()).Body
 
