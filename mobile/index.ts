@@ -6,6 +6,7 @@ import { App } from './App';
 import type { Dependencies } from './src/dependencies';
 import { registerBackgroundTask } from './src/native/backgroundTask';
 import { createCrashReporter } from './src/native/crashReporter';
+import { DateTimePicker } from './src/native/DateTimePicker';
 import { uploadFile } from './src/native/fileUpload';
 import { location } from './src/native/location';
 import { openMediaDirectory } from './src/native/mediaDirectory';
@@ -30,6 +31,7 @@ const dependencies: Dependencies = {
   executeSql: createSqlExecutor(),
   location,
   PinMap: getPinMapComponent(),
+  DateTimePicker,
   notifier: createNotifier(),
   mediaPicker,
   openMediaDirectory,

@@ -598,6 +598,39 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
         default: { $ref: '#/components/responses/ProblemResult' }
 
+  # Interviews
+
+  /applications/{application_id}/interview:
+    put:
+      operationId: scheduleInterview
+      summary: Invite an applicant to an interview, or reschedule it
+      description: >-
+        Moves the application to the interview stage and adds the invitation to the chat. It supersedes an earlier
+        invitation, unless that one has the same time and location and is not declined.
+      parameters:
+        - $ref: '#/components/parameters/ApplicationID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InterviewInput' } } }
+      responses:
+        '200':
+          description: The updated application.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
+  /interviews/{interview_id}/answer:
+    put:
+      operationId: answerInterview
+      summary: Confirm or decline an invitation, until the interview starts
+      parameters:
+        - { name: interview_id, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InterviewAnswerInput' } } }
+      responses:
+        '204': { description: The answer is stored. }
+        default: { $ref: '#/components/responses/ProblemResult' }
+
   # Chat
 
   /conversations:
@@ -773,6 +806,8 @@ components:
         - file_unsupported
         - id_conflict
         - internal_error
+        - interview_in_past
+        - interview_outdated
         - invalid_cursor
         - invalid_job_state
         - invalid_stage_change
@@ -897,6 +932,7 @@ components:
         - user
         - jobs
         - applications
+        - interviews
         - saved_jobs
         - interactions
         - alerts
@@ -911,6 +947,7 @@ components:
         company: { $ref: '#/components/schemas/CompanyInput' }
         jobs: { $ref: '#/components/schemas/ExportRecords' }
         applications: { $ref: '#/components/schemas/ExportRecords' }
+        interviews: { $ref: '#/components/schemas/ExportRecords' }
         saved_jobs: { $ref: '#/components/schemas/ExportRecords' }
         interactions: { $ref: '#/components/schemas/ExportRecords' }
         alerts: { $ref: '#/components/schemas/ExportRecords' }
@@ -1356,6 +1393,7 @@ components:
         stage: { $ref: '#/components/schemas/Stage' }
         status: { $ref: '#/components/schemas/ApplicationStatus' }
         cv_snapshot: { $ref: '#/components/schemas/CvSnapshot' }
+        interview: { $ref: '#/components/schemas/Interview' }
         events: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/ApplicationEvent' } }
         created_at: { type: string, format: date-time }
         updated_at: { type: string, format: date-time }
@@ -1415,9 +1453,56 @@ components:
         interview_count: { type: integer }
         open_job_count: { type: integer }
 
+    # Interviews
+
+    InterviewStatus:
+      description: >-
+        Rescheduling makes an invitation `superseded`. Hiring, rejection, withdrawal and account deletion make it
+        `cancelled`, unless the interview has started.
+      type: string
+      enum: [pending, confirmed, declined, superseded, cancelled]
+
+    Interview:
+      type: object
+      required: [id, starts_at, location, status]
+      properties:
+        id: { type: string, format: uuid }
+        starts_at: { type: string, format: date-time }
+        location: { type: string, description: Empty if a moderator hid it or the employer deleted their account. }
+        status: { $ref: '#/components/schemas/InterviewStatus' }
+
+    InterviewInput:
+      type: object
+      required: [starts_at, location]
+      properties:
+        starts_at: { type: string, format: date-time, description: Within the next 365 days. }
+        location: { type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: { validate: 'required,max=120' } }
+
+    InterviewAnswer: { type: string, enum: [confirmed, declined] }
+
+    InterviewAnswerInput:
+      type: object
+      required: [answer]
+      properties:
+        answer:
+          {
+            allOf: [$ref: '#/components/schemas/InterviewAnswer'],
+            x-oapi-codegen-extra-tags: { validate: validateFn=Valid },
+          }
+
+    InterviewEvent: { type: string, enum: [invited, rescheduled, confirmed, declined, reminder] }
+
+    InterviewNotice:
+      description: The subject of an `interview` notification.
+      type: object
+      required: [event, starts_at]
+      properties:
+        event: { $ref: '#/components/schemas/InterviewEvent' }
+        starts_at: { type: string, format: date-time }
+
     # Chat
 
-    MessageKind: { type: string, enum: [text] }
+    MessageKind: { type: string, enum: [text, interview] }
 
     Message:
       type: object
@@ -1429,6 +1514,7 @@ components:
         sender_id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/MessageKind' }
         body: { type: string, description: Empty if the message is hidden. }
+        interview: { $ref: '#/components/schemas/Interview' }
         is_hidden: { type: boolean, description: Whether a moderator hid the message. }
         sent_at: { type: string, format: date-time }
         read_at: { type: string, format: date-time }
@@ -1601,6 +1687,7 @@ components:
       type: string
       enum:
         - alert_match
+        - interview
         - job_closed
         - job_expiring
         - message
@@ -1622,6 +1709,7 @@ components:
         seeker_id: { type: string, format: uuid, description: 'With `job_id`, the conversation of a message.' }
         message_id: { type: string, format: uuid }
         message_preview: { type: string }
+        interview: { $ref: '#/components/schemas/InterviewNotice' }
         alert_id: { type: string, format: uuid }
         count: { type: integer, description: 'New applicants, or jobs in an alert firing. One job comes with `job_id`.' }
 

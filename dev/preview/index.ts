@@ -8,6 +8,7 @@ import { createElement } from 'react';
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
 import { crashReporter } from './standIns/crashReporter';
+import { DateTimePicker } from './standIns/DateTimePicker';
 import { uploadFile } from './standIns/fileUpload';
 import { openMediaDirectory } from './standIns/mediaDirectory';
 import { mediaPicker } from './standIns/mediaPicker';
@@ -25,6 +26,7 @@ const dependencies: Dependencies = {
   executeSql: createSqlExecutor(),
   location,
   PinMap,
+  DateTimePicker,
   notifier,
   mediaPicker,
   openMediaDirectory,

@@ -53,6 +53,7 @@ test('a new employer posts a job and hires the seeker who applies', async ({
     await expect(employerPage.getByText(NOTE)).toBeVisible();
     await employerPage.getByRole('button', { name: 'Change stage' }).click();
     await employerPage.getByRole('button', { name: 'Move to interview' }).click();
+    await employerPage.getByRole('button', { name: 'Move without a time' }).click();
     await expect(employerPage.getByText('Elira Hoxha moved to interview')).toBeVisible();
   });
 

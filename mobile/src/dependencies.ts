@@ -92,6 +92,18 @@ export interface PinMapProps {
   onPinChange?: (pin: Position) => void;
 }
 
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, in no time zone. */
+  value: string;
+  /** The earliest selectable day in the `date` mode. */
+  minDate: string;
+  onChange: (value: string) => void;
+  /** Called when a picker that is a dialog closes. It must unmount the picker. */
+  onClose: () => void;
+}
+
 export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
 
 /** What a notification carries, and a tap on it reports. */
@@ -139,6 +151,8 @@ export interface Dependencies {
   location: LocationService;
   /** A map that fills its parent, or null on a device that cannot show one. */
   PinMap: ComponentType<PinMapProps> | null;
+  /** The system's picker, which is open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   notifier: Notifier;
   mediaPicker: MediaPicker;
   openMediaDirectory: (userId: string) => Promise<MediaDirectory>;

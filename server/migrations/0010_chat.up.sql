@@ -18,7 +18,7 @@ CREATE INDEX ON conversations (seeker_id, last_message_at, id);
 CREATE INDEX ON conversations (employer_id, last_message_at, id);
 CREATE INDEX ON conversations (creator_id, created_at);
 
-CREATE TYPE message_kind AS ENUM ('text');
+CREATE TYPE message_kind AS ENUM ('text', 'interview');
 
 CREATE TABLE messages (
   id uuid PRIMARY KEY,

@@ -20,6 +20,15 @@ SELECT jsonb_build_object(
       FROM applications WHERE applications.seeker_id = @user_id ORDER BY created_at
     ) AS item
   ),
+  'interviews', ARRAY(
+    SELECT to_jsonb(item) FROM (
+      SELECT interviews.id, application_id, starts_at, interviews.status, interviews.answered_at
+      FROM interviews JOIN applications ON applications.id = interviews.application_id
+      WHERE applications.seeker_id = @user_id
+         OR applications.company_id = (SELECT companies.id FROM companies WHERE companies.owner_id = @user_id)
+      ORDER BY starts_at
+    ) AS item
+  ),
   'saved_jobs', ARRAY(
     SELECT to_jsonb(item) FROM (
       SELECT job_id, saved_at FROM saved_jobs WHERE saved_jobs.user_id = @user_id ORDER BY saved_at

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import type { Dependencies, SecureStorage, SqlExecutor } from '../../src/dependencies';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeMediaDependencies } from './fakeMedia';
 import { FakeNotifier } from './fakeNotifier';
@@ -13,6 +14,7 @@ export function createFakeDependencies(): Dependencies {
     executeSql: createMemorySqlExecutor(),
     location: createFakeLocation(),
     PinMap: () => null,
+    DateTimePicker: FakeDateTimePicker,
     notifier: new FakeNotifier(),
     ...createFakeMediaDependencies(),
     shareSheet: {

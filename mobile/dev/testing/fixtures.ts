@@ -5,6 +5,7 @@ import type {
   Company,
   CvSnapshot,
   EmployerJob,
+  Interview,
   Job,
   JobCard,
   JobInput,
@@ -159,6 +160,16 @@ export function buildApplication(overrides: Partial<Application> = {}): Applicat
     events: [{ kind: 'applied', occurred_at: createdAt }],
     created_at: createdAt,
     updated_at: createdAt,
+    ...overrides,
+  };
+}
+
+export function buildInterview(overrides: Partial<Interview> = {}): Interview {
+  return {
+    id: randomUUID(),
+    starts_at: buildTimestamp(3),
+    location: 'Te recepsioni, Plazh, Durrës',
+    status: 'pending',
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import type { Message } from '../api/schema';
+import type { Interview, Message } from '../api/schema';
 import type { OutboxItem } from '../outbox/types';
 
 export type DeliveryStatus = 'waiting' | 'sending' | 'refused' | 'sent' | 'read';
@@ -7,6 +7,8 @@ export type DeliveryStatus = 'waiting' | 'sending' | 'refused' | 'sent' | 'read'
 export interface ChatEntry {
   id: string;
   body: string;
+  /** Replaces `body` for an invitation. */
+  interview?: Interview;
   isHidden: boolean;
   timeMs: number;
   /** Undefined for the counterpart's messages. */
@@ -33,6 +35,7 @@ export function buildChatEntries(sources: ChatEntrySources): ChatEntry[] {
   const storedEntries = sources.messages.map((message) => ({
     id: message.id,
     body: message.body,
+    interview: message.interview,
     isHidden: message.is_hidden,
     timeMs: Date.parse(message.sent_at),
     status: getStoredStatus(message, sources),

@@ -59,3 +59,19 @@ export function getLocalDateTime(instant: Instant): LocalDateTime {
 export function countCalendarDays(start: Instant, end: Instant): number {
   return Math.floor(getLocalMs(end) / DAY_MS) - Math.floor(getLocalMs(start) / DAY_MS);
 }
+
+/** Returns the day of `instant` in Albania as `YYYY-MM-DD`. */
+export function getLocalIsoDate(instant: Instant): string {
+  return new Date(getLocalMs(instant)).toISOString().slice(0, 10);
+}
+
+/**
+ * Returns the instant at which clocks in Albania show `date` (`YYYY-MM-DD`) and `time` (`HH:mm`).
+ * The hour that repeats in October gives its first occurrence, and the one skipped in March none.
+ */
+export function parseLocalDateTime(date: string, time: string): Date | undefined {
+  const localMs = Date.parse(`${date}T${time}:00Z`);
+  return [2 * HOUR_MS, HOUR_MS]
+    .map((offsetMs) => new Date(localMs - offsetMs))
+    .find((candidate) => getLocalMs(candidate) === localMs);
+}

@@ -20,6 +20,10 @@ export function getNotificationTarget(payload: NotificationPayload): Target | un
         return { name: 'JobDetail', params: { jobId } };
       }
       return alertId ? { name: 'AlertResults', params: { alertId } } : undefined;
+    case 'interview': {
+      const name = payload.role === 'employer' ? 'ApplicantDetail' : 'ApplicationDetail';
+      return applicationId ? { name, params: { applicationId } } : undefined;
+    }
     case 'job_closed':
     case 'stage_change':
       return applicationId ? { name: 'ApplicationDetail', params: { applicationId } } : undefined;

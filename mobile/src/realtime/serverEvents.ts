@@ -17,6 +17,7 @@ const APPLICATION_KEYS = [queryKeys.ownApplications, queryKeys.application, quer
 /** The feed is absent on purpose: reloading it would rank it again while the user reads it. */
 const QUERY_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   alert_match: [queryKeys.alerts],
+  interview: [...APPLICATION_KEYS, ...APPLICANT_LIST_KEYS, queryKeys.savedJobs],
   job_closed: [...APPLICATION_KEYS, queryKeys.savedJobs],
   job_expiring: [queryKeys.employerJobs],
   message: [queryKeys.inbox, queryKeys.conversation, queryKeys.unreadCounts],

@@ -35,7 +35,6 @@ func (s *seeder) createConversations(ctx context.Context) {
 		{38, seeker, "Përshëndetje! A përfshihet fjetja për gjithë sezonin?"},
 		{20, employer, "Po, dhomë për dy veta pranë hotelit."},
 		{12, seeker, "Shumë mirë, faleminderit."},
-		{9, employer, "Cila ditë ju përshtatet për intervistën?"},
 	})
 	s.createConversation(ctx, s.seekers[1], s.jobsByTitle[receptionJobTitle], []scriptedMessage{
 		{day + 200, seeker, "Mirëdita! Kur fillon sezoni?"},

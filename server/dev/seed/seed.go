@@ -72,6 +72,7 @@ func Run(ctx context.Context, settings config.Server) error {
 		s.createConversations,
 		s.createSavedJobs,
 		s.createAlerts,
+		s.createInterviews,
 		s.createReports,
 	}
 	for _, runStep := range steps {

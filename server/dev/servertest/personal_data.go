@@ -24,6 +24,7 @@ type PersonalDataFixture struct {
 	CvPhotoKey      string
 	SeekerMessage   api.Message
 	EmployerMessage api.Message
+	Interview       api.Interview
 	// SeekerValues and EmployerValues are the stored texts that account deletion must erase.
 	SeekerValues   []string
 	EmployerValues []string
@@ -47,7 +48,8 @@ func StartWithPersonalData(t testing.TB) PersonalDataFixture {
 	f.Employer.ReportMessage(t, f.SeekerMessage.ID)
 	server.RunTasks(t)
 	// This notification stays in the queue.
-	f.Employer.ChangeStage(t, f.Application.ID, api.StageShortlisted)
+	f.Interview = f.Employer.ScheduleInterview(t, f.Application.ID, time.Now().AddDate(0, 0, 3))
+	f.EmployerValues = append(f.EmployerValues, f.Interview.Location)
 	return f
 }
 

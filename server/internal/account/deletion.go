@@ -85,6 +85,9 @@ func (s *Service) deleteAccount(ctx context.Context, userID uuid.UUID, shouldClo
 		if err := erasePersonalData(ctx, queries, userID); err != nil {
 			return err
 		}
+		if err := eraseInterviews(ctx, queries, userID, now); err != nil {
+			return err
+		}
 		if err := queries.IncrementConversationRevisions(ctx, userID); err != nil {
 			return err
 		}
@@ -120,6 +123,20 @@ func closeJobs(ctx context.Context, queries *db.Queries, jobIDs []uuid.UUID, now
 		}
 	}
 	return nil
+}
+
+// eraseInterviews cancels the user's upcoming interviews and erases the locations that they entered.
+// The transaction holds their jobs and applications, so no invitation can commit after it.
+func eraseInterviews(ctx context.Context, queries *db.Queries, userID uuid.UUID, now time.Time) error {
+	applicationIDs, err := queries.ListInterviewStageApplicationIDs(ctx, userID)
+	if err != nil {
+		return err
+	}
+	err = queries.CancelUpcomingInterviews(ctx, db.CancelUpcomingInterviewsParams{ApplicationIDs: applicationIDs, Now: now})
+	if err != nil {
+		return err
+	}
+	return queries.EraseInterviewLocations(ctx, userID)
 }
 
 // erasePersonalData is idempotent. It detaches the user's uploads, which the media cleanup then deletes.

@@ -27,6 +27,8 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeFileUnsupported:      http.StatusUnsupportedMediaType,
 	api.ErrorCodeIDConflict:           http.StatusConflict,
 	api.ErrorCodeInternalError:        http.StatusInternalServerError,
+	api.ErrorCodeInterviewInPast:      http.StatusUnprocessableEntity,
+	api.ErrorCodeInterviewOutdated:    http.StatusConflict,
 	api.ErrorCodeInvalidCursor:        http.StatusBadRequest,
 	api.ErrorCodeInvalidJobState:      http.StatusConflict,
 	api.ErrorCodeInvalidStageChange:   http.StatusConflict,

@@ -66,6 +66,13 @@ func listAccessCases(f servertest.PersonalDataFixture, pushID uuid.UUID) map[str
 		"recordApplicationView":   {"POST " + application + "/views", nil, notFound},
 		"withdrawApplication":     {"POST " + application + "/withdraw", nil, notFound},
 
+		"scheduleInterview": {"PUT " + application + "/interview", servertest.BuildInterview(f.Interview.StartsAt), notFound},
+		"answerInterview": {
+			fmt.Sprintf("PUT /interviews/%s/answer", f.Interview.ID),
+			api.InterviewAnswerInput{Answer: api.InterviewAnswerDeclined},
+			notFound,
+		},
+
 		"saveAlert":   {"PUT " + alert, api.AlertInput{Query: "shofer"}, notFound},
 		"deleteAlert": {"DELETE " + alert, nil, noContent},
 
@@ -146,6 +153,7 @@ func TestUnrelatedUserReadsAndChangesNoPrivateData(t *testing.T) {
 	pushID := fixture.Seeker.ListQueuedPushes(t, fixture.DeviceToken).Items[0].ID
 	privateValues := slices.Concat(fixture.SeekerValues, []string{
 		fixture.Employer.Phone, fixture.Draft.Title, fixture.SeekerMessage.Body, fixture.EmployerMessage.Body,
+		fixture.Interview.Location,
 	})
 	// With both a CV and a company, no request fails for the lack of either.
 	stranger := fixture.Server.CreateEmployer(t)

@@ -24,6 +24,7 @@ func listTasks(services services) []task {
 		{"close expired jobs", time.Minute, services.CloseExpiredJobs},
 		{"announce expiring jobs", 10 * time.Minute, services.AnnounceExpiringJobs},
 		{"announce new applicants", 2 * time.Second, services.AnnounceNewApplicants},
+		{"send interview reminders", 30 * time.Second, services.SendInterviewReminders},
 		{"send report digest", time.Minute, services.SendReportDigest},
 		{"delete old reports", time.Hour, services.DeleteOldReports},
 		{"refresh alert queries", time.Hour, services.RefreshAlertQueries},

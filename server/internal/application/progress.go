@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
@@ -52,6 +54,10 @@ func (s *Service) WithdrawApplication(
 			return apierror.New(api.ErrorCodeInvalidStageChange, "cannot withdraw an application at stage %s", row.Stage)
 		}
 		if err := queries.WithdrawApplication(ctx, db.WithdrawApplicationParams{ID: row.ID, Now: now}); err != nil {
+			return err
+		}
+		err = queries.CancelUpcomingInterviews(ctx, db.CancelUpcomingInterviewsParams{ApplicationIDs: []uuid.UUID{row.ID}, Now: now})
+		if err != nil {
 			return err
 		}
 		return recordEvent(ctx, queries, db.ApplicationEventKindWithdrawn, now, row.ID)

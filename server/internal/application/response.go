@@ -9,6 +9,7 @@ import (
 	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
+	"zanat/server/internal/chat"
 	"zanat/server/internal/db"
 	"zanat/server/internal/job"
 	"zanat/server/internal/pagination"
@@ -31,7 +32,7 @@ func (s *Service) loadApplication(ctx context.Context, applicationID uuid.UUID) 
 	return page.Items[0], nil
 }
 
-// buildPage adds the job cards and the events to rows, with one query for each.
+// buildPage adds the job cards, the events and the interviews to rows, with one query for each.
 func (s *Service) buildPage(ctx context.Context, rows []db.Application) (api.ApplicationPage, error) {
 	rows, nextCursor := pagination.SplitPage(rows, func(row db.Application) pagination.Key {
 		return pagination.Key{Time: row.CreatedAt, ID: row.ID}
@@ -44,6 +45,10 @@ func (s *Service) buildPage(ctx context.Context, rows []db.Application) (api.App
 	if err != nil {
 		return api.ApplicationPage{}, err
 	}
+	interviewsByApplicationID, err := s.loadInterviews(ctx, rows)
+	if err != nil {
+		return api.ApplicationPage{}, err
+	}
 	applications := make([]api.Application, len(rows))
 	for index, row := range rows {
 		application, err := buildApplication(row, session.GetUserID(ctx))
@@ -52,6 +57,7 @@ func (s *Service) buildPage(ctx context.Context, rows []db.Application) (api.App
 		}
 		application.Job = cardsByJobID[row.JobID]
 		application.Events = eventsByApplicationID[row.ID]
+		application.Interview = interviewsByApplicationID[row.ID]
 		applications[index] = application
 	}
 	return api.ApplicationPage{Items: applications, NextCursor: nextCursor}, nil
@@ -71,6 +77,16 @@ func (s *Service) loadEvents(ctx context.Context, rows []db.Application) (map[uu
 	}
 	return lo.GroupByMap(events, func(event db.ApplicationEvent) (uuid.UUID, api.ApplicationEvent) {
 		return event.ApplicationID, api.ApplicationEvent{Kind: api.ApplicationEventKind(event.Kind), OccurredAt: event.OccurredAt}
+	}), nil
+}
+
+func (s *Service) loadInterviews(ctx context.Context, rows []db.Application) (map[uuid.UUID]*api.Interview, error) {
+	interviews, err := s.database.ListLatestInterviews(ctx, listIDs(rows))
+	if err != nil {
+		return nil, fmt.Errorf("list latest interviews: %w", err)
+	}
+	return lo.SliceToMap(interviews, func(row db.ListLatestInterviewsRow) (uuid.UUID, *api.Interview) {
+		return row.Interview.ApplicationID, new(chat.BuildInterview(row.Interview, row.Message))
 	}), nil
 }
 

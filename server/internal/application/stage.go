@@ -66,16 +66,35 @@ func changeStages(
 	if err != nil {
 		return err
 	}
-	rows, err := queries.LockJobApplications(ctx, db.LockJobApplicationsParams{JobID: jobID, IDs: ids})
+	changedRows, err := moveApplications(ctx, queries, jobID, ids, stage, now)
+	if err != nil || len(changedRows) == 0 {
+		return err
+	}
+	// Only an application at the interview stage has an invitation, so every move ends it.
+	err = queries.CancelUpcomingInterviews(ctx, db.CancelUpcomingInterviewsParams{ApplicationIDs: listIDs(changedRows), Now: now})
 	if err != nil {
 		return err
 	}
+	if err := notification.Enqueue(ctx, queries, now, buildStageNotifications(lockedJob, changedRows, stage)...); err != nil {
+		return err
+	}
+	return job.EnforceOpenings(ctx, queries, lockedJob, now)
+}
+
+// moveApplications locks the applications ids of the locked job jobID, and returns those that it moved to stage.
+func moveApplications(
+	ctx context.Context, queries *db.Queries, jobID uuid.UUID, ids []uuid.UUID, stage api.Stage, now time.Time,
+) ([]db.Application, error) {
+	rows, err := queries.LockJobApplications(ctx, db.LockJobApplicationsParams{JobID: jobID, IDs: ids})
+	if err != nil {
+		return nil, err
+	}
 	if len(rows) != len(ids) {
-		return apierror.New(api.ErrorCodeNotFound, "application_ids has an id that is not an application to this job")
+		return nil, apierror.New(api.ErrorCodeNotFound, "application_ids has an id that is not an application to this job")
 	}
 	changedRows, err := selectRowsToChange(rows, stage)
 	if err != nil || len(changedRows) == 0 {
-		return err
+		return nil, err
 	}
 
 	changedIDs := listIDs(changedRows)
@@ -84,15 +103,9 @@ func changeStages(
 		db.UpdateApplicationStagesParams{IDs: changedIDs, Stage: db.ApplicationStatus(stage), Now: now},
 	)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	if err := recordEvent(ctx, queries, db.ApplicationEventKind(stage), now, changedIDs...); err != nil {
-		return err
-	}
-	if err := notification.Enqueue(ctx, queries, now, buildStageNotifications(lockedJob, changedRows, stage)...); err != nil {
-		return err
-	}
-	return job.EnforceOpenings(ctx, queries, lockedJob, now)
+	return changedRows, recordEvent(ctx, queries, db.ApplicationEventKind(stage), now, changedIDs...)
 }
 
 func selectRowsToChange(rows []db.Application, stage api.Stage) ([]db.Application, error) {

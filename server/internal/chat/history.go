@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/db"
@@ -33,8 +32,8 @@ func (s *Service) ListMessages(
 	if err != nil {
 		return nil, fmt.Errorf("list the messages of conversation %s: %w", conversation.ID, err)
 	}
-	messages := lo.Map(rows, func(row db.Message, _ int) api.Message { return BuildMessage(row) })
-	return api.ListMessages200JSONResponse{Items: messages}, nil
+	messages, err := loadMessages(ctx, s.database.Queries, rows)
+	return api.ListMessages200JSONResponse{Items: messages}, err
 }
 
 // getPageEnd returns the last sequence number of a page. The numbers have no gaps, so a page is a range.

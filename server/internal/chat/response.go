@@ -56,17 +56,21 @@ func loadConversations(ctx context.Context, queries *db.Queries, jobIDs, seekerI
 		rows,
 		func(row db.ListConversationDetailsRow, _ int) uuid.UUID { return lo.FromPtr(row.LastMessageID) },
 	)
-	lastMessages, err := queries.ListMessagesByID(ctx, lastMessageIDs)
+	lastMessageRows, err := queries.ListMessagesByID(ctx, lastMessageIDs)
 	if err != nil {
 		return nil, err
 	}
-	lastMessagesByConversationID := lo.KeyBy(lastMessages, func(message db.Message) uuid.UUID { return message.ConversationID })
+	lastMessages, err := loadMessages(ctx, queries, lastMessageRows)
+	if err != nil {
+		return nil, err
+	}
+	lastMessagesByConversationID := lo.KeyBy(lastMessages, func(message api.Message) uuid.UUID { return message.ConversationID })
 
 	conversations := make([]api.Conversation, len(rows))
 	for index, row := range rows {
 		conversation := buildConversation(row)
 		if lastMessage, isStarted := lastMessagesByConversationID[conversation.ID]; isStarted {
-			conversation.LastMessage = new(BuildMessage(lastMessage))
+			conversation.LastMessage = &lastMessage
 		}
 		conversations[index] = conversation
 	}

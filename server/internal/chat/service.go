@@ -34,11 +34,18 @@ func (s *Service) LoadChatEvent(ctx context.Context, signal realtime.Signal) (an
 		return api.ConversationEvent{Type: api.ConversationEventType(signal.Type), Conversation: conversation}, nil
 	}
 	row, err := s.database.GetMessage(ctx, signal.MessageID)
+	if err != nil {
+		return nil, err
+	}
+	messages, err := loadMessages(ctx, s.database.Queries, []db.Message{row})
+	if err != nil {
+		return nil, err
+	}
 	return api.MessageNewEvent{
 		Type:         api.MessageNewEventTypeMessageNew,
-		Message:      BuildMessage(row),
+		Message:      messages[0],
 		Conversation: conversation,
-	}, err
+	}, nil
 }
 
 func buildSignal(signalType realtime.SignalType, conversation db.Conversation) realtime.Signal {

@@ -10,7 +10,7 @@ import (
 	"zanat/server/internal/db"
 )
 
-// template may contain the placeholders {count}, {job}, {preview} and {sender}.
+// template may contain the placeholders {count}, {date}, {job}, {preview}, {sender} and {time}.
 type template struct {
 	title string
 	body  string
@@ -25,6 +25,26 @@ var templates = map[string]map[db.Locale]template{
 	"alert_match.plural": {
 		db.LocaleSq: {"{count} punë të reja për ty", "Përputhen me kërkimin që ke ruajtur."},
 		db.LocaleEn: {"{count} new jobs for you", "They match your saved search."},
+	},
+	"interview.invited": {
+		db.LocaleSq: {"Ftesë për intervistë", "{sender} të fton më {date}, ora {time}, për “{job}”."},
+		db.LocaleEn: {"Interview invitation", "{sender} invites you on {date} at {time} for “{job}”."},
+	},
+	"interview.rescheduled": {
+		db.LocaleSq: {"Intervista u ndryshua", "{sender} tani të fton më {date}, ora {time}, për “{job}”."},
+		db.LocaleEn: {"Interview changed", "{sender} now invites you on {date} at {time} for “{job}”."},
+	},
+	"interview.confirmed": {
+		db.LocaleSq: {"Intervista u konfirmua", "{sender} vjen më {date}, ora {time}, për “{job}”."},
+		db.LocaleEn: {"Interview confirmed", "{sender} is coming on {date} at {time} for “{job}”."},
+	},
+	"interview.declined": {
+		db.LocaleSq: {"Ftesa nuk u pranua", "{sender} nuk vjen dot më {date}, ora {time}, për “{job}”."},
+		db.LocaleEn: {"Invitation declined", "{sender} can’t come on {date} at {time} for “{job}”."},
+	},
+	"interview.reminder": {
+		db.LocaleSq: {"Intervista nis në orën {time}", "Ke intervistë me {sender} për “{job}”."},
+		db.LocaleEn: {"Your interview is at {time}", "You’re meeting {sender} about “{job}”."},
 	},
 	"job_closed": {
 		db.LocaleSq: {"Puna u mbyll", "{sender} nuk pranon më aplikime për “{job}”."},
@@ -70,11 +90,14 @@ var templates = map[string]map[db.Locale]template{
 
 func composeText(payload api.NotificationPayload, locale db.Locale) (title, body string) {
 	selected := templates[getTemplateKey(payload)][locale]
+	startsAt := lo.FromPtr(payload.Interview).StartsAt
 	replacer := strings.NewReplacer(
 		"{count}", strconv.Itoa(lo.FromPtr(payload.Count)),
+		"{date}", formatDate(startsAt, locale),
 		"{job}", lo.FromPtr(payload.JobTitle),
 		"{preview}", lo.FromPtr(payload.MessagePreview),
 		"{sender}", lo.FromPtr(payload.SenderName),
+		"{time}", formatTime(startsAt),
 	)
 	return replacer.Replace(selected.title), replacer.Replace(selected.body)
 }
@@ -84,6 +107,8 @@ func getTemplateKey(payload api.NotificationPayload) string {
 	switch {
 	case payload.Kind == api.NotificationKindStageChange:
 		return kind + "." + string(lo.FromPtr(payload.Stage))
+	case payload.Kind == api.NotificationKindInterview:
+		return kind + "." + string(lo.FromPtr(payload.Interview).Event)
 	case payload.Kind == api.NotificationKindMessage && payload.SenderName == nil:
 		return kind + ".unnamed"
 	case lo.FromPtr(payload.Count) > 1:

@@ -5,6 +5,7 @@ import { createStylesHook } from '../../hooks/useColors';
 import { isAwaitingDecision } from '../../lib/stageChanges';
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
 import { MessageApplicantButton } from '../chat/MessageButtons';
+import { ApplicantInterviewRow } from '../interview/ApplicantInterview';
 import { Card, Icon, Skeleton, Text, Touchable } from '../ui';
 import { ApplicantSummary } from './ApplicantSummary';
 import { StageButtons, type StageControlProps } from './StageButtons';
@@ -39,6 +40,10 @@ export function ApplicantCard({
       </Touchable>
       {isAwaitingDecision(application) && (
         <View style={styles.buttons}>
+          <ApplicantInterviewRow
+            application={application}
+            onSchedule={() => stageControl.onStageSelect('interview')}
+          />
           <StageButtons {...stageControl} size="small">
             <MessageApplicantButton application={application} variant="secondary" />
           </StageButtons>
@@ -99,7 +104,7 @@ export function ApplicantCardSkeleton(): React.JSX.Element {
 
 const useStyles = createStylesHook((colors) => ({
   summary: { gap: SPACING.sm, padding: SPACING.card },
-  buttons: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
+  buttons: { gap: SPACING.md, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
   selected: { borderColor: colors.accent },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 }));

@@ -1,41 +1,64 @@
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import type { Application } from '../../api/schema';
+import type { Application, Interview } from '../../api/schema';
 import { isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { formatDay, formatRelativeTime } from '../../lib/dateFormat';
+import { getDisplayedStatus } from '../../lib/interview';
 import { capitalizeText, joinDetails } from '../../lib/text';
 import { countCalendarDays } from '../../lib/timeZone';
+import { SPACING } from '../../theme';
+import { InterviewRow } from '../interview/InterviewRow';
 import { JobSummary } from '../job/JobSummary';
-import { Card, IconText } from '../ui';
+import { Card, Icon, IconText, Touchable } from '../ui';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
 import { StageBar } from './StageBar';
 
 interface ApplicationCardProps {
   application: Application;
+  /** Renders the buttons under an unanswered invitation. */
+  renderAnswer: (interview: Interview) => ReactNode;
   onPress: () => void;
 }
 
 /** One of the seeker's own applications in a list. */
-export function ApplicationCard({ application, onPress }: ApplicationCardProps): React.JSX.Element {
+export function ApplicationCard({
+  application,
+  renderAnswer,
+  onPress,
+}: ApplicationCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { job, status } = application;
   const age = capitalizeText(formatRelativeTime(application.created_at, t));
+  const interview = status === 'interview' ? application.interview : undefined;
+  const isAwaitingAnswer = interview !== undefined && getDisplayedStatus(interview) === 'pending';
 
   return (
-    <Card onPress={onPress}>
-      <JobSummary
-        job={job}
-        subtitle={joinDetails([job.company.name, age])}
-        trailing={<ApplicationStatusBadge status={status} />}
-      />
-      <StageBar application={application} />
-      {status === 'applied' && application.viewed_at !== undefined && (
-        <IconText icon="eye-outline" text={formatCvOpened(application.viewed_at, t)} />
-      )}
-      {isPendingOnClosedJob(application) && (
-        <IconText icon="lock-closed-outline" text={t('application.jobClosedTitle')} />
-      )}
+    <Card isPadded={false}>
+      <Touchable onPress={() => onPress()} style={styles.summary}>
+        <JobSummary
+          job={job}
+          subtitle={joinDetails([job.company.name, age])}
+          trailing={<ApplicationStatusBadge status={status} />}
+        />
+        <StageBar application={application} />
+        {interview && (
+          <InterviewRow
+            interview={interview}
+            isStatusShown={!isAwaitingAnswer}
+            trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+          />
+        )}
+        {status === 'applied' && application.viewed_at !== undefined && (
+          <IconText icon="eye-outline" text={formatCvOpened(application.viewed_at, t)} />
+        )}
+        {isPendingOnClosedJob(application) && (
+          <IconText icon="lock-closed-outline" text={t('application.jobClosedTitle')} />
+        )}
+      </Touchable>
+      {isAwaitingAnswer && <View style={styles.answer}>{renderAnswer(interview)}</View>}
     </Card>
   );
 }
@@ -47,3 +70,8 @@ function formatCvOpened(viewedAt: string, t: TFunction): string {
     time: formatDay(viewedAt, t),
   });
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md, padding: SPACING.card },
+  answer: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
+});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../hooks/useColors';
 import { formatCounterpartName, formatInboxTime, type ChatHeading } from '../../lib/chat';
 import type { ChatEntry } from '../../lib/chatEntries';
+import { formatInterviewPreview } from '../../lib/interview';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme';
 import { Skeleton, Text, Touchable } from '../ui';
 import { ChatAvatar } from './ChatAvatar';
@@ -27,9 +28,10 @@ export function ConversationRow({
 }: ConversationRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status } = lastEntry;
+  const { status, interview } = lastEntry;
   const isUnread = unreadCount > 0;
-  const text = lastEntry.isHidden ? t('chat.hiddenMessage') : lastEntry.body.replace(/\s+/g, ' ');
+  const body = interview ? formatInterviewPreview(interview, t) : lastEntry.body;
+  const text = lastEntry.isHidden ? t('chat.hiddenMessage') : body.replace(/\s+/g, ' ');
 
   return (
     <Touchable onPress={onPress} style={styles.row}>

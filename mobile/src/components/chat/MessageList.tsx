@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Interview } from '../../api/schema';
 import { useColors } from '../../hooks/useColors';
 import type { ChatEntry } from '../../lib/chatEntries';
 import { formatDay } from '../../lib/dateFormat';
@@ -19,6 +20,7 @@ interface MessageListProps {
   entries: ChatEntry[];
   /** Shown above the oldest entry. */
   header: ReactElement | undefined;
+  renderInvitation: (interview: Interview) => ReactElement;
   onStartReached: () => void;
   onEntryLongPress: (entry: ChatEntry) => void;
 }
@@ -27,11 +29,17 @@ interface MessageListProps {
 export function MessageList({
   entries,
   header,
+  renderInvitation,
   onStartReached,
   onEntryLongPress,
 }: MessageListProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
+
+  function renderBubble({ message }: { message: MessageType.Any }): ReactElement {
+    const entry = message.metadata as ChatEntry;
+    return entry.interview ? renderInvitation(entry.interview) : <MessageBubble entry={entry} />;
+  }
 
   return (
     <Chat
@@ -73,10 +81,6 @@ function convertEntry(entry: ChatEntry): MessageType.Custom {
     createdAt: Date.UTC(year, month - 1, day, 12),
     metadata: entry,
   };
-}
-
-function renderBubble({ message }: { message: MessageType.Any }): React.JSX.Element {
-  return <MessageBubble entry={message.metadata as ChatEntry} />;
 }
 
 function buildTheme(colors: Colors): Theme {

@@ -15,6 +15,8 @@ export const errors: Record<ErrorCode | 'no_connection' | 'timeout', string> = {
   file_unsupported: 'This isn’t a photo or video that Zanat can show.',
   id_conflict: 'We couldn’t save this. Start again and resend it.',
   internal_error: 'Something went wrong on our side. Try again in a moment.',
+  interview_in_past: 'That time has passed. Choose a later one.',
+  interview_outdated: 'This invitation has changed or is no longer valid.',
   invalid_cursor: 'This list is out of date. Pull down to refresh it.',
   invalid_job_state: 'This job has changed, so that’s no longer possible.',
   invalid_stage_change: 'The applicant can’t be moved to that stage.',

@@ -15,6 +15,8 @@ export const errors: typeof en = {
   file_unsupported: 'Ky skedar nuk është foto apo video që Zanat mund ta shfaqë.',
   id_conflict: 'Nuk e ruajtëm dot. Nise nga e para dhe dërgoje përsëri.',
   internal_error: 'Diçka shkoi keq nga ana jonë. Provo përsëri pas pak.',
+  interview_in_past: 'Kjo orë ka kaluar. Zgjidh një të mëvonshme.',
+  interview_outdated: 'Kjo ftesë ka ndryshuar ose nuk vlen më.',
   invalid_cursor: 'Kjo listë është e vjetruar. Tërhiqe poshtë për ta rifreskuar.',
   invalid_job_state: 'Kjo punë ka ndryshuar, ndaj ky veprim nuk është më i mundur.',
   invalid_stage_change: 'Kandidati nuk mund të kalojë në atë fazë.',

@@ -11,6 +11,7 @@ export { employerJobs } from './employerJobs';
 export { errors } from './errors';
 export { feed } from './feed';
 export { format } from './format';
+export { interview } from './interview';
 export { job } from './job';
 export { jobForm } from './jobForm';
 export { location } from './location';

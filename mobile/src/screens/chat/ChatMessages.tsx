@@ -21,6 +21,7 @@ import { getChatKey, getChatRole, type ChatAddress } from '../../lib/chat';
 import { getErrorMessage } from '../../lib/errorMessage';
 import type { MessageHistory } from '../../lib/messageHistory';
 import { SPACING } from '../../theme';
+import { ChatInvitation } from '../interview/ChatInvitation';
 import { useChatEntries } from './useChatEntries';
 import { useMessageMenu } from './useMessageMenu';
 
@@ -81,6 +82,9 @@ export function ChatMessages({
             introduction
           )
         }
+        renderInvitation={(interview) => (
+          <ChatInvitation interview={interview} conversation={conversationQuery.data} />
+        )}
         onStartReached={() => olderMessages?.fetchPage()}
         onEntryLongPress={messageMenu.openMenu}
       />

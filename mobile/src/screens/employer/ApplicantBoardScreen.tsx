@@ -24,6 +24,7 @@ import { useJob } from '../../data/jobs';
 import { getPageItems } from '../../data/pagination';
 import { isAwaitingDecision } from '../../lib/stageChanges';
 import type { RootScreenProps } from '../../navigation/routes';
+import { InterviewSheet } from '../interview/InterviewSheet';
 import { useApplicantSelection } from './useApplicantSelection';
 import { useJobActions } from './useJobActions';
 import { useStageChange } from './useStageChange';
@@ -103,6 +104,7 @@ export function ApplicantBoardScreen({
       />
       <StageFooter {...stageChange.getControlProps(selection.applications)} />
       {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
+      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
       {jobActions.sheetsProps && <JobActionSheets {...jobActions.sheetsProps} />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { StageFooter } from '../../components/applicant/StageFooter';
 import { ApplicationStatusBadge } from '../../components/application/ApplicationStatusBadge';
 import { MessageApplicantButton } from '../../components/chat/MessageButtons';
 import { CvCard } from '../../components/cv/CvCard';
+import { ApplicantInterviewCard } from '../../components/interview/ApplicantInterview';
 import { JobSummary } from '../../components/job/JobSummary';
 import {
   Banner,
@@ -25,6 +26,7 @@ import { useApplication } from '../../data/applications';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import type { RootScreenProps } from '../../navigation/routes';
+import { InterviewSheet } from '../interview/InterviewSheet';
 import { useStageChange } from './useStageChange';
 
 export function ApplicantDetailScreen({
@@ -62,6 +64,7 @@ function ApplicantDetail({ application }: { application: Application }): React.J
   const { t } = useTranslation();
   const openJob = useOpenJob();
   const stageChange = useStageChange();
+  const stageControl = stageChange.getControlProps([application]);
   const { mutate: recordView } = useRecordApplicationView();
   const isUnviewed = application.viewed_at === undefined && application.status !== 'withdrawn';
 
@@ -83,6 +86,10 @@ function ApplicantDetail({ application }: { application: Application }): React.J
             trailing={<ApplicationStatusBadge status={application.status} />}
           />
         </Card>
+        <ApplicantInterviewCard
+          application={application}
+          onSchedule={() => stageControl.onStageSelect('interview')}
+        />
         {application.cv_snapshot ? (
           <CvCard cv={application.cv_snapshot} />
         ) : (
@@ -97,8 +104,9 @@ function ApplicantDetail({ application }: { application: Application }): React.J
           </Card>
         )}
       </ScreenScrollView>
-      <StageFooter {...stageChange.getControlProps([application])} />
+      <StageFooter {...stageControl} />
       {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
+      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useReceivedApplications } from '../../data/applicants';
 import type { RootScreenProps } from '../../navigation/routes';
+import { InterviewSheet } from '../interview/InterviewSheet';
 import { useStageChange } from './useStageChange';
 
 /** The applications at one status, across all of the employer's jobs. */
@@ -54,6 +55,7 @@ export function ReceivedApplicationsScreen({
         )}
       />
       {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
+      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
     </Screen>
   );
 }

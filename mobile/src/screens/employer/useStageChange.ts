@@ -14,6 +14,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { describeApplicants } from '../../lib/applicantFormat';
 import type { TargetStage } from '../../lib/stageChanges';
 import { showErrorToast, showToast } from '../../stores/toastStore';
+import type { InterviewSheetProps } from '../interview/InterviewSheet';
 
 type FinalStageRequest = StageChangeRequest & { stage: 'hired' | 'rejected' };
 
@@ -22,15 +23,22 @@ interface StageChange {
   getControlProps: (applications: Application[]) => StageControlProps;
   /** Spread onto a ConfirmationSheet. Undefined until a change first needs confirming. */
   confirmationProps: ConfirmationSheetProps | undefined;
+  /** Spread onto an InterviewSheet. Undefined until one applicant first moves to interview. */
+  interviewSheetProps: InterviewSheetProps | undefined;
 }
 
-/** Moves applications to a stage, after a confirmation for hiring and rejecting. */
+/**
+ * Moves applications to a stage, after a confirmation for hiring and rejecting. Selecting the
+ * interview stage for one application asks for a time, also when it is at that stage already.
+ */
 export function useStageChange(onChanged?: () => void): StageChange {
   const { t } = useTranslation();
   const changeStage = useChangeStage();
   const pendingChanges = usePendingStageChanges();
   const confirmationSheet = useSheet();
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<FinalStageRequest>();
+  const interviewSheet = useSheet();
+  const [applicationToInvite, setApplicationToInvite] = useState<Application>();
 
   async function sendRequest(request: StageChangeRequest): Promise<void> {
     try {
@@ -51,6 +59,9 @@ export function useStageChange(onChanged?: () => void): StageChange {
     if (stage === 'hired' || stage === 'rejected') {
       setUnconfirmedRequest({ applications: [first, ...others], stage });
       confirmationSheet.open();
+    } else if (stage === 'interview' && others.length === 0) {
+      setApplicationToInvite(first);
+      interviewSheet.open();
     } else {
       void sendRequest({ applications: [first, ...others], stage });
     }
@@ -69,6 +80,18 @@ export function useStageChange(onChanged?: () => void): StageChange {
 
   return {
     getControlProps,
+    interviewSheetProps: applicationToInvite && {
+      ...interviewSheet.sheetProps,
+      application: applicationToInvite,
+      onSent: () => {
+        interviewSheet.close();
+        onChanged?.();
+      },
+      onSkip: () => {
+        interviewSheet.close();
+        void sendRequest({ applications: [applicationToInvite], stage: 'interview' });
+      },
+    },
     confirmationProps: unconfirmedRequest && {
       ...confirmationSheet.sheetProps,
       title: t(`applicants.confirmation.${unconfirmedRequest.stage}.title`, {

@@ -6,6 +6,7 @@ import { ApplicationOverview } from '../../components/application/ApplicationOve
 import { ApplicationTimeline } from '../../components/application/ApplicationTimeline';
 import { MessageEmployerButton } from '../../components/chat/MessageButtons';
 import { CvCard } from '../../components/cv/CvCard';
+import { InterviewCard } from '../../components/interview/InterviewCard';
 import {
   Card,
   ConfirmationSheet,
@@ -28,6 +29,7 @@ import { isApplicationPending } from '../../lib/applicationProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { RADIUS } from '../../theme';
+import { InterviewAnswer } from '../interview/InterviewAnswer';
 
 export function ApplicationDetailScreen({
   route,
@@ -70,6 +72,11 @@ function ApplicationDetailContent({
   return (
     <ScreenScrollView>
       <ApplicationOverview application={application} onJobPress={() => openJob(application.job)} />
+      {application.interview && (
+        <InterviewCard interview={application.interview}>
+          <InterviewAnswer interview={application.interview} />
+        </InterviewCard>
+      )}
       <Section title={t('application.history')}>
         <ApplicationTimeline events={application.events} />
       </Section>

@@ -10,6 +10,7 @@ import { useDismissItem, useOutboxItems } from '../../data/outbox';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { showErrorToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
+import { InterviewAnswer } from '../interview/InterviewAnswer';
 
 export function ApplicationsSegment(): React.JSX.Element {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function ApplicationsSegment(): React.JSX.Element {
       renderItem={(application) => (
         <ApplicationCard
           application={application}
+          renderAnswer={(interview) => <InterviewAnswer key={interview.id} interview={interview} />}
           onPress={() =>
             navigation.navigate('ApplicationDetail', { applicationId: application.id })
           }

@@ -1,0 +1,37 @@
+export const interview = {
+  invitation: 'Interview invitation',
+  preview: 'Interview invitation: {{time}}',
+  schedule: 'Set a time',
+  reschedule: 'Reschedule',
+  status: {
+    pending: 'Waiting for an answer',
+    unanswered: 'Not answered',
+    confirmed: 'Confirmed',
+    declined: 'Declined',
+    superseded: 'Replaced by a new invitation',
+    cancelled: 'Cancelled',
+  },
+  answer: {
+    confirmed: 'Confirm',
+    declined: 'I can’t come',
+  },
+  answered: {
+    confirmed: 'You confirmed the interview',
+    declined: 'We told the employer that you can’t come',
+  },
+  form: {
+    inviteTitle: 'Invite to an interview',
+    rescheduleTitle: 'Reschedule the interview',
+    explanation:
+      '{{name}} gets the invitation in the chat and can confirm it. You both get a reminder 2 hours before.',
+    date: 'Date',
+    time: 'Time',
+    timeZoneHint: 'Local time in Albania',
+    location: 'Location',
+    send: 'Send invitation',
+    skip: 'Move without a time',
+    sent: 'Invitation sent',
+    nonexistentTime: 'The clocks jump from 02:00 to 03:00 that night. Choose another time.',
+    tooDistant: 'Choose a date within a year.',
+  },
+};
