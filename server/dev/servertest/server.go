@@ -4,6 +4,7 @@ package servertest
 import (
 	"maps"
 	"net/http/httptest"
+	"net/url"
 	"sync/atomic"
 	"testing"
 
@@ -42,7 +43,7 @@ func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
 	environment := devconfig.GetEnvironment()
 	environment["DATABASE_URL"] = CreateMigratedDatabase(t)
-	environment["MEDIA_BUCKET_URL"] = "file://" + t.TempDir()
+	environment["MEDIA_BUCKET_URL"] = (&url.URL{Scheme: "file", Path: t.TempDir()}).String()
 	maps.Copy(environment, overrides)
 	settings, err := config.Load[config.Server](environment)
 	require.NoError(t, err)
