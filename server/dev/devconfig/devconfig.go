@@ -17,6 +17,7 @@ func GetEnvironment() map[string]string {
 		"DATABASE_URL":            DefaultDatabaseURL,
 		"JWT_SECRET":              "development-secret-that-production-never-uses",
 		"MEDIA_BUCKET_URL":        "file://./.media",
+		"METRICS_ADDRESS":         "127.0.0.1:0",
 		"PUBLIC_URL":              "http://localhost:8080",
 		"OPERATOR_NAME":           "Zanat Development",
 		"OPERATOR_EMAIL":          "contact@zanat.example",

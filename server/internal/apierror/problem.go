@@ -1,13 +1,11 @@
 package apierror
 
 import (
-	"context"
 	"errors"
 	"math"
 	"net/http"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"zanat/server/internal/api"
 )
@@ -71,14 +69,13 @@ func BuildProblem(err error) api.Problem {
 
 func classifyError(err error) *Error {
 	var apiError *Error
-	var connectError *pgconn.ConnectError
 	switch {
 	case errors.As(err, &apiError):
 		return apiError
 	case errors.Is(err, pgx.ErrNoRows):
 		// Ownership is a SQL predicate, so another user's row is indistinguishable from a missing one.
 		return &Error{Code: api.ErrorCodeNotFound, Detail: "the resource does not exist"}
-	case errors.As(err, &connectError), errors.Is(err, context.DeadlineExceeded), errors.Is(err, context.Canceled):
+	case isTransient(err):
 		return &Error{Code: api.ErrorCodeServiceUnavailable, Detail: "the server is temporarily unavailable"}
 	default:
 		return &Error{Code: api.ErrorCodeInternalError, Detail: "an unexpected error occurred"}

@@ -16,6 +16,7 @@ import (
 	"zanat/server/internal/httpserver"
 	"zanat/server/internal/mail"
 	"zanat/server/internal/media"
+	"zanat/server/internal/metrics"
 	"zanat/server/internal/postgres"
 	"zanat/server/internal/push"
 	"zanat/server/internal/realtime"
@@ -35,6 +36,8 @@ type Dependencies struct {
 type App struct {
 	// Handler serves the public listener. An entry point may wrap it before calling Run.
 	Handler http.Handler
+	// MetricsHandler serves the metrics listener.
+	MetricsHandler http.Handler
 
 	settings config.Server
 	database *postgres.Database
@@ -75,6 +78,7 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		database.Close()
 		return nil, err
 	}
+	metricsRegistry := metrics.NewRegistry(database, dependencies.Clock, hub.CountSockets)
 	handler := httpserver.NewRouter(httpserver.Options{
 		Operations:     services,
 		Authenticator:  services.authService,
@@ -82,15 +86,17 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 		ServeMedia:     services.ServeMedia,
 		MountPages:     func(router chi.Router) { mountPages(router, services, database, dependencies.Clock, settings.Website) },
 		CheckReadiness: database.Pool.Ping,
+		RecordRequest:  metricsRegistry.RecordRequest,
 		TrustedProxies: settings.TrustedProxies,
 	})
 	return &App{
-		Handler:  handler,
-		settings: settings,
-		database: database,
-		bucket:   bucket,
-		hub:      hub,
-		tasks:    listTasks(services),
+		Handler:        handler,
+		MetricsHandler: metricsRegistry.Handler,
+		settings:       settings,
+		database:       database,
+		bucket:         bucket,
+		hub:            hub,
+		tasks:          listTasks(services),
 	}, nil
 }
 
@@ -99,6 +105,7 @@ func (a *App) Run(ctx context.Context) error {
 	slog.InfoContext(ctx, "server starting", "address", a.settings.HTTPAddress)
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, a.settings.HTTPAddress, a.Handler) })
+	group.Go(func() error { return httpserver.Serve(ctx, a.settings.MetricsAddress, a.MetricsHandler) })
 	group.Go(func() error { return a.runScheduler(ctx) })
 	return group.Wait()
 }

@@ -43,6 +43,7 @@ type Server struct {
 	Media               Media
 	Website             Website
 	HTTPAddress         string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress      string   `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
 	JWTSecret           string   `env:"JWT_SECRET" validate:"required,min=32"`
 	TrustedProxies      []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`
 	SmsHourlyLimitPerIP int      `env:"SMS_HOURLY_LIMIT_PER_IP" envDefault:"60" validate:"min=1"`

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
-	"os"
 	"strconv"
 
 	"zanat/server/internal/api"
@@ -28,17 +27,7 @@ func writeError(writer http.ResponseWriter, request *http.Request, err error) {
 	_ = json.NewEncoder(writer).Encode(problem)
 }
 
-// writeDecodingError responds to a body or a parameter that the generated code could not read.
+// writeDecodingError responds to a body or a parameter that the generated code could not parse.
 func writeDecodingError(writer http.ResponseWriter, request *http.Request, err error) {
-	var sizeError *http.MaxBytesError
-	switch {
-	case errors.As(err, &sizeError):
-		err = apierror.New(api.ErrorCodeBodyTooLarge, "the body exceeds %d bytes", sizeError.Limit)
-	case errors.Is(err, os.ErrDeadlineExceeded):
-		// A slow connection is not a refusal of the content, so the client must retry.
-		err = apierror.New(api.ErrorCodeServiceUnavailable, "the body did not arrive before the read timeout")
-	default:
-		err = apierror.New(api.ErrorCodeMalformedRequest, "%v", err)
-	}
-	writeError(writer, request, err)
+	writeError(writer, request, apierror.New(api.ErrorCodeMalformedRequest, "%v", err))
 }

@@ -2,7 +2,6 @@ package httpserver
 
 import (
 	"context"
-	"errors"
 	"io"
 	"net/http"
 	"strings"
@@ -107,13 +106,5 @@ func (b uploadBody) Read(buffer []byte) (int, error) {
 		return 0, apierror.New(api.ErrorCodeUploadInterrupted, "the connection is closed")
 	}
 	byteCount, err := b.ReadCloser.Read(buffer)
-	var sizeError *http.MaxBytesError
-	switch {
-	case err == nil, errors.Is(err, io.EOF):
-		return byteCount, err
-	case errors.As(err, &sizeError):
-		return byteCount, apierror.New(api.ErrorCodeBodyTooLarge, "the body exceeds %d bytes", sizeError.Limit)
-	default:
-		return byteCount, apierror.New(api.ErrorCodeUploadInterrupted, "the connection stalled or closed before the body ended")
-	}
+	return byteCount, classifyBodyError(err)
 }

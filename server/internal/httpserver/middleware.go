@@ -16,15 +16,16 @@ import (
 	"zanat/server/internal/validation"
 )
 
-const (
-	// The largest valid body is a job with 10,000 characters that are all escaped as surrogate pairs.
-	maxBodyBytes   = 256 << 10
-	requestTimeout = 15 * time.Second
-)
+const requestTimeout = 15 * time.Second
 
-// getRoute returns the method and the route pattern. Unlike the URL, it holds no personal data.
+// getRoute returns the method and the route pattern. Unlike the request line, it holds no personal
+// data, and a client cannot choose its text.
 func getRoute(request *http.Request) string {
-	return request.Method + " " + chi.RouteContext(request.Context()).RoutePattern()
+	pattern := chi.RouteContext(request.Context()).RoutePattern()
+	if pattern == "" {
+		return "unmatched"
+	}
+	return request.Method + " " + pattern
 }
 
 func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
@@ -34,14 +35,18 @@ func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
 	return middleware.ClientIPFromXFF(trustedProxies...)
 }
 
-func logRequests(next http.Handler) http.Handler {
-	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		startTime := time.Now()
-		recorder := middleware.NewWrapResponseWriter(writer, request.ProtoMajor)
-		next.ServeHTTP(recorder, request)
-		slog.DebugContext(request.Context(), "request served",
-			"route", getRoute(request), "status", recorder.Status(), "duration", time.Since(startTime))
-	})
+func observeRequests(recordRequest RequestRecorder) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			startTime := time.Now()
+			response := middleware.NewWrapResponseWriter(writer, request.ProtoMajor)
+			next.ServeHTTP(response, request)
+			route, duration := getRoute(request), time.Since(startTime)
+			recordRequest(route, response.Status(), duration)
+			slog.DebugContext(request.Context(), "request served",
+				"route", route, "status", response.Status(), "duration", duration)
+		})
+	}
 }
 
 func recoverPanics(next http.Handler) http.Handler {
@@ -62,9 +67,16 @@ func limitRequest(next http.Handler) http.Handler {
 			uploadHandler.ServeHTTP(writer, request)
 			return
 		}
+		body, err := bufferBody(writer, request)
+		if err != nil {
+			writeError(writer, request, err)
+			return
+		}
 		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
 		defer cancel()
-		http.MaxBytesHandler(next, maxBodyBytes).ServeHTTP(writer, request.WithContext(ctx))
+		request = request.WithContext(ctx)
+		request.Body = body
+		next.ServeHTTP(writer, request)
 	})
 }
 

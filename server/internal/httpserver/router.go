@@ -5,6 +5,7 @@ import (
 	"compress/gzip"
 	"context"
 	"net/http"
+	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
@@ -13,6 +14,9 @@ import (
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/session"
 )
+
+// RequestRecorder receives the route pattern and the outcome of every request.
+type RequestRecorder func(route string, status int, duration time.Duration)
 
 // Options holds what the router serves.
 type Options struct {
@@ -24,6 +28,7 @@ type Options struct {
 	// MountPages adds the HTML routes, which do their own authentication.
 	MountPages     func(chi.Router)
 	CheckReadiness func(context.Context) error
+	RecordRequest  RequestRecorder
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header names the client.
 	TrustedProxies []string
 }
@@ -31,8 +36,8 @@ type Options struct {
 // NewRouter returns the handler of the public listener.
 func NewRouter(options Options) http.Handler {
 	router := chi.NewRouter()
-	router.Use(resolveClientIP(options.TrustedProxies), logRequests, recoverPanics, middleware.Compress(gzip.DefaultCompression))
-	router.Use(middleware.SetHeader("X-Content-Type-Options", "nosniff"))
+	router.Use(resolveClientIP(options.TrustedProxies), observeRequests(options.RecordRequest), recoverPanics)
+	router.Use(middleware.Compress(gzip.DefaultCompression), middleware.SetHeader("X-Content-Type-Options", "nosniff"))
 
 	router.NotFound(func(writer http.ResponseWriter, request *http.Request) {
 		writeError(writer, request, apierror.New(api.ErrorCodeNotFound, "no route matches the path"))

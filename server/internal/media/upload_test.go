@@ -1,13 +1,9 @@
 package media_test
 
 import (
-	"bufio"
 	"bytes"
 	"fmt"
-	"io"
-	"net"
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -15,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/apiclient"
+	"zanat/server/dev/faults"
 	"zanat/server/dev/servertest"
 	"zanat/server/dev/testmedia"
 	"zanat/server/internal/api"
@@ -25,22 +22,9 @@ func buildPhotoBody() apiclient.RawBody {
 	return apiclient.BuildUploadBody(uuid.New(), api.MediaKindPhoto, testmedia.BuildJPEG(64, 48))
 }
 
-// sendHalfOfBody declares the whole length of body, sends half of it and closes the sending side.
 func sendHalfOfBody(t *testing.T, user servertest.User, body apiclient.RawBody) servertest.Response {
 	t.Helper()
-	connection, err := net.Dial("tcp", strings.TrimPrefix(user.API.BaseURL, "http://"))
-	require.NoError(t, err)
-	defer connection.Close()
-	_, err = fmt.Fprintf(connection,
-		"POST /media HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\nContent-Type: %s\r\nContent-Length: %d\r\n\r\n%s",
-		user.API.Token, body.ContentType, len(body.Content), body.Content[:len(body.Content)/2])
-	require.NoError(t, err)
-	require.NoError(t, connection.(*net.TCPConn).CloseWrite())
-
-	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	return servertest.Response{Status: response.StatusCode, Body: lo.Must(io.ReadAll(response.Body))}
+	return servertest.Response(faults.SendInterruptedRequest(t, user.API, "POST /media", body))
 }
 
 func TestRepeatedUploadReturnsSameKey(t *testing.T) {

@@ -56,6 +56,11 @@ func (h *Hub) Close() {
 	h.goroutines.Wait()
 }
 
+// CountSockets returns the number of authenticated sockets.
+func (h *Hub) CountSockets() int {
+	return h.registry.countSockets()
+}
+
 // ServeHTTP upgrades the request to a WebSocket.
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	// Any origin is safe, because the credential is in the first frame and never in a cookie.

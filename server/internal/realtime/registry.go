@@ -55,6 +55,16 @@ func (r *registry) removeSocket(removed *socket) {
 	}
 }
 
+func (r *registry) countSockets() int {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	socketCount := 0
+	for _, sockets := range r.socketsByUserID {
+		socketCount += len(sockets)
+	}
+	return socketCount
+}
+
 // dispatchSignal never blocks on a socket.
 func (r *registry) dispatchSignal(signal *Signal) {
 	r.mutex.Lock()
