@@ -1,0 +1,26 @@
+package main
+
+import (
+	"os"
+	"regexp"
+	"testing"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+)
+
+var settingRowPattern = regexp.MustCompile("(?m)^\\| `([A-Z0-9_]+)` +\\|")
+
+func TestDeploymentPageListsEverySetting(t *testing.T) {
+	t.Parallel()
+	fields, err := env.GetFieldParams(&productionSettings{})
+	require.NoError(t, err)
+	expected := lo.Map(fields, func(field env.FieldParams, _ int) string { return field.Key })
+	page, err := os.ReadFile("../../../docs/deployment.md")
+	require.NoError(t, err)
+
+	actual := lo.Map(settingRowPattern.FindAllStringSubmatch(string(page), -1), func(row []string, _ int) string { return row[1] })
+
+	require.ElementsMatch(t, expected, actual)
+}
