@@ -37,10 +37,16 @@ func DecodeCursor[Cursor any](encoded *string, firstPage Cursor) (Cursor, error)
 	}
 	var cursor Cursor
 	content, err := base64.RawURLEncoding.DecodeString(*encoded)
-	if err != nil || json.Unmarshal(content, &cursor) != nil || validation.CheckInput(&cursor) != nil {
+	if err != nil || json.Unmarshal(content, &cursor) != nil || validation.CheckInput(&cursor) != nil || !isEncodable(cursor) {
 		return cursor, apierror.New(api.ErrorCodeInvalidCursor, "cursor is not a next_cursor of this list")
 	}
 	return cursor, nil
+}
+
+// isEncodable is false for a time that Go parses but does not encode, such as one with the offset +24:00.
+func isEncodable(cursor any) bool {
+	_, err := json.Marshal(cursor)
+	return err == nil
 }
 
 // SplitPage takes the result of a query with RowLimit. It returns the rows of the page and the
