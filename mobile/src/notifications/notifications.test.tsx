@@ -104,7 +104,7 @@ describe('settings', () => {
   it('saves a toggle with the other two unchanged', async () => {
     await renderScreen(NotificationSettingsScreen, { dependencies });
 
-    fireEvent(screen.getByLabelText('Messages'), 'valueChange', false);
+    fireEvent.press(screen.getByRole('switch', { name: 'Messages' }));
 
     const expected = { new_jobs: true, applications: true, messages: false };
     await waitFor(() =>
@@ -116,7 +116,7 @@ describe('settings', () => {
     await renderScreen(NotificationSettingsScreen, { dependencies });
     server.api.isReachable = false;
 
-    fireEvent(screen.getByLabelText('Messages'), 'valueChange', false);
+    fireEvent.press(screen.getByRole('switch', { name: 'Messages' }));
     await screen.findByText('Check your connection and try again.');
 
     await waitFor(() => expect(screen.getByLabelText('Messages')).toBeChecked());
