@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 // EmptyTemplate is the template of a database with no schema.
@@ -50,10 +51,12 @@ func DropDatabase(ctx context.Context, databaseURL string) error {
 // UseMaintenanceConnection calls operation with a connection to the "postgres" database on the
 // server of databaseURL, and with the quoted name of the database in databaseURL.
 func UseMaintenanceConnection(ctx context.Context, databaseURL string, operation func(*pgx.Conn, string) error) error {
-	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	// Unlike pgx.ParseConfig, this does not pass parameters such as pool_max_conns on to PostgreSQL.
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return explainConnectionError(err)
 	}
+	connectionConfig := poolConfig.ConnConfig
 	quotedName := pgx.Identifier{connectionConfig.Database}.Sanitize()
 	connectionConfig.Database = "postgres"
 	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
