@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from './dev/testing/fakeApiServer';
 import { createFakeDependencies } from './dev/testing/fakeDependencies';
-import { buildJobCard, buildPage, buildUser } from './dev/testing/fixtures';
+import { buildJob, buildJobCard, buildPage, buildUser } from './dev/testing/fixtures';
 import { pressButton } from './dev/testing/interactions';
 import { renderApp } from './dev/testing/renderApp';
 
@@ -47,4 +47,29 @@ it('resumes the session when a failed start-up is retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();
+});
+
+it('identifies crash reports by the user id', async () => {
+  const dependencies = createFakeDependencies();
+
+  await renderApp({ user, dependencies });
+  await screen.findByText(job.title);
+
+  expect(dependencies.crashReporter.setUserId).toHaveBeenLastCalledWith(user.id);
+});
+
+it('reports an error that a screen throws while rendering', async () => {
+  const expected = new Error('the map failed to render');
+  const dependencies = createFakeDependencies();
+  dependencies.PinMap = () => {
+    throw expected;
+  };
+  apiServer.respondWith('GET /jobs/{job_id}', buildJob({ ...job, lat: 41.31, lng: 19.45 }));
+  jest.spyOn(console, 'error').mockReturnValueOnce();
+  await renderApp({ user, dependencies });
+
+  await fireEventAsync.press(await screen.findByText(job.title));
+  await screen.findByText('Something went wrong');
+
+  expect(dependencies.crashReporter.reportError).toHaveBeenCalledWith(expected);
 });

@@ -106,3 +106,22 @@ describe('EXPO_PUBLIC_API_URL', () => {
     expect(createAppConfig).not.toThrow();
   });
 });
+
+describe('the Sentry plugin', () => {
+  const PLUGIN_NAME = '@sentry/react-native/expo';
+
+  beforeEach(() => {
+    Object.assign(process.env, { SENTRY_ORG: '', SENTRY_PROJECT: '' });
+  });
+
+  it('is absent without a Sentry project', () => {
+    expect(createAppConfig().plugins?.flat()).not.toContain(PLUGIN_NAME);
+  });
+
+  it('receives the configured project', () => {
+    Object.assign(process.env, { SENTRY_ORG: 'zanat', SENTRY_PROJECT: 'mobile' });
+
+    const expected = [PLUGIN_NAME, { organization: 'zanat', project: 'mobile' }];
+    expect(createAppConfig().plugins).toContainEqual(expected);
+  });
+});

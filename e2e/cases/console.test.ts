@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ReportTargetKind } from '../../mobile/src/api/schema';
+import type { Page } from '@playwright/test';
+
+import type { Job } from '../../mobile/src/api/schema';
 import {
   applyConsoleAction,
   createEmployer,
@@ -8,48 +10,50 @@ import {
   expect,
   openConsole,
   publishJob,
-  readData,
+  selectMenuAction,
+  startChatInApp,
+  submitReportForm,
   test,
-  type TestUser,
 } from '../harness';
 
-async function sendReport(user: TestUser, kind: ReportTargetKind, targetId: string): Promise<void> {
-  await user.api.POST('/reports', {
-    body: { id: randomUUID(), target_kind: kind, target_id: targetId, reason: 'scam' },
-  });
+/** Checks the titles in the feed, in search and on the company's page. */
+async function expectListedJobs(page: Page, jobs: [Job, ...Job[]]): Promise<void> {
+  const jobCards = page.getByRole('button').filter({ hasText: 'Paketues' });
+  const expected = jobs.map((job) => new RegExp(job.title));
+  await expect(jobCards).toHaveText(expected);
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('paketues');
+  await expect(jobCards).toHaveText(expected);
+
+  await jobCards.first().click();
+  await page.getByRole('button').filter({ hasText: jobs[0].company.name }).click();
+  await expect(jobCards).toHaveText(expected);
 }
 
-async function reportLastMessages(employer: TestUser): Promise<void> {
-  const params = { query: { role: 'employer' } } as const;
-  const inbox = await readData(employer.api.GET('/conversations', { params }));
-  for (const message of inbox.items.flatMap((conversation) => conversation.last_message ?? [])) {
-    await sendReport(employer, 'message', message.id);
-  }
-}
-
-test('a hidden job leaves the feed until it is restored', async ({
+test('a reported job that is hidden leaves every list until it is restored', async ({
   startServer,
   openApp,
   openPage,
 }) => {
   const server = await startServer();
   const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const otherJob = await publishJob(employer);
+  const otherJob = await publishJob(employer, { title: 'Paketues në Tiranë' });
   const job = await publishJob(employer, { title: 'Paketues në Gjermani' });
-  await sendReport(seeker, 'job', job.id);
+  const seekerPage = await openApp(seeker);
+  await seekerPage.getByText(job.title).click();
+  await selectMenuAction(seekerPage, 'Report this job');
+  await submitReportForm(seekerPage);
   const consolePage = await openConsole(openPage, server);
   await consolePage.getByRole('link', { name: job.title }).click();
 
   await applyConsoleAction(consolePage, 'Hide job', 'Scam');
 
-  const feedAfterHiding = await openApp(seeker);
-  await expect(feedAfterHiding.getByText(otherJob.title)).toBeVisible();
-  await expect(feedAfterHiding.getByText(job.title)).toBeHidden();
+  await expectListedJobs(await openApp(seeker), [otherJob]);
 
   await applyConsoleAction(consolePage, 'Restore job');
 
-  const feedAfterRestoring = await openApp(seeker);
-  await expect(feedAfterRestoring.getByText(job.title)).toBeVisible();
+  await expectListedJobs(await openApp(seeker), [job, otherJob]);
 });
 
 test('both sides see that a reported conversation is closed', async ({
@@ -61,13 +65,12 @@ test('both sides see that a reported conversation is closed', async ({
   const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
   const job = await publishJob(employer);
   const [seekerPage, employerPage] = await Promise.all([openApp(seeker), openApp(employer)]);
-  await seekerPage.goto(`/j/${job.id}`);
-  await seekerPage.getByRole('button', { name: 'Message' }).click();
-  await seekerPage.getByPlaceholder('Write a message').fill(text);
-  await seekerPage.getByRole('button', { name: 'Send', exact: true }).click();
+  await startChatInApp(seekerPage, job.id, text);
   await employerPage.getByText('Inbox', { exact: true }).click();
   await employerPage.getByText(text).last().click();
-  await reportLastMessages(employer);
+  await selectMenuAction(employerPage, 'Report a message');
+  await employerPage.getByRole('dialog').getByText(text).click();
+  await submitReportForm(employerPage);
   const consolePage = await openConsole(openPage, server);
   await consolePage.getByRole('link', { name: text }).click();
 
@@ -80,7 +83,10 @@ test('both sides see that a reported conversation is closed', async ({
 
 test('markup in a title appears as text', async ({ server, openPage }) => {
   const job = await publishJob(await createEmployer(server), { title: '<b>Barist</b> & kamarier' });
-  await sendReport(await createSeeker(server), 'job', job.id);
+  const seeker = await createSeeker(server);
+  await seeker.api.POST('/reports', {
+    body: { id: randomUUID(), target_kind: 'job', target_id: job.id, reason: 'scam' },
+  });
 
   const page = await openConsole(openPage, server);
 

@@ -1,12 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { createEmployer, createSeeker, expect, readData, test } from '../harness';
-
-async function openSetting(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
-}
+import { createEmployer, createSeeker, expect, openSetting, readData, test } from '../harness';
 
 test('the chosen language survives a restart', async ({ server, openApp }) => {
   const page = await openApp(await createSeeker(server));

@@ -159,3 +159,39 @@ describe('expiry', () => {
     expect(queryClient.getQueryData(['profile'])).toBeUndefined();
   });
 });
+
+describe('account deletion', () => {
+  const options = { shouldCloseOpenJobs: false };
+
+  it('erases the unsent items although another request gets 401 first', async () => {
+    const { apiServer, api, store, user, outbox } = await createSignedInFixture();
+    onlineManager.setOnline(false);
+    await outbox.enqueueItem('application', buildApplicationPayload());
+    apiServer.respondWithProblem('GET /me', 401, 'unauthenticated');
+    apiServer.handleRoute('DELETE /me', async () => {
+      await Promise.allSettled([api.GET('/me')]);
+    });
+
+    await store.getState().deleteAccount(options);
+
+    expect((await signInUser(store, user)).outbox.listItems()).toEqual([]);
+  });
+
+  it('erases the shared files', async () => {
+    const { apiServer, dependencies, store } = await createSignedInFixture();
+    apiServer.respondWith('DELETE /me');
+
+    await store.getState().deleteAccount(options);
+
+    expect(dependencies.shareSheet.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  it('keeps the session when the server refuses', async () => {
+    const { apiServer, store } = await createSignedInFixture();
+    apiServer.respondWithProblem('DELETE /me', 409, 'open_jobs_exist');
+
+    await expect(store.getState().deleteAccount(options)).rejects.toThrow('open_jobs_exist');
+
+    expect(store.getState().session).not.toBeNull();
+  });
+});

@@ -87,8 +87,8 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     await eraseSharedFiles(dependencies.shareSheet);
   }
 
-  // The server can close the socket before it responds. Holding the mutex across the request keeps
-  // that from expiring the session, which would abort the request and retain the unsent items.
+  // Another request can get 401 before this one's response arrives. Holding the mutex keeps that
+  // from expiring the session, which would abort the deletion and retain the unsent items.
   async function deleteAccount({ shouldCloseOpenJobs }: AccountDeletionOptions): Promise<void> {
     const query = { close_open_jobs: shouldCloseOpenJobs };
     await store.getState().services?.api.DELETE('/me', { params: { query } });

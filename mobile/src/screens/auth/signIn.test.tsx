@@ -196,4 +196,13 @@ describe('SignInCodeScreen', () => {
 
     expect(await screen.findByText(/new code in 45 s/)).toBeOnTheScreen();
   });
+
+  it('tells a suspended user how to appeal', async () => {
+    apiServer.respondWithProblem('POST /auth/verify', 403, 'account_suspended');
+    await renderScreen(SignInCodeScreen, { user: null, params: CODE_ROUTE.params });
+
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/suspended.*write to the address/);
+  });
 });
