@@ -75,9 +75,10 @@ function checkReleaseApiUrl(): void {
 
 /** The plugin uploads source maps during a native build, which fails without a Sentry project. */
 function listSentryPlugins(): Plugins {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
   return organization && project
-    ? [['@sentry/react-native/expo', { organization, project, url }]]
+    ? [['@sentry/react-native/expo', { organization, project, url: process.env.SENTRY_URL }]]
     : [];
 }
 
