@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { submitMessage } from './chat';
+
 /** Opens the "…" menu of the visible screen and selects the action named `name`. */
 export async function selectMenuAction(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'More options', exact: true }).click();
@@ -17,6 +19,5 @@ export async function submitReportForm(page: Page): Promise<void> {
 export async function startChatInApp(page: Page, jobId: string, text: string): Promise<void> {
   await page.goto(`/j/${jobId}`);
   await page.getByRole('button', { name: 'Message' }).click();
-  await page.getByPlaceholder('Write a message').fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await submitMessage(page, text);
 }

@@ -163,6 +163,61 @@ describe('receiving', () => {
   });
 });
 
+describe('safety', () => {
+  beforeEach(() => {
+    server.storeMissedMessages(2);
+  });
+
+  it('warns a seeker against paying in a chat that the employer started', async () => {
+    await renderChat();
+
+    expect(await screen.findByText('Never pay anyone to get a job.')).toBeOnTheScreen();
+  });
+
+  it('reports the message that is chosen from the header menu', async () => {
+    const { getCurrentRoute } = await renderChat();
+    await pressButton('More options');
+    await pressButton(/Report a message/);
+
+    await pressButton(/Message 1/);
+
+    const params = { kind: 'message', id: server.messages[0]?.id };
+    expect(getCurrentRoute()).toMatchObject({ name: 'Report', params });
+  });
+
+  it('reports the message that is long-pressed', async () => {
+    const { getCurrentRoute } = await renderChat();
+
+    fireEvent(await screen.findByText('Message 2'), 'longPress');
+    await pressButton(/Report this message/);
+
+    const params = { kind: 'message', id: server.messages[1]?.id };
+    expect(getCurrentRoute()).toMatchObject({ name: 'Report', params });
+  });
+
+  it('offers no block for a deleted account', async () => {
+    server.conversation.counterpart.is_deleted = true;
+    await renderChat();
+
+    await pressButton('More options');
+    await screen.findByText('Report a message');
+
+    expect(screen.queryByText('Block this company')).toBeNull();
+  });
+
+  it('restores the composer after an unblock', async () => {
+    server.conversation.state = 'blocked_by_caller';
+    server.api.handleRoute('DELETE /me/blocks/{user_id}', () => {
+      server.conversation.state = 'open';
+    });
+    await renderChat();
+
+    await pressButton('Unblock Hotel Vala');
+
+    expect(await screen.findByLabelText(INPUT_LABEL)).toBeOnTheScreen();
+  });
+});
+
 describe('inbox', () => {
   it('adds a new conversation in bold without a pull', async () => {
     await renderScreen(InboxScreen, { user: server.user });
