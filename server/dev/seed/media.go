@@ -14,74 +14,101 @@ import (
 	"zanat/server/internal/media"
 )
 
-// createGalleries gives photos to one employer in each trade: the one whose job in it is newest.
-func (s *seeder) createGalleries(ctx context.Context) {
+// gallery is a set of photos that jobs of one employer share.
+type gallery struct {
+	jobs         []seededJob
+	artworkNames []string
+	keys         []string
+}
+
+// createMedia uploads everything concurrently, since encoding is the slowest part of the seed.
+func (s *seeder) createMedia(ctx context.Context, settings config.Media) {
 	s.setAge(0)
-	for tradeID, jobs := range lo.GroupBy(s.jobs, func(job seededJob) int { return job.TradeID }) {
-		employer := slices.MinFunc(jobs, func(left, right seededJob) int { return left.ageHours - right.ageHours }).employer
-		keys := s.uploadArtwork(ctx, employer, testmedia.ListArtworkNames(tradeID)...)
-		for _, job := range jobs {
-			if job.employer.userID == employer.userID {
-				s.attachMedia(ctx, job, keys)
-				// The employer's next job gets another cover.
-				keys = slices.Concat(keys[1:], keys[:1])
-			}
-		}
-	}
-}
-
-func (s *seeder) createTestCompanyMedia(ctx context.Context, settings config.Media) {
 	receptionJob := s.jobsByTitle[receptionJobTitle]
-	employer := receptionJob.employer
-	keys := s.uploadArtwork(ctx, employer, "hotel-1", "hotel-2", "hotel-3", "restaurant-1")
+	reception := &gallery{
+		jobs:         []seededJob{receptionJob},
+		artworkNames: []string{"hotel-1", "hotel-2", "hotel-3", "restaurant-1"},
+	}
+	kitchen := &gallery{jobs: []seededJob{s.jobsByTitle[kitchenJobTitle]}, artworkNames: []string{"restaurant-2"}}
+	galleries := append(listTradeGalleries(s.jobs), reception, kitchen)
+
+	var uploads errgroup.Group
+	for _, gallery := range galleries {
+		uploads.Go(func() error { return gallery.uploadPhotos(ctx) })
+	}
+	var videoKey string
 	if media.CheckVideoTools(settings) == nil {
-		keys = append(keys, s.uploadVideo(ctx, employer, "hotel-2", settings.FFmpegPath))
-	}
-	s.attachMedia(ctx, receptionJob, keys)
-	s.attachMedia(ctx, s.jobsByTitle[kitchenJobTitle], s.uploadArtwork(ctx, employer, "restaurant-2"))
-
-	var company api.CompanyInput
-	s.call(ctx, employer, "GET /me/company", nil, &company)
-	company.CoverKey = &keys[1]
-	s.call(ctx, employer, "PUT /me/company", company, nil)
-}
-
-func (s *seeder) attachMedia(ctx context.Context, job seededJob, keys []string) {
-	job.input.MediaKeys = keys
-	s.call(ctx, job.employer, fmt.Sprintf("PUT /jobs/%s", job.ID), job.input, nil)
-}
-
-func (s *seeder) uploadArtwork(ctx context.Context, owner account, names ...string) []string {
-	keys := make([]string, len(names))
-	if s.err != nil {
-		return keys
-	}
-	var group errgroup.Group
-	for index, name := range names {
-		group.Go(func() error {
-			artwork, err := testmedia.DecodeArtwork(name)
-			if err != nil {
-				return err
-			}
-			keys[index], err = owner.client.UploadMedia(ctx, api.MediaKindPhoto, testmedia.EncodeJPEG(artwork))
+		uploads.Go(func() (err error) {
+			videoKey, err = uploadVideo(ctx, receptionJob.employer, settings.FFmpegPath)
 			return err
 		})
 	}
-	s.err = group.Wait()
-	return keys
+	if s.err = uploads.Wait(); s.err != nil {
+		return
+	}
+
+	if videoKey != "" {
+		reception.keys = append(reception.keys, videoKey)
+	}
+	for _, gallery := range galleries {
+		s.attachGallery(ctx, gallery)
+	}
+	s.setCompanyCover(ctx, receptionJob.employer, reception.keys[1])
 }
 
-// uploadVideo uploads a 42 s pan across the artwork with artworkName.
-func (s *seeder) uploadVideo(ctx context.Context, owner account, artworkName, ffmpegPath string) (key string) {
-	if s.err != nil {
-		return ""
+// listTradeGalleries selects one employer in each trade: the one whose job in it is newest.
+func listTradeGalleries(allJobs []seededJob) []*gallery {
+	var galleries []*gallery
+	for tradeID, jobs := range lo.GroupBy(allJobs, func(job seededJob) int { return job.TradeID }) {
+		newestJob := slices.MinFunc(jobs, func(left, right seededJob) int { return left.ageHours - right.ageHours })
+		galleries = append(galleries, &gallery{
+			jobs:         lo.Filter(jobs, func(job seededJob, _ int) bool { return job.EmployerID == newestJob.EmployerID }),
+			artworkNames: testmedia.ListArtworkNames(tradeID),
+		})
 	}
-	var video []byte
-	video, s.err = testmedia.EncodeVideo(ctx, ffmpegPath,
-		"-framerate", "10", "-i", testmedia.GetArtworkPath(artworkName),
-		"-vf", "scale=854:480,loop=-1:1,setpts=N/10/TB,crop=640:360:'107+107*sin(t/3)'", "-frames:v", "420", "-preset", "ultrafast")
-	if s.err == nil {
-		key, s.err = owner.client.UploadMedia(ctx, api.MediaKindVideo, video)
+	return galleries
+}
+
+func (g *gallery) uploadPhotos(ctx context.Context) error {
+	for _, name := range g.artworkNames {
+		artwork, err := testmedia.DecodeArtwork(name)
+		if err != nil {
+			return err
+		}
+		key, err := g.jobs[0].employer.client.UploadMedia(ctx, api.MediaKindPhoto, testmedia.EncodeJPEG(artwork))
+		if err != nil {
+			return err
+		}
+		g.keys = append(g.keys, key)
 	}
-	return key
+	return nil
+}
+
+// uploadVideo uploads a 42 s pan across the hotel's pool.
+func uploadVideo(ctx context.Context, owner account, ffmpegPath string) (string, error) {
+	const panFilter = "scale=854:480,loop=-1:1,setpts=N/10/TB,crop=640:360:'107+107*sin(t/3)'"
+	video, err := testmedia.EncodeVideo(ctx, ffmpegPath,
+		"-framerate", "10", "-i", testmedia.GetArtworkPath("hotel-2"),
+		"-vf", panFilter, "-frames:v", "420", "-preset", "ultrafast")
+	if err != nil {
+		return "", err
+	}
+	return owner.client.UploadMedia(ctx, api.MediaKindVideo, video)
+}
+
+func (s *seeder) attachGallery(ctx context.Context, gallery *gallery) {
+	keys := gallery.keys
+	for _, job := range gallery.jobs {
+		job.input.MediaKeys = keys
+		s.call(ctx, job.employer, fmt.Sprintf("PUT /jobs/%s", job.ID), job.input, nil)
+		// The employer's next job gets another cover.
+		keys = slices.Concat(keys[1:], keys[:1])
+	}
+}
+
+func (s *seeder) setCompanyCover(ctx context.Context, employer account, key string) {
+	var company api.CompanyInput
+	s.call(ctx, employer, "GET /me/company", nil, &company)
+	company.CoverKey = &key
+	s.call(ctx, employer, "PUT /me/company", company, nil)
 }

@@ -65,8 +65,7 @@ func Run(ctx context.Context, settings config.Server) error {
 
 	steps := []func(context.Context){
 		s.createCompanies,
-		s.createGalleries,
-		func(ctx context.Context) { s.createTestCompanyMedia(ctx, settings.Media) },
+		func(ctx context.Context) { s.createMedia(ctx, settings.Media) },
 		s.createSeekers,
 		s.createApplications,
 		s.createConversations,

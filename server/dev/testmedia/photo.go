@@ -42,8 +42,8 @@ func AddExif(photo []byte) []byte {
 // BuildJPEGWithDeclaredSize returns a small photo whose header claims the given dimensions.
 func BuildJPEGWithDeclaredSize(widthPx, heightPx uint16) []byte {
 	photo := BuildJPEG(16, 16)
-	frameHeader := photo[bytes.Index(photo, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], heightPx)
-	binary.BigEndian.PutUint16(frameHeader[7:], widthPx)
+	_, frameHeader, _ := bytes.Cut(photo, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[3:], heightPx)
+	binary.BigEndian.PutUint16(frameHeader[5:], widthPx)
 	return photo
 }

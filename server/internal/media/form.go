@@ -32,7 +32,7 @@ func readUploadForm(reader *multipart.Reader, filePath string) (uploadForm, erro
 	for !form.exceedsSizeLimit() {
 		part, err := reader.NextPart()
 		// A wrapped io.EOF means that the body ended before its closing boundary.
-		if err == io.EOF {
+		if errors.Is(err, io.EOF) && errors.Unwrap(err) == nil {
 			break
 		}
 		if err == nil {

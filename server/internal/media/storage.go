@@ -100,7 +100,12 @@ func (s *Service) writeObject(ctx context.Context, objectName, sourcePath string
 	}
 	defer source.Close()
 	// The S3 driver buffers one part in memory for each concurrent request.
-	return s.bucket.Upload(ctx, objectName, source, &blob.WriterOptions{ContentType: getContentType(objectName), MaxConcurrency: 1})
+	return s.bucket.Upload(
+		ctx,
+		objectName,
+		source,
+		&blob.WriterOptions{ContentType: getContentType(objectName), MaxConcurrency: 1},
+	)
 }
 
 func (s *Service) deleteFiles(ctx context.Context, key string) error {

@@ -70,7 +70,10 @@ func (s *Service) getOrCreateUpload(ctx context.Context, form uploadForm, direct
 func (s *Service) checkDailyLimit(ctx context.Context) error {
 	now := s.clock.Now()
 	dayStart, dayEnd := clock.GetDayBounds(now)
-	uploadCount, err := s.database.CountUploadsSince(ctx, db.CountUploadsSinceParams{OwnerID: session.GetUserID(ctx), Since: dayStart})
+	uploadCount, err := s.database.CountUploadsSince(
+		ctx,
+		db.CountUploadsSinceParams{OwnerID: session.GetUserID(ctx), Since: dayStart},
+	)
 	if err != nil {
 		return err
 	}
