@@ -77,7 +77,7 @@ export function MediaTile({
         style={[styles.tile, state.status === 'failed' && styles.failedTile]}
       >
         <UploadPreview mediaKey={mediaKey} state={state} />
-        {isCover && (
+        {isCover && state.status !== 'failed' && (
           <View style={styles.coverBadge}>
             <Text variant="tabLabel" numberOfLines={1} allowFontScaling={false}>
               {t('media.coverBadge')}

@@ -28,7 +28,7 @@ export const media = {
     too_many_videos: 'A job can have one video. Remove it to add another.',
   },
   cvPhoto: { add: 'Add a photo', change: 'Change photo', hint: 'Optional' },
-  logo: { add: 'Add a logo', change: 'Change logo', hint: 'Shown on every job you post' },
+  logo: { add: 'Add a logo', change: 'Change logo', hint: 'Optional' },
   companyCover: {
     add: 'Add a cover photo',
     change: 'Change cover photo',

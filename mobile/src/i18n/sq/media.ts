@@ -31,7 +31,7 @@ export const media: typeof en = {
     too_many_videos: 'Një punë mund të ketë vetëm një video. Hiqe për të shtuar një tjetër.',
   },
   cvPhoto: { add: 'Shto një foto', change: 'Ndrysho foton', hint: 'Jo e detyrueshme' },
-  logo: { add: 'Shto logon', change: 'Ndrysho logon', hint: 'Shfaqet në çdo punë që publikon' },
+  logo: { add: 'Shto logon', change: 'Ndrysho logon', hint: 'Jo e detyrueshme' },
   companyCover: {
     add: 'Shto foton e ballinës',
     change: 'Ndrysho foton e ballinës',
