@@ -27,6 +27,7 @@ func listPayloadVariants() []api.NotificationPayload {
 			MessagePreview: new("Përshëndetje!"),
 			Stage:          new(api.StageShortlisted),
 			Count:          new(1),
+			Interview:      &api.InterviewNotice{Event: api.InterviewEventInvited},
 		})
 	}
 	return payloads
