@@ -81,7 +81,12 @@ func lockVisibleJob(ctx context.Context, queries *db.Queries, jobID uuid.UUID, n
 }
 
 func sendInvitation(
-	ctx context.Context, queries *db.Queries, lockedJob db.LockJobRow, row db.Application, input api.InterviewInput, now time.Time,
+	ctx context.Context,
+	queries *db.Queries,
+	lockedJob db.LockJobRow,
+	row db.Application,
+	input api.InterviewInput,
+	now time.Time,
 ) error {
 	supersededCount, err := queries.SupersedeInterview(ctx, row.ID)
 	if err != nil {

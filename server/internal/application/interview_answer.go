@@ -65,7 +65,12 @@ func checkIsAnswerable(interview db.Interview, now time.Time) error {
 }
 
 func notifyEmployer(
-	ctx context.Context, queries *db.Queries, lockedJob db.LockJobRow, row db.Application, notice api.InterviewNotice, now time.Time,
+	ctx context.Context,
+	queries *db.Queries,
+	lockedJob db.LockJobRow,
+	row db.Application,
+	notice api.InterviewNotice,
+	now time.Time,
 ) error {
 	seekerName, err := queries.GetSeekerName(ctx, row.SeekerID)
 	if err != nil {

@@ -151,7 +151,8 @@ func TestRefusedInvitationKeepsStage(t *testing.T) {
 	fixture := servertest.StartWithApplication(t)
 	fixture.Seeker.SendBlock(t, fixture.Employer.ID).RequireSuccess(t)
 
-	fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day)).RequireProblem(t, api.ErrorCodeUserBlocked)
+	fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day)).
+		RequireProblem(t, api.ErrorCodeUserBlocked)
 
 	require.Equal(t, api.StageApplied, fixture.Employer.GetApplication(t, fixture.Application.ID).Stage)
 }
@@ -166,7 +167,8 @@ func TestContactRestrictionRefusesInvitationAndAnswer(t *testing.T) {
 			restrictContact(t, fixture)
 
 			fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day)).RequireProblem(t, expectedCode)
-			fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed).RequireProblem(t, expectedCode)
+			fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed).
+				RequireProblem(t, expectedCode)
 		})
 	}
 }

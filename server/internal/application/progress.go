@@ -56,7 +56,10 @@ func (s *Service) WithdrawApplication(
 		if err := queries.WithdrawApplication(ctx, db.WithdrawApplicationParams{ID: row.ID, Now: now}); err != nil {
 			return err
 		}
-		err = queries.CancelUpcomingInterviews(ctx, db.CancelUpcomingInterviewsParams{ApplicationIDs: []uuid.UUID{row.ID}, Now: now})
+		err = queries.CancelUpcomingInterviews(
+			ctx,
+			db.CancelUpcomingInterviewsParams{ApplicationIDs: []uuid.UUID{row.ID}, Now: now},
+		)
 		if err != nil {
 			return err
 		}

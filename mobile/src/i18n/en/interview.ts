@@ -8,7 +8,7 @@ export const interview = {
     unanswered: 'Not answered',
     confirmed: 'Confirmed',
     declined: 'Declined',
-    superseded: 'Replaced by a new invitation',
+    superseded: 'Rescheduled',
     cancelled: 'Cancelled',
   },
   answer: {

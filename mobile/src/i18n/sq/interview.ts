@@ -10,7 +10,7 @@ export const interview: typeof en = {
     unanswered: 'Pa përgjigje',
     confirmed: 'Konfirmuar',
     declined: 'Nuk u pranua',
-    superseded: 'Zëvendësuar me një ftesë të re',
+    superseded: 'Zëvendësuar',
     cancelled: 'Anuluar',
   },
   answer: {

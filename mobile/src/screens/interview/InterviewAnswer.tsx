@@ -41,7 +41,7 @@ export function InterviewAnswer({ interview }: { interview: Interview }): React.
               isSubmitting={isPending && pendingAnswer === answer}
               isDisabled={isPending && pendingAnswer !== answer}
               onPress={() => void sendAnswer(answer)}
-              style={styles.button}
+              style={styles[answer]}
             />
           ))}
         </View>
@@ -52,5 +52,7 @@ export function InterviewAnswer({ interview }: { interview: Interview }): React.
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  declined: { flexGrow: 1 },
+  // Its label is shorter, so it takes more of the free space.
+  confirmed: { flexGrow: 2 },
 });

@@ -141,6 +141,7 @@ describe('a cached invitation in the chat', () => {
     server.storeMissedMessages(1);
     storeInvitation(server, 'pending');
     await renderScreen(ChatScreen, { params: server.address, user: server.user });
+    await screen.findByLabelText('Write a message');
     await screen.findByText('Confirm');
     return server;
   }
@@ -155,7 +156,7 @@ describe('a cached invitation in the chat', () => {
   }
 
   it.each([
-    ['superseded', 'Replaced by a new invitation'],
+    ['superseded', 'Rescheduled'],
     ['cancelled', 'Cancelled'],
   ] as const)('says that it is %s', async (status, expected) => {
     const server = await renderChat();

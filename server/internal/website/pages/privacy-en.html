@@ -25,6 +25,11 @@
           application keeps a copy of the CV and your note. Until you delete the account.</dd>
       </div>
       <div>
+        <dt>Interviews</dt>
+        <dd>The time and location of an invitation, and the answer to it. The location is erased when the employer
+          deletes the account; the rest stays in the record of the application.</dd>
+      </div>
+      <div>
         <dt>Company and jobs</dt>
         <dd>Their text, map points, photos and videos. Until you delete the account. We remove the location and
           other metadata from every file, and delete a file that nothing uses once it is 7 days old.</dd>

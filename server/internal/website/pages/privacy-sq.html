@@ -26,6 +26,11 @@
           kërkon. Çdo aplikim mban një kopje të CV-së dhe shënimin tënd. Derisa të fshish llogarinë.</dd>
       </div>
       <div>
+        <dt>Intervistat</dt>
+        <dd>Orën dhe vendin e ftesës, si dhe përgjigjen. Vendi fshihet kur punëdhënësi fshin llogarinë; pjesa tjetër
+          mbetet në historikun e aplikimit.</dd>
+      </div>
+      <div>
         <dt>Biznesi dhe punët</dt>
         <dd>Tekstin, pikat në hartë, fotot dhe videot. Derisa të fshish llogarinë. Nga çdo skedar heqim vendndodhjen
           dhe të dhënat e tjera shoqëruese. Një skedar që nuk përdoret askund fshihet pasi mbush 7 ditë.</dd>
