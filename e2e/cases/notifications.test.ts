@@ -33,6 +33,7 @@ test('acceptance check 9: a move to interview updates My applications and notifi
   await employerPage.getByText('Elira Hoxha').click();
   await employerPage.getByRole('button', { name: 'Change stage' }).click();
   await employerPage.getByRole('button', { name: 'Move to interview' }).click();
+  await employerPage.getByRole('button', { name: 'Move without a time' }).click();
 
   await expect(applicationCard).toContainText('Interview');
   await expect(getNotification(seekerPage, 'You’ve got an interview')).toBeVisible();

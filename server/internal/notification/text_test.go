@@ -19,6 +19,10 @@ func listPayloadVariants() []api.NotificationPayload {
 		{Kind: api.NotificationKindStageChange, Stage: new(api.StageInterview)},
 		{Kind: api.NotificationKindStageChange, Stage: new(api.StageHired)},
 		{Kind: api.NotificationKindStageChange, Stage: new(api.StageRejected)},
+		{Kind: api.NotificationKindInterview, Interview: &api.InterviewNotice{Event: api.InterviewEventRescheduled}},
+		{Kind: api.NotificationKindInterview, Interview: &api.InterviewNotice{Event: api.InterviewEventConfirmed}},
+		{Kind: api.NotificationKindInterview, Interview: &api.InterviewNotice{Event: api.InterviewEventDeclined}},
+		{Kind: api.NotificationKindInterview, Interview: &api.InterviewNotice{Event: api.InterviewEventReminder}},
 	}
 	for _, kind := range servertest.LoadContract().Components.Schemas["NotificationKind"].Value.Enum {
 		payloads = append(payloads, api.NotificationPayload{

@@ -12,6 +12,7 @@ import {
 import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { Application, Interview, InterviewStatus } from '../../api/schema';
+import { getChatHeading } from '../../lib/chat';
 import { getLocalIsoDate, parseLocalDateTime } from '../../lib/timeZone';
 import { ChatScreen } from '../chat/ChatScreen';
 import { ReceivedApplicationsScreen } from '../employer/ReceivedApplicationsScreen';
@@ -140,8 +141,8 @@ describe('a cached invitation in the chat', () => {
     const server = new FakeChatServer();
     server.storeMissedMessages(1);
     storeInvitation(server, 'pending');
-    await renderScreen(ChatScreen, { params: server.address, user: server.user });
-    await screen.findByLabelText('Write a message');
+    const params = { ...server.address, heading: getChatHeading(server.conversation) };
+    await renderScreen(ChatScreen, { params, user: server.user });
     await screen.findByText('Confirm');
     return server;
   }
