@@ -51,6 +51,10 @@ func (s *seeder) createTestSeekerApplications(ctx context.Context) {
 	s.createApplication(ctx, seeker, s.jobsByTitle["Bariste, turni i parë"], api.StageShortlisted, 30)
 	s.createApplication(ctx, seeker, s.jobsByTitle["Operatore në italisht"], api.StageRejected, 250)
 
+	// This view gives the two desired trades equal weight, so the feed alternates between them.
+	s.setAge(1)
+	s.call(ctx, seeker.account, fmt.Sprintf("POST /jobs/%s/views", s.jobsByTitle["Recepsionist nate"].ID), nil, nil)
+
 	shopJob := s.jobsByTitle["Shitëse"]
 	applicationID := s.createApplication(ctx, seeker, shopJob, api.StageApplied, 70)
 	s.setAge(24)
