@@ -25,7 +25,7 @@ export const applicants: typeof en = {
     hired: 'Ende nuk ke punësuar askënd',
     rejected: 'Nuk ke refuzuar askënd',
     withdrawn: 'Askush nuk është tërhequr',
-    noApplicants: 'Ende nuk ka kandidatë',
+    noApplicants: 'Ende asnjë kandidat',
     noApplicantsMessage: 'Do të shfaqen këtu sapo të aplikojnë.',
     showStatus: 'Shko te “{{status}}”',
   },
@@ -43,12 +43,13 @@ export const applicants: typeof en = {
   },
   confirmation: {
     hired: {
-      title: 'Punëso {{subject}}?',
+      title: 'Konfirmo punësimin: {{subject}}',
       message: 'Njoftimi dërgohet menjëherë. Puna mbyllet kur plotësohet vendi i fundit.',
     },
     rejected: {
-      title: 'Refuzo {{subject}}?',
-      message: 'Dërgojmë një njoftim, që askush të mos mbetet në pritje. Ky veprim nuk zhbëhet.',
+      title: 'Konfirmo refuzimin: {{subject}}',
+      message:
+        'Dërgojmë një njoftim, që askush të mos mbetet në pritje. Ky veprim nuk kthehet mbrapsht.',
     },
   },
 };

@@ -14,7 +14,7 @@ export const application: typeof en = {
   sentCv: 'CV-ja që dërgove',
   statusMessage: {
     applied: 'Aplikimi yt është te punëdhënësi.',
-    shortlisted: 'Je në listën e ngushtë. Hapi tjetër mund të jetë intervista.',
+    shortlisted: 'Punëdhënësi të përzgjodhi. Hapi tjetër mund të jetë intervista.',
     interview: 'Punëdhënësi dëshiron të të takojë.',
     hired: 'Urime, puna është e jotja!',
     rejected: 'Këtë herë nuk eci. Punë të reja shtohen çdo ditë.',
@@ -32,9 +32,9 @@ export const application: typeof en = {
   },
   withdraw: {
     action: 'Tërhiq aplikimin',
-    title: 'Do ta tërheqësh aplikimin?',
+    title: 'Të tërhiqet aplikimi?',
     message:
-      '{{company}} nuk do ta shohë më CV-në tënde dhe nuk mund të aplikosh sërish për këtë punë.',
+      '{{company}} nuk do ta shohë më CV-në tënde dhe nuk mund të aplikosh përsëri për këtë punë.',
     confirm: 'Tërhiqe',
     cancel: 'Mbaje',
     done: 'Aplikimi u tërhoq',

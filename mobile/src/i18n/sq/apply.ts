@@ -8,7 +8,7 @@ export const apply: typeof en = {
   notePlaceholder: 'Trego pse të përshtatet puna dhe kur mund të fillosh.',
   submit: 'Dërgo aplikimin',
   sentTitle: 'Aplikimi u dërgua',
-  sentMessage: '{{company}} e mori CV-në tënde. Te Punët e mia sheh kur e hap ose të përgjigjet.',
+  sentMessage: '{{company}} e mori CV-në tënde. Ecurinë e aplikimit e ndjek te “Punët e mia”.',
   waitingMessage: 'Aplikimi është ruajtur në këtë telefon. Do ta dërgojmë sapo të jetë e mundur.',
   existingTitle: 'Ke aplikuar tashmë',
   existingMessage: 'Për çdo punë aplikon vetëm një herë. Kjo është gjendja e aplikimit tënd.',

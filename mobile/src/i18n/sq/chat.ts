@@ -7,11 +7,11 @@ export const chat: typeof en = {
     unreadCount: '{{count}} pa lexuar',
     ownPreview: 'Ti: {{text}}',
     loadFailed: 'Nuk i ngarkuam dot mesazhet',
-    emptyTitle: 'Ende pa mesazhe',
+    emptyTitle: 'Ende asnjë mesazh',
     empty: {
       seeker: {
         message: 'Hap një punë dhe pyete punëdhënësin për çfarë të duhet.',
-        action: 'Gjej punë',
+        action: 'Shiko punët',
       },
       employer: {
         message: 'Shkruaji një kandidati ose përgjigju këtu pyetjeve për punët e tua.',

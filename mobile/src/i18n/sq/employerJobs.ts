@@ -43,8 +43,8 @@ export const employerJobs: typeof en = {
     discrimination: 'Diskriminon kandidatët.',
     harassment: 'Përmban ngacmim.',
     wrong_pay: 'Paga e shënuar nuk është paga e vërtetë.',
-    already_filled: 'Vendi i punës është zënë tashmë.',
-    other: 'Shkel rregullat e Zanat.',
+    already_filled: 'Vendi i punës është plotësuar.',
+    other: 'Shkel kushtet e përdorimit.',
   },
   queued: {
     notPublished: 'Nuk u publikua',

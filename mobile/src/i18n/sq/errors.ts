@@ -1,7 +1,7 @@
 import type { errors as en } from '../en/errors';
 
 export const errors: typeof en = {
-  account_suspended: 'Kjo llogari është pezulluar për shkelje të rregullave të Zanat.',
+  account_suspended: 'Kjo llogari është pezulluar për shkelje të kushteve të përdorimit.',
   alert_limit_reached: 'Mund të kesh deri në 20 njoftime. Fshi një për të shtuar një tjetër.',
   application_withdrawn: 'Ky aplikim është tërhequr.',
   body_too_large: 'Përmbajtja është tepër e madhe për t’u dërguar.',

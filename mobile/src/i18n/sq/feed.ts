@@ -6,6 +6,6 @@ export const feed: typeof en = {
   loadFailed: 'Nuk i ngarkuam dot punët',
   emptyTitle: 'Ende asnjë punë e përshtatshme — zgjero filtrat.',
   emptyMessage: 'Punë të reja shtohen çdo ditë. Të lajmërojmë kur të dalë një për ty.',
-  showAllTrades: 'Shfaq të gjitha zanatet',
+  showAllTrades: 'Shiko të gjitha zanatet',
   refresh: 'Rifresko',
 };

@@ -3,7 +3,7 @@ import type { jobForm as en } from '../en/jobForm';
 export const jobForm: typeof en = {
   newTitle: 'Publiko një punë',
   editTitle: 'Ndrysho punën',
-  preview: 'Shiko',
+  preview: 'Shiko si del',
   previewTitle: 'Si e shohin kandidatët',
   saveDraft: 'Ruaj draftin',
   publish: 'Publiko',
@@ -51,7 +51,7 @@ export const jobForm: typeof en = {
   savedOffline: 'U ruajt në telefon. Do ta dërgojmë sapo të kthehet lidhja.',
   published: {
     title: 'Puna u publikua',
-    message: 'Kandidatët mund të aplikojnë për 30 ditë. Do t’i gjesh te Punët e tua.',
+    message: 'Kandidatët mund të aplikojnë për 30 ditë. Do t’i gjesh te “Punët e tua”.',
     waitingMessage: 'Puna u ruajt në telefon. Do ta publikojmë sapo të kthehet lidhja.',
     goToJobs: 'Shko te punët e tua',
     viewJob: 'Shiko punën',

@@ -12,6 +12,6 @@ export const myJobs: typeof en = {
   saved: {
     loadFailed: 'Nuk i ngarkuam dot punët e ruajtura',
     emptyTitle: 'Ende asnjë punë e ruajtur',
-    emptyMessage: 'Prek faqeshënuesin te një punë që ta ruash për më vonë.',
+    emptyMessage: 'Ruaj punët që të pëlqejnë dhe do t’i gjesh këtu.',
   },
 };

@@ -13,7 +13,7 @@ export const notifications: typeof en = {
     new_jobs: { title: 'Punë të reja', description: 'Punë që përputhen me kërkimet e ruajtura' },
     applications: {
       title: 'Aplikime',
-      description: 'Ndryshime statusi, kandidatë të rinj dhe punë që mbyllen',
+      description: 'Ndryshime faze, kandidatë të rinj dhe punë që mbyllen',
     },
     messages: { title: 'Mesazhe', description: 'Nga punëdhënësit dhe kandidatët' },
   },

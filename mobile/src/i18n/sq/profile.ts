@@ -2,12 +2,12 @@ import type { profile as en } from '../en/profile';
 
 export const profile: typeof en = {
   title: 'Profili',
-  saved: 'CV-ja u ruajt.',
+  saved: 'CV-ja u ruajt',
   exportPdf: 'CV në PDF',
   exportFailed: 'Nuk e krijuam dot PDF-në. Provo përsëri.',
   empty: {
     title: 'Krijo CV-në një herë, apliko kudo',
-    message: 'Për të filluar mjaftojnë emri dhe qyteti. Të merr vetëm një minutë.',
+    message: 'Për të filluar mjaftojnë emri dhe qyteti. Zgjat vetëm një minutë.',
     action: 'Krijo CV-në',
   },
   setup: {
@@ -31,7 +31,7 @@ export const profile: typeof en = {
   preferences: {
     title: 'Puna që kërkoj',
     edit: 'Ndrysho punën që kërkoj',
-    empty: 'Zgjidh fushat dhe pagën, që punët e përshtatshme të dalin të parat.',
+    empty: 'Zgjidh zanatet dhe pagën, që punët e përshtatshme të dalin të parat.',
     trades: 'Çfarë pune kërkon?',
     moreTrades: '+{{hiddenCount}} të tjera',
     types: 'Lloji i punës',
@@ -53,7 +53,7 @@ export const profile: typeof en = {
     endBeforeStart: 'Mbarimi nuk mund të jetë para fillimit.',
     isCurrent: 'Punoj ende këtu',
     delete: 'Fshi këtë përvojë',
-    deleteQuestion: 'Do ta fshish këtë përvojë?',
+    deleteQuestion: 'Të fshihet kjo përvojë?',
     deleteMessage: 'Ajo mbetet në aplikimet që ke dërguar më parë.',
   },
   monthPicker: {

@@ -2,7 +2,7 @@ import type { search as en } from '../en/search';
 
 export const search: typeof en = {
   title: 'Kërko',
-  field: 'Profesion ose biznes',
+  field: 'Punë ose biznes',
   recent: 'Kërkimet e fundit',
   clearRecent: 'Pastro kërkimet e fundit',
   browseTrades: 'Kërko sipas zanatit',

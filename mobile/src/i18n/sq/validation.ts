@@ -15,7 +15,7 @@ export const validation: typeof en = {
   pay: {
     empty: 'Shkruaj një shumë.',
     foreignCurrency: 'Shkruaje shumën në lekë.',
-    oldLek: 'Shkruaje shumën në lekë të reja.',
+    oldLek: 'Shkruaje shumën në lekë të rinj.',
     negative: 'Shuma nuk mund të jetë negative.',
     range: 'Shkruaj vetëm një shumë këtu.',
     notANumber: 'Shkruaje shumën me shifra, si 60\u00A0000.',
