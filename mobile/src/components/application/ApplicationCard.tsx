@@ -7,7 +7,7 @@ import type { Application, Interview } from '../../api/schema';
 import { isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { formatDay, formatRelativeTime } from '../../lib/dateFormat';
 import { getDisplayedStatus } from '../../lib/interview';
-import { capitalizeText, joinDetails } from '../../lib/text';
+import { capitalizeText } from '../../lib/text';
 import { countCalendarDays } from '../../lib/timeZone';
 import { SPACING } from '../../theme';
 import { InterviewRow } from '../interview/InterviewRow';
@@ -40,7 +40,8 @@ export function ApplicationCard({
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <JobSummary
           job={job}
-          subtitle={joinDetails([job.company.name, age])}
+          companyName={job.company.name}
+          details={age}
           trailing={<ApplicationStatusBadge status={status} />}
         />
         <StageBar application={application} />

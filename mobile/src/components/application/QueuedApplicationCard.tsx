@@ -24,7 +24,7 @@ export function QueuedApplicationCard({
   if (!item.refusal) {
     return (
       <Card>
-        <JobSummary job={job} subtitle={job.company.name} />
+        <JobSummary job={job} companyName={job.company.name} />
         <IconText
           icon="time-outline"
           variant="label"
@@ -38,7 +38,7 @@ export function QueuedApplicationCard({
     <Card>
       <JobSummary
         job={job}
-        subtitle={job.company.name}
+        companyName={job.company.name}
         trailing={<Badge tone="danger" label={t('application.notSent')} />}
       />
       <IconText

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Experience } from '../../api/schema';
 import { formatExperiencePeriod } from '../../lib/cvFormat';
-import { joinDetails } from '../../lib/text';
+import { capitalizeText } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { IconTile, Text } from '../ui';
 
@@ -21,8 +21,9 @@ export function ExperienceRow({ experience, trailing }: ExperienceRowProps): Rea
       <IconTile icon="briefcase-outline" />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{experience.title}</Text>
+        {experience.employer ? <Text variant="caption">{experience.employer}</Text> : null}
         <Text variant="caption" color="textMuted">
-          {joinDetails([experience.employer, formatExperiencePeriod(experience, t)])}
+          {capitalizeText(formatExperiencePeriod(experience, t))}
         </Text>
       </View>
       {trailing}

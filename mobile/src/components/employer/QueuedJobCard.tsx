@@ -37,7 +37,7 @@ export function QueuedJobCard({
         state: 'draft',
         cover_key: getCoverKey(input.media_keys),
       }}
-      subtitle={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
+      details={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
     />
   );
 

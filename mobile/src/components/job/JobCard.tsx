@@ -6,12 +6,12 @@ import type { JobCard as JobCardData, MatchReason } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
 import { useLocale } from '../../hooks/useLocale';
 import { formatJobAge, formatJobLocation } from '../../lib/jobFormat';
-import { joinDetails } from '../../lib/text';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
 import { CompanyLogo } from '../media/Avatars';
 import { Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
+import { CompanyLine } from './CompanyLine';
 import { JobCover } from './JobCover';
 import { JobPay } from './JobPay';
 import { SaveJobButton } from './SaveJobButton';
@@ -54,9 +54,7 @@ export const JobCard = memo(function JobCard({
               <Text variant="heading" numberOfLines={2}>
                 {job.title}
               </Text>
-              <Text variant="caption" color="textMuted" numberOfLines={2}>
-                {joinDetails([job.company.name, formatJobLocation(job, locale, t)])}
-              </Text>
+              <CompanyLine name={job.company.name} details={formatJobLocation(job, locale, t)} />
             </View>
           </View>
           <View style={styles.payRow}>

@@ -15,6 +15,7 @@ import { joinDetails } from '../../lib/text';
 import { RADIUS, SPACING } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
 import { Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
+import { CompanyLine } from './CompanyLine';
 import type { JobItemProps } from './JobCard';
 import { JobThumbnail } from './JobCover';
 import { SaveJobButton } from './SaveJobButton';
@@ -50,9 +51,10 @@ export const JobRow = memo(function JobRow({
           >
             {getJobTitle(job, t)}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails([!isCompanyHidden && job.company.name, formatJobLocation(job, locale, t)])}
-          </Text>
+          <CompanyLine
+            name={isCompanyHidden ? '' : job.company.name}
+            details={formatJobLocation(job, locale, t)}
+          />
           {job.state !== 'hidden' && (
             <>
               <Text variant="bodyStrong" color={color}>

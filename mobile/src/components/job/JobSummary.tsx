@@ -6,9 +6,9 @@ import type { JobCard } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
 import { getCityName } from '../../lib/cities';
 import { getJobTitle } from '../../lib/jobFormat';
-import { joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { Text } from '../ui';
+import { CompanyLine } from './CompanyLine';
 import { JobThumbnail, type JobCoverFields } from './JobCover';
 
 const THUMBNAIL_SIZE = 48;
@@ -17,13 +17,20 @@ const MIN_TITLE_WIDTH = 140;
 
 interface JobSummaryProps {
   job: JobCoverFields & Pick<JobCard, 'title'>;
-  subtitle: string;
+  companyName?: string;
+  /** Follows `companyName` on the line under the title. */
+  details?: string;
   /** A badge or a chevron. */
   trailing?: ReactNode;
 }
 
 /** A thumbnail, title and subtitle that identify a job inside another card or screen. */
-export function JobSummary({ job, subtitle, trailing }: JobSummaryProps): React.JSX.Element {
+export function JobSummary({
+  job,
+  companyName = '',
+  details = '',
+  trailing,
+}: JobSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -33,9 +40,7 @@ export function JobSummary({ job, subtitle, trailing }: JobSummaryProps): React.
           <Text variant="bodyStrong" numberOfLines={2}>
             {getJobTitle(job, t)}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          <CompanyLine name={companyName} details={details} />
         </View>
         {trailing}
       </View>
@@ -50,8 +55,10 @@ interface JobWithCompanyProps {
 
 /** A JobSummary whose subtitle is the company and the city. */
 export function JobWithCompany({ job, trailing }: JobWithCompanyProps): React.JSX.Element {
-  const subtitle = joinDetails([job.company.name, getCityName(job.city_id, useLocale())]);
-  return <JobSummary job={job} subtitle={subtitle} trailing={trailing} />;
+  const cityName = getCityName(job.city_id, useLocale());
+  return (
+    <JobSummary job={job} companyName={job.company.name} details={cityName} trailing={trailing} />
+  );
 }
 
 const styles = StyleSheet.create({

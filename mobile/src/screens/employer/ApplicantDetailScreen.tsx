@@ -80,7 +80,7 @@ function ApplicantDetail({ application }: { application: Application }): React.J
         <Card onPress={() => openJob(application.job)}>
           <JobSummary
             job={application.job}
-            subtitle={t('applicants.applied', {
+            details={t('applicants.applied', {
               time: formatRelativeTime(application.created_at, t),
             })}
             trailing={<ApplicationStatusBadge status={application.status} />}
