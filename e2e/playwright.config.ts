@@ -1,12 +1,19 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './harness/chromium';
+import type { VariantOptions } from './screenshots/support/fixtures';
+import { VARIANTS } from './screenshots/support/variants';
 
-export default defineConfig({
+export default defineConfig<object, VariantOptions>({
   globalSetup: './harness/globalSetup.ts',
   projects: [
     { name: 'cases', testDir: './cases' },
-    { name: 'screenshots', testDir: './screenshots', use: { deviceScaleFactor: 2 } },
+    ...VARIANTS.map((variant) => ({
+      name: `screenshots-${variant.name}`,
+      testDir: './screenshots',
+      timeout: 300_000,
+      use: { variant, deviceScaleFactor: 2 },
+    })),
   ],
   fullyParallel: true,
   workers: 2,

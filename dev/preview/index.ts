@@ -4,6 +4,7 @@ import { location } from '@zanat/mobile/src/native/location';
 import { createSqlExecutor } from '@zanat/mobile/src/native/sqlite';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { getApiUrl } from './apiUrl';
 import { installAppearance } from './standIns/appearance';
@@ -36,6 +37,8 @@ const dependencies: Dependencies = {
   sharePdf,
 };
 
+// As on a phone, a tab that is not selected is detached, so its controls cannot take the focus.
+enableScreens();
 installAppearance();
 installSystemSettings();
 installTextInputState();

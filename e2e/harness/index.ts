@@ -11,7 +11,6 @@ export * from './media';
 export * from './notifications';
 export * from './referenceIds';
 export * from './safety';
-export { saveScreenshot } from './screenshot';
 export type { ServerProcess } from './serverProcess';
 export * from './settings';
 export * from './signIn';

@@ -1,0 +1,82 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+
+import { expect, test as baseTest, type TestUser } from '../../harness';
+import { createContextOptions, observeAppErrors } from '../../harness/app';
+import { startServerProcess } from '../../harness/serverProcess';
+import { Network } from './Network';
+import { Tour } from './Tour';
+import { createTranslator, type Translator } from './translations';
+import { VARIANTS, type Variant } from './variants';
+
+interface TestFixtures {
+  /** The app's translations in the variant's language. */
+  t: Translator;
+  /** Creates a blank page for `user`. The test fails if it throws or logs a warning or an error. */
+  startTour: (user?: TestUser, options?: BrowserContextOptions) => Promise<Tour>;
+}
+
+export interface VariantOptions {
+  variant: Variant;
+}
+
+/** Context options for a device in the centre of Tirana that has the location permission. */
+export const IN_TIRANA: BrowserContextOptions = {
+  geolocation: { latitude: 41.328, longitude: 19.819 },
+  permissions: ['geolocation'],
+};
+
+async function setSafeAreaInsets(page: Page, insets: Variant['safeAreaInsets']): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+export const test = baseTest.extend<TestFixtures, VariantOptions>({
+  variant: [VARIANTS[0], { option: true, scope: 'worker' }],
+
+  server: [
+    async ({}, use) => {
+      const server = await startServerProcess({ isSeeded: true });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  t: ({ variant }, use) => use(createTranslator(variant.locale)),
+
+  startTour: async ({ browser, server, variant, t }, use) => {
+    const { locale, colorScheme, viewport } = variant;
+    const pages: Page[] = [];
+    const logEntries: string[] = [];
+
+    await use(async (user, options) => {
+      const context = await browser.newContext({
+        ...createContextOptions(server, user),
+        locale,
+        colorScheme,
+        viewport,
+        reducedMotion: 'reduce',
+        ...options,
+      });
+      observeAppErrors(context, (text) => logEntries.push(text));
+      context.on('console', (message) => {
+        if (message.type() === 'warning' && message.args().length > 0) {
+          logEntries.push(message.text());
+        }
+      });
+
+      const page = await context.newPage();
+      pages.push(page);
+      await setSafeAreaInsets(page, variant.safeAreaInsets);
+      const network = new Network(page, variant.hasLongestText);
+      await network.interceptRequests(server.apiUrl);
+      return new Tour(page, network, variant, t);
+    });
+
+    for (const page of pages) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().close();
+    }
+    expect(logEntries, 'warnings and errors that the app threw or logged').toEqual([]);
+  },
+});

@@ -1,0 +1,28 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const STABLE_FRAME_COUNT = 6;
+
+/** Resolves once the document has stayed unchanged for several animation frames. */
+export async function waitForStableDocument(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    let remainingCount = frameCount;
+    const observer = new MutationObserver(() => (remainingCount = frameCount));
+    observer.observe(document, { subtree: true, childList: true, attributes: true });
+    while (remainingCount > 0) {
+      remainingCount -= 1;
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
+}
+
+/** Returns one line for each element with a serious or critical axe finding. */
+export async function listAccessibilityFindings(page: Page): Promise<string[]> {
+  // The legacy mode runs in the page itself. The default opens a second page for each analysis.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}

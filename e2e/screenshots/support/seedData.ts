@@ -1,0 +1,18 @@
+import { readData, SEEDED_PHONES, signInUser, type ServerProcess } from '../../harness';
+
+/** The employer test login's company and jobs. */
+export const HOTEL_NAME = 'Hotel Vala';
+export const JOB_TITLES = {
+  withGallery: 'Recepsionist/e për sezonin',
+  draft: 'Barist për pishinën',
+};
+
+export async function findSeededJobId(server: ServerProcess, title: string): Promise<string> {
+  const employer = await signInUser(server, SEEDED_PHONES.employer);
+  const { items } = await readData(employer.api.GET('/me/jobs'));
+  const job = items.find((item) => item.title === title);
+  if (!job) {
+    throw new Error(`the employer test login has no job with the title "${title}"`);
+  }
+  return job.id;
+}

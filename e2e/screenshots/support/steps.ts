@@ -1,0 +1,44 @@
+import type { Job } from '../../../mobile/src/api/schema';
+import {
+  CITY_IDS,
+  createEmployer,
+  generatePhoneNumber,
+  getSmsCode,
+  publishJob,
+  TRADE_IDS,
+  type ServerProcess,
+  type TestEmployer,
+} from '../../harness';
+import type { Tour } from './Tour';
+import type { Translator } from './translations';
+
+export async function requestCode(tour: Tour, t: Translator, phone: string): Promise<void> {
+  await tour.fillField(t('auth.phone.label'), phone);
+  await tour.tapButton(t('auth.phone.sendCode'));
+  await tour.waitForText(t('auth.code.title'));
+}
+
+export async function signInWithNewNumber(
+  tour: Tour,
+  t: Translator,
+  server: ServerProcess,
+): Promise<void> {
+  const phone = generatePhoneNumber();
+  await requestCode(tour, t, phone);
+  await tour.fillField(t('auth.code.label'), await getSmsCode(server, phone));
+  await tour.waitForText(t('auth.role.title'));
+}
+
+/** Publishes a job that a tour may change. Its trade and city keep it low in the seeded feed. */
+export async function publishTourJob(
+  server: ServerProcess,
+  title: string,
+): Promise<{ employer: TestEmployer; job: Job }> {
+  const employer = await createEmployer(server, {
+    name: 'Posta Rozafa',
+    trade_id: TRADE_IDS.driver,
+    city_id: CITY_IDS.shkoder,
+    about: 'Shpërndajmë pako në gjithë veriun e vendit.',
+  });
+  return { employer, job: await publishJob(employer, { title }) };
+}
