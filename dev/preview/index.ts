@@ -7,6 +7,7 @@ import { createElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import { getApiUrl } from './apiUrl';
+import { installAccessibilityInfo } from './standIns/accessibilityInfo';
 import { installAppearance } from './standIns/appearance';
 import { crashReporter } from './standIns/crashReporter';
 import { DateTimePicker } from './standIns/DateTimePicker';
@@ -39,6 +40,7 @@ const dependencies: Dependencies = {
 
 // As on a phone, a tab that is not selected is detached, so its controls cannot take the focus.
 enableScreens();
+installAccessibilityInfo();
 installAppearance();
 installSystemSettings();
 installTextInputState();

@@ -6,7 +6,7 @@ import { isAwaitingDecision } from '../../lib/stageChanges';
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
 import { MessageApplicantButton } from '../chat/MessageButtons';
 import { ApplicantInterviewRow } from '../interview/ApplicantInterview';
-import { Card, Icon, Skeleton, Text, Touchable } from '../ui';
+import { Card, Chevron, Icon, Skeleton, Text, Touchable } from '../ui';
 import { ApplicantSummary } from './ApplicantSummary';
 import { StageButtons, type StageControlProps } from './StageButtons';
 
@@ -33,10 +33,7 @@ export function ApplicantCard({
             {application.job.title}
           </Text>
         )}
-        <ApplicantSummary
-          application={application}
-          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-        />
+        <ApplicantSummary application={application} trailing={<Chevron />} />
       </Touchable>
       {isAwaitingDecision(application) && (
         <View style={styles.buttons}>

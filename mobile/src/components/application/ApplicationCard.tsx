@@ -12,7 +12,7 @@ import { countCalendarDays } from '../../lib/timeZone';
 import { SPACING } from '../../theme';
 import { InterviewRow } from '../interview/InterviewRow';
 import { JobSummary } from '../job/JobSummary';
-import { Card, Icon, IconText, Touchable } from '../ui';
+import { Card, Chevron, IconText, Touchable } from '../ui';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
 import { StageBar } from './StageBar';
 
@@ -49,7 +49,7 @@ export function ApplicationCard({
           <InterviewRow
             interview={interview}
             isStatusShown={!isAwaitingAnswer}
-            trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+            trailing={<Chevron />}
           />
         )}
         {status === 'applied' && application.viewed_at !== undefined && (

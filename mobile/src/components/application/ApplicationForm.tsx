@@ -9,9 +9,9 @@ import type { OutboxItem } from '../../outbox/types';
 import { CvCard } from '../cv/CvCard';
 import { JobWithCompany } from '../job/JobSummary';
 import {
-  Banner,
   Button,
   ConfirmationSheet,
+  ErrorBanner,
   Field,
   FormScreen,
   FormTextField,
@@ -54,9 +54,7 @@ export function ApplicationForm({
       footer={
         <>
           {queuedItem?.refusal && (
-            <Banner
-              tone="danger"
-              icon="alert-circle"
+            <ErrorBanner
               title={t('application.notSent')}
               message={t(`errors.${queuedItem.refusal.code}`)}
             />

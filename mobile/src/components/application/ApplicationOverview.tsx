@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Application } from '../../api/schema';
 import { isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { JobWithCompany } from '../job/JobSummary';
-import { Banner, Card, Icon, Text } from '../ui';
+import { Banner, Card, Chevron, Text } from '../ui';
 import { TONE_BY_STATUS } from './ApplicationStatusBadge';
 import { StageBar } from './StageBar';
 
@@ -24,10 +24,7 @@ export function ApplicationOverview({
   return (
     <>
       <Card onPress={onJobPress}>
-        <JobWithCompany
-          job={job}
-          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-        />
+        <JobWithCompany job={job} trailing={<Chevron />} />
       </Card>
       {isPendingOnClosedJob(application) && (
         <Banner

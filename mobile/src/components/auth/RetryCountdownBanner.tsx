@@ -1,5 +1,6 @@
 import { Trans, useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCountdown } from '../../lib/dateFormat';
 import type { IconName } from '../../theme';
 import { Banner, Text } from '../ui';
@@ -16,6 +17,7 @@ export function RetryCountdownBanner({
   remainingSeconds,
 }: RetryCountdownBannerProps): React.JSX.Element {
   const { t } = useTranslation();
+  useAnnouncement(cause);
 
   return (
     <Banner

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenLegalPage } from '../../hooks/usePublicPages';
 import { Banner } from '../ui';
 
 export function SuspensionBanner(): React.JSX.Element {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
+  useAnnouncement(t('errors.account_suspended'));
 
   return (
     <Banner

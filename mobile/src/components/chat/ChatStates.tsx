@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStylesHook, useColors } from '../../hooks/useColors';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStylesHook } from '../../hooks/useColors';
 import { RADIUS, SPACING } from '../../theme';
-import { Icon, Skeleton, Text, TextLink } from '../ui';
+import { Icon, Skeleton, Spinner, Text, TextLink } from '../ui';
 
 export function OfflineBar(): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(t('chat.noConnection'));
   return (
     <View accessible role="status" style={styles.offlineBar}>
       <Icon name="cloud-offline" size={16} color="warning" />
@@ -41,7 +43,6 @@ export function OlderMessagesStatus({
   onRetry,
 }: OlderMessagesStatusProps): React.JSX.Element {
   const { t } = useTranslation();
-  const colors = useColors();
   const styles = useStyles();
   return (
     <View style={styles.olderMessages}>
@@ -53,7 +54,7 @@ export function OlderMessagesStatus({
           <TextLink label={t('common.retry')} onPress={onRetry} />
         </>
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />
+        <Spinner />
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { listJobTypeOptions } from '../../lib/jobOptions';
 import type { ProfileDetails, ProfileFormValues } from '../../lib/profileForm';
 import { listTradeOptions } from '../../lib/trades';
-import { Chip, ChipGroup, CityField, Field, FormTextField, MultiSelectChips } from '../ui';
+import { Chip, ChipField, CityField, FormTextField, MultiSelectChips } from '../ui';
 
 const COLLAPSED_TRADE_COUNT = 5;
 
@@ -69,42 +69,36 @@ export function DesiredTradesField({
   const [isCollapsed, setIsCollapsed] = useState(isInitiallyCollapsed);
   const options = listTradeOptions(useLocale());
   const hiddenCount = options.length - COLLAPSED_TRADE_COUNT;
-  const label = t('profile.preferences.trades');
 
   return (
-    <Field label={label}>
-      <ChipGroup label={label}>
-        <MultiSelectChips
-          options={isCollapsed ? options.slice(0, COLLAPSED_TRADE_COUNT) : options}
-          values={field.value}
-          onChange={field.onChange}
+    <ChipField label={t('profile.preferences.trades')}>
+      <MultiSelectChips
+        options={isCollapsed ? options.slice(0, COLLAPSED_TRADE_COUNT) : options}
+        values={field.value}
+        onChange={field.onChange}
+      />
+      {isCollapsed && (
+        <Chip
+          label={t('profile.preferences.moreTrades', { hiddenCount })}
+          onPress={() => setIsCollapsed(false)}
         />
-        {isCollapsed && (
-          <Chip
-            label={t('profile.preferences.moreTrades', { hiddenCount })}
-            onPress={() => setIsCollapsed(false)}
-          />
-        )}
-      </ChipGroup>
-    </Field>
+      )}
+    </ChipField>
   );
 }
 
 export function DesiredTypesField({ control }: ProfileFieldProps): React.JSX.Element {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'desired_types' });
-  const label = t('profile.preferences.types');
 
   return (
-    <Field label={label}>
-      <ChipGroup label={label}>
-        <MultiSelectChips
-          options={listJobTypeOptions(t)}
-          values={field.value}
-          onChange={field.onChange}
-        />
-      </ChipGroup>
-    </Field>
+    <ChipField label={t('profile.preferences.types')}>
+      <MultiSelectChips
+        options={listJobTypeOptions(t)}
+        values={field.value}
+        onChange={field.onChange}
+      />
+    </ChipField>
   );
 }
 

@@ -13,7 +13,7 @@ import {
 import { joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { CompanyLogo } from '../media/Avatars';
-import { Badge, BadgeGroup, Card, Icon, IconText, Section, Text } from '../ui';
+import { Badge, BadgeGroup, Card, Chevron, IconText, Section, Text } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
 import { JobPay } from './JobPay';
 
@@ -95,7 +95,7 @@ function CompanyLink({ company, onPress }: CompanyLinkProps): React.JSX.Element 
           </Text>
         )}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {onPress && <Chevron />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { HEIGHT, SPACING } from '../../theme';
 import { IconButton, Text } from '../ui';
 
@@ -19,6 +20,12 @@ export function OpeningsStepper({
   onChange,
 }: OpeningsStepperProps): React.JSX.Element {
   const { t } = useTranslation();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    announceMessage(String(nextValue));
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.row}>
       <Text style={styles.label}>{label}</Text>
@@ -27,9 +34,9 @@ export function OpeningsStepper({
         variant="secondary"
         label={t('jobForm.decreaseOpenings')}
         isDisabled={value <= 1}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text aria-live="polite" variant="heading" isCentered style={styles.value}>
+      <Text variant="heading" isCentered style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -37,7 +44,7 @@ export function OpeningsStepper({
         variant="secondary"
         label={t('jobForm.increaseOpenings')}
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { listBenefitOptions } from '../../lib/jobOptions';
 import { formatInteger } from '../../lib/numberFormat';
 import { parsePay } from '../../lib/pay';
 import { SPACING } from '../../theme';
-import { ChipGroup, Field, MultiSelectChips, SwitchRow, Text, TextField } from '../ui';
+import { ChipField, Field, MultiSelectChips, SwitchRow, Text, TextField } from '../ui';
 
 /** The pay rules span several fields, so a change to one revalidates both amounts. */
 const PAY_RULES = { deps: ['payMin', 'payMax'] satisfies (keyof JobFormValues)[] };
@@ -41,15 +41,9 @@ export function PaySection(): React.JSX.Element {
         control={control}
         name="benefits"
         render={({ field: { value, onChange } }) => (
-          <Field label={t('jobForm.benefits')}>
-            <ChipGroup label={t('jobForm.benefits')}>
-              <MultiSelectChips
-                options={listBenefitOptions(t)}
-                values={value}
-                onChange={onChange}
-              />
-            </ChipGroup>
-          </Field>
+          <ChipField label={t('jobForm.benefits')}>
+            <MultiSelectChips options={listBenefitOptions(t)} values={value} onChange={onChange} />
+          </ChipField>
         )}
       />
     </>

@@ -7,7 +7,7 @@ import type { JobFormValues } from '../../lib/jobFormValues';
 import { listJobTypeOptions } from '../../lib/jobOptions';
 import { suggestTradeId } from '../../lib/tradeSuggestion';
 import { SPACING } from '../../theme';
-import { ChipGroup, CityField, Field, SingleSelectChips, TextField, TradeField } from '../ui';
+import { ChipField, CityField, SingleSelectChips, TextField, TradeField } from '../ui';
 
 /** The title, trade, city and type. */
 export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): React.JSX.Element {
@@ -69,15 +69,9 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
         control={control}
         name="type"
         render={({ field: { value, onChange } }) => (
-          <Field label={t('jobForm.type')}>
-            <ChipGroup role="radiogroup" label={t('jobForm.type')}>
-              <SingleSelectChips
-                options={listJobTypeOptions(t)}
-                value={value}
-                onChange={onChange}
-              />
-            </ChipGroup>
-          </Field>
+          <ChipField role="radiogroup" label={t('jobForm.type')}>
+            <SingleSelectChips options={listJobTypeOptions(t)} value={value} onChange={onChange} />
+          </ChipField>
         )}
       />
     </>

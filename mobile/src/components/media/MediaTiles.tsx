@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStylesHook, useColors } from '../../hooks/useColors';
+import { createStylesHook } from '../../hooks/useColors';
 import type { UploadState } from '../../outbox/MediaUploader';
 import { RADIUS, SPACING } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Spinner, Text, Touchable } from '../ui';
 import { UploadPreview } from './UploadPreview';
 
 /** Lays tiles out four to a row. */
@@ -21,7 +21,6 @@ interface AddMediaTileProps {
 export function AddMediaTile({ isBusy, onPress }: AddMediaTileProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { accent } = useColors();
   return (
     <View style={styles.cell}>
       <Touchable
@@ -31,11 +30,7 @@ export function AddMediaTile({ isBusy, onPress }: AddMediaTileProps): React.JSX.
         onPress={onPress}
         style={[styles.tile, styles.addTile]}
       >
-        {isBusy ? (
-          <ActivityIndicator color={accent} />
-        ) : (
-          <Icon name="camera" size={26} color="accent" />
-        )}
+        {isBusy ? <Spinner color="accent" /> : <Icon name="camera" size={26} color="accent" />}
       </Touchable>
     </View>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStylesHook, useColors } from '../../hooks/useColors';
+import { createStylesHook } from '../../hooks/useColors';
 import { RADIUS, SPACING } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Spinner, Text, Touchable } from '../ui';
 
 const FRAME_HEIGHT = 68;
 
@@ -29,7 +29,6 @@ export function PhotoButton({
   preview,
 }: PhotoButtonProps): React.JSX.Element {
   const styles = useStyles();
-  const { accent } = useColors();
   const content = preview ?? <Icon name="camera" size={26} color="accent" />;
 
   return (
@@ -42,7 +41,7 @@ export function PhotoButton({
       style={styles.row}
     >
       <View style={[styles.frame, styles[shape]]}>
-        {isBusy ? <ActivityIndicator color={accent} /> : content}
+        {isBusy ? <Spinner color="accent" /> : content}
       </View>
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="accent">

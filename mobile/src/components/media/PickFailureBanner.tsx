@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PickFailure } from '../../hooks/useMediaPicker';
-import { Banner } from '../ui';
+import { Banner, ErrorBanner } from '../ui';
 
 interface PickFailureBannerProps {
   failure: PickFailure;
@@ -17,16 +18,28 @@ export function PickFailureBanner({
 
   if (failure === 'camera_denied' || failure === 'library_denied') {
     return (
-      <Banner
-        tone="warning"
-        icon="lock-closed"
-        message={t(`media.failures.${failure}`)}
-        action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
-        onDismiss={onDismiss}
-      />
+      <PermissionDeniedBanner message={t(`media.failures.${failure}`)} onDismiss={onDismiss} />
     );
   }
   const isVideoLimit = failure === 'video_too_long' || failure === 'video_too_large';
   const message = t(isVideoLimit ? `errors.${failure}` : `media.failures.${failure}`);
-  return <Banner tone="danger" icon="alert-circle" message={message} onDismiss={onDismiss} />;
+  return <ErrorBanner message={message} onDismiss={onDismiss} />;
+}
+
+interface PermissionDeniedBannerProps {
+  message: string;
+  onDismiss: () => void;
+}
+
+function PermissionDeniedBanner(props: PermissionDeniedBannerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  useAnnouncement(props.message);
+  return (
+    <Banner
+      {...props}
+      tone="warning"
+      icon="lock-closed"
+      action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+    />
+  );
 }

@@ -2,10 +2,10 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useMediaSource } from '../../hooks/useMediaSource';
-import { OVERLAY_COLORS } from '../../theme';
+import { Spinner } from '../ui';
 import { ViewerError } from './ViewerError';
 
 interface VideoPlayerProps {
@@ -45,18 +45,11 @@ function PlaybackAttempt({
   return (
     <>
       <VideoView player={player} fullscreenOptions={{ enable: false }} style={styles.video} />
-      {status === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={OVERLAY_COLORS.foreground}
-          style={styles.spinner}
-        />
-      )}
+      {status === 'loading' && <Spinner color="overlay" style={StyleSheet.absoluteFill} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
-  spinner: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

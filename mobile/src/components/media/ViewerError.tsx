@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme';
 import { Button, Icon, Text } from '../ui';
 import { CenteredOverlay } from './Overlays';
@@ -13,6 +14,7 @@ interface ViewerErrorProps {
 /** Covers a page of the full-screen viewer that failed to load. */
 export function ViewerError({ title, onRetry }: ViewerErrorProps): React.JSX.Element {
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <CenteredOverlay backdrop="opaque">
       <Icon name="cloud-offline-outline" size={44} color="overlay" />

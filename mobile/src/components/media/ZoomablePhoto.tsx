@@ -2,10 +2,10 @@ import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMediaSource } from '../../hooks/useMediaSource';
-import { OVERLAY_COLORS } from '../../theme';
+import { Spinner } from '../ui';
 import { CenteredOverlay } from './Overlays';
 import { ViewerError } from './ViewerError';
 
@@ -27,12 +27,13 @@ export function ZoomablePhoto({ mediaKey, isPrivate }: ZoomablePhotoProps): Reac
     <View style={styles.page}>
       {status === 'loading' && (
         <CenteredOverlay>
-          <ActivityIndicator aria-label={t('common.loading')} color={OVERLAY_COLORS.foreground} />
+          <Spinner color="overlay" />
         </CenteredOverlay>
       )}
       <Zoomable isDoubleTapEnabled>
         <Image
           source={source}
+          accessible
           accessibilityLabel={t('media.workplacePhoto')}
           contentFit="contain"
           allowDownscaling={false}

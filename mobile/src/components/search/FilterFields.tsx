@@ -9,6 +9,7 @@ import { listBenefitOptions, listJobTypeOptions } from '../../lib/jobOptions';
 import { getTradeName } from '../../lib/trades';
 import {
   Chip,
+  ChipField,
   ChipGroup,
   Field,
   FormTextField,
@@ -48,26 +49,18 @@ export function FilterFields({ control }: FilterFieldsProps): React.JSX.Element 
         control={control}
         name="types"
         render={({ field: { value, onChange } }) => (
-          <Field label={t('search.filters.types')}>
-            <ChipGroup label={t('search.filters.types')}>
-              <MultiSelectChips
-                options={listJobTypeOptions(t)}
-                values={value}
-                onChange={onChange}
-              />
-            </ChipGroup>
-          </Field>
+          <ChipField label={t('search.filters.types')}>
+            <MultiSelectChips options={listJobTypeOptions(t)} values={value} onChange={onChange} />
+          </ChipField>
         )}
       />
       <Controller
         control={control}
         name="benefits"
         render={({ field: { value, onChange } }) => (
-          <Field label={t('search.filters.benefits')}>
-            <ChipGroup label={t('search.filters.benefits')}>
-              <MultiSelectChips options={benefitOptions} values={value} onChange={onChange} />
-            </ChipGroup>
-          </Field>
+          <ChipField label={t('search.filters.benefits')}>
+            <MultiSelectChips options={benefitOptions} values={value} onChange={onChange} />
+          </ChipField>
         )}
       />
       <Controller

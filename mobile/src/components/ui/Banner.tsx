@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { RADIUS, SPACING, type IconName, type ToneName } from '../../theme';
 import type { Action } from './Button';
@@ -60,6 +61,16 @@ export function Banner({
       )}
     </View>
   );
+}
+
+interface ErrorBannerProps extends Omit<BannerProps, 'tone' | 'icon'> {
+  message: string | undefined;
+}
+
+/** The failure of the user's last action. Screen readers announce it. */
+export function ErrorBanner(props: ErrorBannerProps): React.JSX.Element {
+  useAnnouncement(props.message);
+  return <Banner {...props} tone="danger" icon="alert-circle" />;
 }
 
 const styles = StyleSheet.create({

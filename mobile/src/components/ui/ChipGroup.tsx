@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
 import { Chip, CHIP_TOUCH_PADDING } from './Chip';
+import { Field } from './Field';
 import { toggleValue, type Option, type OptionValue } from './options';
 
 interface ChipContainerProps {
@@ -22,6 +23,15 @@ export function ChipGroup({
     <View role={role} aria-label={label} style={styles.group}>
       {children}
     </View>
+  );
+}
+
+/** A ChipGroup under its visible label. */
+export function ChipField(props: ChipContainerProps & { label: string }): React.JSX.Element {
+  return (
+    <Field label={props.label}>
+      <ChipGroup {...props} />
+    </Field>
   );
 }
 

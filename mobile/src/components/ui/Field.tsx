@@ -1,6 +1,7 @@
 import { createContext, use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -88,8 +89,9 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): React.JSX.Element {
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="caption" color="danger" style={styles.fill}>
         {message}

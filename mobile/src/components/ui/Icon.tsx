@@ -15,6 +15,11 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): React.JSX.
   return <Ionicons aria-hidden name={name} size={size} color={getForegroundColor(colors, color)} />;
 }
 
+/** Marks a row or card that opens another screen. */
+export function Chevron(): React.JSX.Element {
+  return <Icon name="chevron-forward" size={18} color="textMuted" />;
+}
+
 function isIconName(name: string): name is IconName {
   return name in Ionicons.glyphMap;
 }

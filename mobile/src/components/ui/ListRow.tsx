@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HEIGHT, SPACING, type IconName, type ToneName } from '../../theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { ICON_TILE_SIZE, IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function ListRow({
   tone = 'accent',
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
+  trailing = onPress && <Chevron />,
 }: ListRowProps): React.JSX.Element {
   const content = (
     <>

@@ -9,21 +9,17 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Page, PaginatedQuery } from '../../data/pagination';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useColors } from '../../hooks/useColors';
-import { SPACING } from '../../theme';
+import { HEIGHT, SPACING } from '../../theme';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import { SkeletonGroup } from './Skeleton';
+import { Spinner } from './Spinner';
 import { StaleDataBanner } from './StaleDataBanner';
 import { Text } from './Text';
 
@@ -68,6 +64,7 @@ export function PaginatedList<Item extends { id: string }>({
 }: PaginatedListProps<Item>): React.JSX.Element {
   const colors = useColors();
   const navigation = useNavigation();
+  const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
   // Separate from the query's state, so that a background refetch shows no spinner.
@@ -131,6 +128,8 @@ export function PaginatedList<Item extends { id: string }>({
           tintColor={colors.textMuted}
           colors={[colors.accent]}
           progressBackgroundColor={colors.surface}
+          // A list with a cover starts under the status bar.
+          progressViewOffset={cover ? topInset : 0}
         />
       }
       onEndReached={() => void loadNextPage()}
@@ -165,7 +164,6 @@ function ListSkeleton({ children }: { children: ReactNode }): React.JSX.Element 
 
 function ListFooter({ query }: { query: PaginatedQuery<unknown> }): React.JSX.Element | null {
   const { t } = useTranslation();
-  const colors = useColors();
 
   if (!query.hasNextPage) {
     return null;
@@ -183,14 +181,7 @@ function ListFooter({ query }: { query: PaginatedQuery<unknown> }): React.JSX.El
       </View>
     );
   }
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      animating={query.isFetching}
-      color={colors.textMuted}
-      style={styles.footer}
-    />
-  );
+  return <View style={styles.footer}>{query.isFetching && <Spinner />}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -200,6 +191,7 @@ const styles = StyleSheet.create({
   footer: {
     alignItems: 'center',
     gap: SPACING.sm,
+    minHeight: HEIGHT.control,
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.sm,
   },

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { RADIUS, SPACING, type IconName, type ToneName } from '../../theme';
 import { Button, type Action } from './Button';
@@ -32,10 +33,7 @@ export function ResultScreen({
   children,
 }: ResultScreenProps): React.JSX.Element {
   const toneColors = useColors().tones[tone];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Screen>

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { hideToast, useToastStore, type ToastTone } from '../../stores/toastStore';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
@@ -30,7 +31,7 @@ export function ToastHost(): React.JSX.Element {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -68,7 +68,10 @@ describe('ToastHost', () => {
 
     act(() => showToast('Job saved'));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Job saved');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Job saved',
+      { queue: true },
+    );
   });
 });
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/ApiError';
 import { RetryCountdownBanner } from '../../components/auth/RetryCountdownBanner';
-import { Banner, Button, TextField } from '../../components/ui';
+import { Button, ErrorBanner, TextField } from '../../components/ui';
 import { useRequestSignInCode } from '../../data/auth';
 import { useCountdown } from '../../hooks/useCountdown';
 import { getErrorMessage } from '../../lib/errorMessage';
@@ -60,9 +60,7 @@ export function PhoneForm(): React.JSX.Element {
           remainingSeconds={waitSeconds}
         />
       )}
-      {hasFailed && (
-        <Banner tone="danger" icon="alert-circle" message={getErrorMessage(requestCode.error, t)} />
-      )}
+      {hasFailed && <ErrorBanner message={getErrorMessage(requestCode.error, t)} />}
       <Button
         label={hasFailed ? t('common.retry') : t('auth.phone.sendCode')}
         isSubmitting={requestCode.isPending}

@@ -37,11 +37,7 @@ export function RoleChoiceScreen(): React.JSX.Element {
         </View>
       </ScrollView>
       <ScreenFooter>
-        <Button
-          label={t('common.continue')}
-
-          onPress={confirmRole}
-        />
+        <Button label={t('common.continue')} onPress={confirmRole} />
       </ScreenFooter>
     </Screen>
   );

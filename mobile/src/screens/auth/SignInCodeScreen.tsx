@@ -1,15 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { getErrorCode } from '../../api/ApiError';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { RetryCountdownBanner } from '../../components/auth/RetryCountdownBanner';
 import { SuspensionBanner } from '../../components/auth/SuspensionBanner';
-import { Banner, FieldError, Screen, StackHeader, Text, TextLink } from '../../components/ui';
+import {
+  ErrorBanner,
+  FieldError,
+  Screen,
+  Spinner,
+  StackHeader,
+  Text,
+  TextLink,
+} from '../../components/ui';
 import { useVerifySignInCode } from '../../data/auth';
-import { useColors } from '../../hooks/useColors';
 import { useCountdown } from '../../hooks/useCountdown';
 import { getErrorMessage } from '../../lib/errorMessage';
 import { formatPhoneNumber } from '../../lib/phone';
@@ -29,7 +36,6 @@ export function SignInCodeScreen({
 }: RootScreenProps<'SignInCode'>): React.JSX.Element {
   const { phone } = route.params;
   const { t } = useTranslation();
-  const colors = useColors();
   const [code, setCode] = useState('');
   const verifyCode = useVerifySignInCode(phone);
   const lockSeconds = useCountdown(useSignInStore((state) => state.lockedUntilMs));
@@ -90,9 +96,7 @@ export function SignInCodeScreen({
         />
         {isRejected && <FieldError message={getErrorMessage(verifyCode.error, t)} />}
         {canRetry && (
-          <Banner
-            tone="danger"
-            icon="alert-circle"
+          <ErrorBanner
             message={getErrorMessage(verifyCode.error, t)}
             action={{ label: t('common.retry'), onPress: () => submitCode(code) }}
           />
@@ -104,9 +108,7 @@ export function SignInCodeScreen({
             remainingSeconds={lockSeconds}
           />
         )}
-        {verifyCode.isPending && (
-          <ActivityIndicator aria-label={t('auth.code.checking')} color={colors.accent} />
-        )}
+        {verifyCode.isPending && <Spinner color="accent" label={t('auth.code.checking')} />}
         {isSuspended ? (
           <SuspensionBanner />
         ) : (

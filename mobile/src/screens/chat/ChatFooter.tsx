@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConversationState } from '../../api/schema';
 import { MessageInput } from '../../components/chat/MessageInput';
-import { Banner, ScreenFooter } from '../../components/ui';
+import { Banner, ErrorBanner, ScreenFooter } from '../../components/ui';
 import { useFormSnapshot, type FormSnapshot } from '../../data/formSnapshot';
 import { useQueuedMessages } from '../../data/messages';
 import { useDismissItem, useEnqueueItem } from '../../data/outbox';
@@ -136,11 +136,9 @@ function RefusalBanner({ item, onEdit }: RefusalBannerProps): React.JSX.Element 
   }
 
   return (
-    <Banner
-      tone="danger"
-      icon="alert-circle"
+    <ErrorBanner
       title={t('chat.refusedTitle')}
-      message={item.refusal && t(`errors.${item.refusal.code}`)}
+      message={item.refusal ? t(`errors.${item.refusal.code}`) : undefined}
       action={onEdit && { label: t('chat.editRefused'), onPress: editMessage }}
       onDismiss={() => dismissItem(item.id)}
     />

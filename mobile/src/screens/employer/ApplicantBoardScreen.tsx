@@ -12,19 +12,13 @@ import { BoardHeader } from '../../components/applicant/BoardHeader';
 import { StageFooter } from '../../components/applicant/StageFooter';
 import { StatusChips } from '../../components/applicant/StatusChips';
 import { JobActionSheets } from '../../components/employer/JobActionSheets';
-import {
-  ConfirmationSheet,
-  PaginatedList,
-  Screen,
-  StackHeader,
-  TextLink,
-} from '../../components/ui';
+import { PaginatedList, Screen, StackHeader, TextLink } from '../../components/ui';
 import { useJobApplications, useStatusCounts } from '../../data/applicants';
 import { useJob } from '../../data/jobs';
 import { getPageItems } from '../../data/pagination';
 import { isAwaitingDecision } from '../../lib/stageChanges';
 import type { RootScreenProps } from '../../navigation/routes';
-import { InterviewSheet } from '../interview/InterviewSheet';
+import { StageChangeSheets } from './StageChangeSheets';
 import { useApplicantSelection } from './useApplicantSelection';
 import { useJobActions } from './useJobActions';
 import { useStageChange } from './useStageChange';
@@ -103,8 +97,7 @@ export function ApplicantBoardScreen({
         onRefresh={() => void jobQuery.refetch()}
       />
       <StageFooter {...stageChange.getControlProps(selection.applications)} />
-      {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
-      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
+      <StageChangeSheets {...stageChange.sheetsProps} />
       {jobActions.sheetsProps && <JobActionSheets {...jobActions.sheetsProps} />}
     </Screen>
   );

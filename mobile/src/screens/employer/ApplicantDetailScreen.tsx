@@ -13,7 +13,6 @@ import { JobSummary } from '../../components/job/JobSummary';
 import {
   Banner,
   Card,
-  ConfirmationSheet,
   QueryState,
   RowSkeleton,
   Screen,
@@ -26,7 +25,7 @@ import { useApplication } from '../../data/applications';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import type { RootScreenProps } from '../../navigation/routes';
-import { InterviewSheet } from '../interview/InterviewSheet';
+import { StageChangeSheets } from './StageChangeSheets';
 import { useStageChange } from './useStageChange';
 
 export function ApplicantDetailScreen({
@@ -105,8 +104,7 @@ function ApplicantDetail({ application }: { application: Application }): React.J
         )}
       </ScreenScrollView>
       <StageFooter {...stageControl} />
-      {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
-      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
+      <StageChangeSheets {...stageChange.sheetsProps} />
     </>
   );
 }

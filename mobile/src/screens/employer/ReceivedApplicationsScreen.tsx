@@ -2,16 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ApplicantCard, ApplicantCardSkeleton } from '../../components/applicant/ApplicantCard';
 import { StatusChips } from '../../components/applicant/StatusChips';
-import {
-  ConfirmationSheet,
-  EmptyState,
-  PaginatedList,
-  Screen,
-  StackHeader,
-} from '../../components/ui';
+import { EmptyState, PaginatedList, Screen, StackHeader } from '../../components/ui';
 import { useReceivedApplications } from '../../data/applicants';
 import type { RootScreenProps } from '../../navigation/routes';
-import { InterviewSheet } from '../interview/InterviewSheet';
+import { StageChangeSheets } from './StageChangeSheets';
 import { useStageChange } from './useStageChange';
 
 /** The applications at one status, across all of the employer's jobs. */
@@ -54,8 +48,7 @@ export function ReceivedApplicationsScreen({
           />
         )}
       />
-      {stageChange.confirmationProps && <ConfirmationSheet {...stageChange.confirmationProps} />}
-      {stageChange.interviewSheetProps && <InterviewSheet {...stageChange.interviewSheetProps} />}
+      <StageChangeSheets {...stageChange.sheetsProps} />
     </Screen>
   );
 }

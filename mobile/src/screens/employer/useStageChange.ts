@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Application } from '../../api/schema';
 import type { StageControlProps } from '../../components/applicant/StageButtons';
-import type { ConfirmationSheetProps } from '../../components/ui';
 import {
   useChangeStage,
   usePendingStageChanges,
@@ -14,17 +13,15 @@ import { useSheet } from '../../hooks/useSheet';
 import { describeApplicants } from '../../lib/applicantFormat';
 import type { TargetStage } from '../../lib/stageChanges';
 import { showErrorToast, showToast } from '../../stores/toastStore';
-import type { InterviewSheetProps } from '../interview/InterviewSheet';
+import type { StageChangeSheetsProps } from './StageChangeSheets';
 
 type FinalStageRequest = StageChangeRequest & { stage: 'hired' | 'rejected' };
 
 interface StageChange {
   /** The props of the buttons that move `applications` together. */
   getControlProps: (applications: Application[]) => StageControlProps;
-  /** Spread onto a ConfirmationSheet. Undefined until a change first needs confirming. */
-  confirmationProps: ConfirmationSheetProps | undefined;
-  /** Spread onto an InterviewSheet. Undefined until one applicant first moves to interview. */
-  interviewSheetProps: InterviewSheetProps | undefined;
+  /** Spread onto StageChangeSheets. */
+  sheetsProps: StageChangeSheetsProps;
 }
 
 /**
@@ -78,8 +75,7 @@ export function useStageChange(onChanged?: () => void): StageChange {
     };
   }
 
-  return {
-    getControlProps,
+  const sheetsProps: StageChangeSheetsProps = {
     interviewSheetProps: applicationToInvite && {
       ...interviewSheet.sheetProps,
       application: applicationToInvite,
@@ -106,4 +102,6 @@ export function useStageChange(onChanged?: () => void): StageChange {
       },
     },
   };
+
+  return { getControlProps, sheetsProps };
 }

@@ -13,7 +13,13 @@ import { OldLekSheet } from '../../components/jobForm/OldLekSheet';
 import { PaySection } from '../../components/jobForm/PaySection';
 import { RestoredFormBanner } from '../../components/jobForm/RestoredFormBanner';
 import { RoleSection } from '../../components/jobForm/RoleSection';
-import { Banner, ConfirmationSheet, FormScreen, StackHeader, TextLink } from '../../components/ui';
+import {
+  ConfirmationSheet,
+  ErrorBanner,
+  FormScreen,
+  StackHeader,
+  TextLink,
+} from '../../components/ui';
 import type { FormSnapshot } from '../../data/formSnapshot';
 import { useCancelUpload, useUploadActivity } from '../../data/uploads';
 import { playSuccessHaptic } from '../../haptics';
@@ -102,9 +108,7 @@ export function JobForm({
         footer={
           <>
             {submission.refusal && (
-              <Banner
-                tone="danger"
-                icon="alert-circle"
+              <ErrorBanner
                 message={t(`errors.${submission.refusal.code}`)}
                 onDismiss={submission.dismissRefusal}
               />

@@ -6,7 +6,7 @@ import type { SeekerProfile } from '../../api/schema';
 import { CvSection } from '../../components/cv/CvSection';
 import { ExperienceRow } from '../../components/cv/ExperienceRow';
 import { SpokenLanguageRow } from '../../components/cv/SpokenLanguageRow';
-import { Badge, BadgeGroup, Icon, Touchable } from '../../components/ui';
+import { Badge, BadgeGroup, Chevron, Touchable } from '../../components/ui';
 import { MAX_EXPERIENCE_COUNT } from '../../lib/experienceForm';
 import { HEIGHT } from '../../theme';
 
@@ -35,10 +35,7 @@ export function CvSections({ profile }: { profile: SeekerProfile }): React.JSX.E
             onPress={() => navigation.navigate('ExperienceEditor', { index })}
             style={styles.experience}
           >
-            <ExperienceRow
-              experience={experience}
-              trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-            />
+            <ExperienceRow experience={experience} trailing={<Chevron />} />
           </Touchable>
         ))}
       </CvSection>

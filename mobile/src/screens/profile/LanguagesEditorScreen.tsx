@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { languageCodeValues } from '../../api/schema';
 import { LanguageLevelCard } from '../../components/cv/LanguageLevelCard';
-import { Chip, ChipGroup, Field } from '../../components/ui';
+import { Chip, ChipField } from '../../components/ui';
 import { useInitialProfile } from '../../data/profile';
 import { ProfileEditorLayout } from './ProfileEditorLayout';
 import { useProfileEditor } from './useProfileEditor';
@@ -37,18 +37,16 @@ export function LanguagesEditorScreen(): React.JSX.Element {
         />
       ))}
       {unusedCodes.length > 0 && (
-        <Field label={t('profile.languages.add')}>
-          <ChipGroup label={t('profile.languages.add')}>
-            {unusedCodes.map((code) => (
-              <Chip
-                key={code}
-                icon="add"
-                label={t(`cv.languageName.${code}`)}
-                onPress={() => append({ code, level: code === 'sq' ? 'fluent' : 'good' })}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <ChipField label={t('profile.languages.add')}>
+          {unusedCodes.map((code) => (
+            <Chip
+              key={code}
+              icon="add"
+              label={t(`cv.languageName.${code}`)}
+              onPress={() => append({ code, level: code === 'sq' ? 'fluent' : 'good' })}
+            />
+          ))}
+        </ChipField>
       )}
     </ProfileEditorLayout>
   );

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ConfirmationSheet, FormScreen, StackHeader } from '../../components/ui';
+import {
+  Button,
+  ConfirmationSheet,
+  ErrorBanner,
+  FormScreen,
+  StackHeader,
+} from '../../components/ui';
 import { getErrorMessage } from '../../lib/errorMessage';
 import type { ProfileEditor } from './useProfileEditor';
 
@@ -28,9 +34,7 @@ export function ProfileEditorLayout({
       header={<StackHeader title={title} navigationIcon="close" />}
       footer={
         <>
-          {saveError && (
-            <Banner tone="danger" icon="alert-circle" message={getErrorMessage(saveError, t)} />
-          )}
+          {saveError && <ErrorBanner message={getErrorMessage(saveError, t)} />}
           <Button
             label={submitLabel ?? t('common.save')}
             isSubmitting={isSaving}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, Field, FormTextField, IconButton } from '../../components/ui';
+import { Chip, ChipField, FormTextField, IconButton } from '../../components/ui';
 import { useInitialProfile } from '../../data/profile';
 import { createSkillsFormSchema, suggestSkills } from '../../lib/skills';
 import { ProfileEditorLayout } from './ProfileEditorLayout';
@@ -58,33 +58,29 @@ export function SkillsEditorScreen(): React.JSX.Element {
         }
       />
       {skills.length > 0 && (
-        <Field label={t('profile.skills.own')}>
-          <ChipGroup label={t('profile.skills.own')}>
-            {skills.map((skill) => (
-              <Chip
-                key={skill}
-                label={skill}
-                isSelected
-                isRemovable
-                onPress={() => setSkills(skills.filter((other) => other !== skill))}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <ChipField label={t('profile.skills.own')}>
+          {skills.map((skill) => (
+            <Chip
+              key={skill}
+              label={skill}
+              isSelected
+              isRemovable
+              onPress={() => setSkills(skills.filter((other) => other !== skill))}
+            />
+          ))}
+        </ChipField>
       )}
       {suggestions.length > 0 && (
-        <Field label={t('profile.skills.suggestions')}>
-          <ChipGroup label={t('profile.skills.suggestions')}>
-            {suggestions.map((skill) => (
-              <Chip
-                key={skill}
-                label={skill}
-                icon="add"
-                onPress={() => commitSkills([...skills, skill])}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <ChipField label={t('profile.skills.suggestions')}>
+          {suggestions.map((skill) => (
+            <Chip
+              key={skill}
+              label={skill}
+              icon="add"
+              onPress={() => commitSkills([...skills, skill])}
+            />
+          ))}
+        </ChipField>
       )}
     </ProfileEditorLayout>
   );

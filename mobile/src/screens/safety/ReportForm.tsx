@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { getErrorCode } from '../../api/ApiError';
 import {
-  Banner,
   Button,
   ConfirmationSheet,
+  ErrorBanner,
   Field,
   FormScreen,
   FormTextField,
@@ -105,5 +105,5 @@ function FailureBanner({ error }: { error: Error }): React.JSX.Element {
   const { t } = useTranslation();
   const isRateLimited = getErrorCode(error) === 'rate_limited';
   const message = isRateLimited ? t('safety.report.dailyLimit') : getErrorMessage(error, t);
-  return <Banner tone="danger" icon="alert-circle" message={message} />;
+  return <ErrorBanner message={message} />;
 }

@@ -21,7 +21,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { describeFilter } from '../../lib/searchFormat';
 import { showToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
-import { PermissionBanner } from '../settings/NotificationSettingsScreen';
+import { NotificationPermissionBanner } from '../settings/NotificationPermissionBanner';
 import { NewAlertSheet } from './NewAlertSheet';
 
 export function AlertsSegment(): React.JSX.Element {
@@ -46,7 +46,7 @@ export function AlertsSegment(): React.JSX.Element {
         query={alertsQuery}
         skeleton={<RowSkeleton />}
         errorTitle={t('alerts.loadFailed')}
-        header={hasActiveAlert && <PermissionBanner style={styles.banner} />}
+        header={hasActiveAlert && <NotificationPermissionBanner style={styles.banner} />}
         emptyState={
           <EmptyState
             illustration="noAlerts"

@@ -16,6 +16,7 @@ import { useAlerts } from '../../data/alerts';
 import { getPageItems } from '../../data/pagination';
 import { useToggleSavedJob } from '../../data/savedJobs';
 import { useJobSearch, useRecentSearches } from '../../data/search';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { findAlertByFilter, serializeFilter } from '../../lib/searchFilter';
 import { formatResultCount } from '../../lib/searchFormat';
@@ -38,6 +39,8 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
   const toggleSavedJob = useToggleSavedJob();
   const firstPage = searchQuery.data?.pages[0];
   const isSearching = searchQuery.isPending || searchQuery.isPlaceholderData;
+  const resultCount = firstPage && formatResultCount(firstPage, t);
+  useAnnouncement(isSearching ? undefined : resultCount);
 
   const openResult = useCallback(
     (job: JobCard) => {
@@ -50,8 +53,8 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
   return (
     <>
       <View style={styles.summary}>
-        <Text variant="bodyStrong" color={isSearching ? 'textMuted' : 'text'} aria-live="polite">
-          {isSearching ? t('search.searching') : firstPage && formatResultCount(firstPage, t)}
+        <Text variant="bodyStrong" color={isSearching ? 'textMuted' : 'text'}>
+          {isSearching ? t('search.searching') : resultCount}
         </Text>
         {hasActiveAlert ? (
           <IconText

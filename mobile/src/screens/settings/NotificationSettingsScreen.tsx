@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { NotificationSettings } from '../../api/schema';
 import {
-  Banner,
   ListGroup,
   ListRow,
   Screen,
@@ -13,8 +11,8 @@ import {
   Text,
 } from '../../components/ui';
 import { NOTIFICATION_TOPICS, useNotificationSettings } from '../../data/notificationSettings';
-import { useNotificationPermission } from '../../notifications/permission';
 import type { IconName } from '../../theme';
+import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
 const ICON_BY_TOPIC: Record<keyof NotificationSettings, IconName> = {
   new_jobs: 'briefcase',
@@ -30,7 +28,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
     <Screen>
       <StackHeader title={t('notifications.title')} />
       <ScreenScrollView>
-        <PermissionBanner />
+        <NotificationPermissionBanner />
         <ListGroup>
           {NOTIFICATION_TOPICS.map((topic) => (
             <ListRow
@@ -53,31 +51,5 @@ export function NotificationSettingsScreen(): React.JSX.Element {
         </Text>
       </ScreenScrollView>
     </Screen>
-  );
-}
-
-export function PermissionBanner({
-  style,
-}: {
-  style?: StyleProp<ViewStyle>;
-}): React.JSX.Element | null {
-  const { t } = useTranslation();
-  const { permission, requestPermission } = useNotificationPermission();
-
-  if (permission === undefined || permission === 'granted') {
-    return null;
-  }
-  const action =
-    permission === 'requestable'
-      ? { label: t('notifications.allow'), onPress: requestPermission }
-      : { label: t('common.openSettings'), onPress: () => void Linking.openSettings() };
-  return (
-    <Banner
-      tone="warning"
-      icon="notifications-off"
-      message={t('notifications.notAllowed')}
-      action={action}
-      style={style}
-    />
   );
 }

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { ListRow } from '../../../components/ui';
+import { ListRow, Spinner } from '../../../components/ui';
 import { useExportData } from '../../../data/personalData';
-import { useColors } from '../../../hooks/useColors';
 import { showErrorToast } from '../../../stores/toastStore';
 
 export function DataExportRow(): React.JSX.Element {
   const { t } = useTranslation();
-  const colors = useColors();
   const { isPending, mutate: exportData } = useExportData();
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />;
 
   function startExport(): void {
     if (!isPending) {
@@ -22,7 +18,7 @@ export function DataExportRow(): React.JSX.Element {
     <ListRow
       icon="download"
       title={t('privacy.export.title')}
-      trailing={isPending ? spinner : undefined}
+      trailing={isPending ? <Spinner /> : undefined}
       onPress={startExport}
     />
   );

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { ListRow } from '../../../components/ui';
+import { ListRow, Spinner } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useSwitchRole } from '../../../data/account';
-import { useColors } from '../../../hooks/useColors';
 import { showErrorToast } from '../../../stores/toastStore';
 
 export function RoleSwitchRow(): React.JSX.Element {
   const { t } = useTranslation();
-  const colors = useColors();
   const switchRole = useSwitchRole();
   const navigation = useNavigation();
   const { user, activeRole } = useSession();
@@ -30,7 +27,7 @@ export function RoleSwitchRow(): React.JSX.Element {
       icon="swap-horizontal"
       title={t(`settings.switchTo.${otherRole}.title`)}
       subtitle={t(`settings.switchTo.${otherRole}.description`)}
-      trailing={switchRole.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+      trailing={switchRole.isPending ? <Spinner /> : undefined}
       onPress={switchRole.isPending ? undefined : activateOtherRole}
     />
   );
