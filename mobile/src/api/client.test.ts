@@ -58,6 +58,14 @@ it('rejects with timeout when no response arrives', async () => {
   await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });
 
+it.each(['', '{"id":"'])('rejects with no_connection when the body ends at %j', async (body) => {
+  globalThis.fetch = async () => new Response(body);
+
+  const request = createApiClient({ apiUrl }).GET('/me');
+
+  await expect(request).rejects.toMatchObject({ code: 'no_connection', isTransient: true });
+});
+
 it('sends no request after its signal is aborted', async () => {
   const apiServer = startFakeApiServer();
   const controller = new AbortController();

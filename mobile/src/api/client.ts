@@ -71,7 +71,7 @@ async function fetchWithTimeout(
   }
   try {
     const response = await fetch(request, { signal: controller.signal });
-    return { status: response.status, body: await response.text() };
+    return { status: response.status, body: await readCompleteBody(response) };
   } catch (cause) {
     const hasTimedOut = controller.signal.aborted && !clientSignal?.aborted;
     throw new ApiError(hasTimedOut ? 'timeout' : 'no_connection', { cause });
@@ -79,4 +79,16 @@ async function fetchWithTimeout(
     clearTimeout(timer);
     clientSignal?.removeEventListener('abort', abortRequest);
   }
+}
+
+/**
+ * On Android, `text` resolves with the bytes received so far when the connection drops or the
+ * request is aborted. Parsing rejects such a body, so that the request counts as unanswered.
+ */
+async function readCompleteBody(response: Response): Promise<string> {
+  const body = await response.text();
+  if (response.status === 200) {
+    JSON.parse(body);
+  }
+  return body;
 }

@@ -67,6 +67,10 @@ export async function fetchPhotoDataUri(url: string, token: string): Promise<str
     throw parseErrorResponse(response.status, await response.text());
   }
   const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, a dropped connection ends the body early instead of failing it.
+  if (bytes.length < Number(response.headers.get('Content-Length'))) {
+    throw new ApiError('no_connection');
+  }
   const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
   return `data:image/jpeg;base64,${btoa(binaryText)}`;
 }
