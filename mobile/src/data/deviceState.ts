@@ -7,10 +7,15 @@ import { AppState } from 'react-native';
  * source for both.
  */
 export function observeDeviceState(apiUrl: string): void {
-  // "Online" means that the API answers. The default probes a Google server.
+  observeConnectivity(apiUrl);
+  observeForeground();
+}
+
+/** "Online" means that the API answers. NetInfo's default probes a Google server. */
+function observeConnectivity(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/healthz`,
-    reachabilityTest: async (response) => response.status === 204,
+    reachabilityTest: recordProbeResponse,
     useNativeReachability: false,
   });
 
@@ -20,10 +25,29 @@ export function observeDeviceState(apiUrl: string): void {
       setOnline(isConnected !== false && isInternetReachable !== false);
     }),
   );
+}
 
+/**
+ * On Android a network event carries the system's own reachability, and NetInfo reports the probe
+ * that follows only if its result differs from the previous probe's.
+ */
+async function recordProbeResponse(response: Response): Promise<boolean> {
+  const isReachable = response.status === 204;
+  onlineManager.setOnline(isReachable);
+  return isReachable;
+}
+
+function observeForeground(): void {
   focusManager.setEventListener((setFocused) => {
+    // iOS can mount the app while it launches it for the background task.
+    setFocused(AppState.currentState !== 'background');
+
     const subscription = AppState.addEventListener('change', (appState) => {
       setFocused(appState === 'active');
+      if (appState === 'active') {
+        // iOS reports no network change to an app in the background.
+        void NetInfo.refresh();
+      }
     });
     return () => subscription.remove();
   });
