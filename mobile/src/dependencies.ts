@@ -37,6 +37,8 @@ export interface MediaPicker {
   pickAssets: (request: PickRequest) => Promise<PickResult>;
   /** Returns the URI of a JPEG copy whose longer side is at most 1600 px. */
   compressPhoto: (uri: string) => Promise<string>;
+  /** Deletes a copy that `pickAssets` or `compressPhoto` left in the app's cache. */
+  deleteCachedFile: (uri: string) => void;
 }
 
 /** One user's files that wait for an upload. They survive a restart and a cleared cache. */

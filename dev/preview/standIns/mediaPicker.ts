@@ -8,6 +8,7 @@ export const mediaPicker: MediaPicker = {
     const result = await phonePicker.pickAssets(request);
     return result === 'denied' ? result : result.map(convertDuration);
   },
+  deleteCachedFile: (uri) => URL.revokeObjectURL(uri),
 };
 
 function convertDuration(asset: PickedAsset): PickedAsset {

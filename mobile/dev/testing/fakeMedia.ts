@@ -12,7 +12,8 @@ type MediaDependencies = Pick<Dependencies, 'mediaPicker' | 'openMediaDirectory'
 export function createFakeMediaDependencies(): MediaDependencies {
   const directoriesByUserId = new Map<string, MediaDirectory>();
   return {
-    mediaPicker: { pickAssets: jest.fn(async () => []), compressPhoto: async (uri) => uri },
+    mediaPicker: {
+ pickAssets: jest.fn(async () => []), compressPhoto: async (uri) => uri, deleteCachedFile: jest.fn() },
     async openMediaDirectory(userId) {
       const directory = directoriesByUserId.get(userId) ?? createMemoryDirectory();
       directoriesByUserId.set(userId, directory);

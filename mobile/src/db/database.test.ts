@@ -42,6 +42,14 @@ describe('openDatabase', () => {
     expect(await database.select().from(formSnapshots)).toMatchObject([{ formKey: 'concurrent' }]);
   });
 
+  it('makes SQLite overwrite deleted rows', async () => {
+    const { executeSql } = createFakeDependencies();
+
+    await openDatabase(executeSql);
+
+    expect(await executeSql('PRAGMA secure_delete')).toEqual([[1]]);
+  });
+
   it('returns undefined from get when no row matches', async () => {
     const database = await openDatabase(createFakeDependencies().executeSql);
 

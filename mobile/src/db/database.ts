@@ -22,6 +22,8 @@ interface Statement {
 
 /** Migrates the database behind `executeSql` and returns its query builder. */
 export async function openDatabase(executeSql: SqlExecutor): Promise<Database> {
+  // Otherwise an erased row stays readable in the file until its page is reused.
+  await executeSql('PRAGMA secure_delete = ON');
   await applyMigrations(executeSql, MIGRATIONS);
   const mutex = new Mutex();
 

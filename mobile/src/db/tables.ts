@@ -32,7 +32,7 @@ export const messageHistories = sqliteTable('message_histories', {
   history: text('history', { mode: 'json' }).notNull(),
 });
 
-/** Copies of server data. A user's rows are erased when their session ends for any reason. */
+/** Copies of server data. They are erased when a session ends for any reason. */
 export const CACHE_TABLES = [cachedQueries, messageHistories];
 
 /** Input that exists only on this device. It outlives an expired session, but not a sign-out. */

@@ -45,6 +45,8 @@ export function useMediaPicker({ getKeys, onAdd }: MediaPickerOptions): MediaPic
     }
     for (const asset of result) {
       await importAsset(asset).catch(reportImportError);
+      // The picker's copy still has its GPS position, and would outlive a sign-out.
+      mediaPicker.deleteCachedFile(asset.uri);
     }
   }
 
@@ -58,6 +60,9 @@ export function useMediaPicker({ getKeys, onAdd }: MediaPickerOptions): MediaPic
     const localKey = createLocalKey(randomUUID(), asset.kind);
     await mediaDirectory.importFile(uri, localKey);
     onAdd(localKey);
+    if (asset.kind === 'photo') {
+      mediaPicker.deleteCachedFile(uri);
+    }
   }
 
   function reportImportError(error: unknown): void {

@@ -84,3 +84,23 @@ describe('compressPhoto', () => {
     expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   });
 });
+
+describe('deleteCachedFile', () => {
+  it('deletes a file in the cache', () => {
+    const file = new File(Paths.cache, 'copy.jpg');
+    file.create();
+
+    mediaPicker.deleteCachedFile(file.uri);
+
+    expect(file.exists).toBe(false);
+  });
+
+  it('keeps a file outside the cache', () => {
+    const file = new File(Paths.document, 'original.jpg');
+    file.create();
+
+    mediaPicker.deleteCachedFile(file.uri);
+
+    expect(file.exists).toBe(true);
+  });
+});

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -18,7 +18,7 @@ const MAX_PHOTO_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.85;
 const MEDIA_TYPE_BY_KIND: Record<MediaKind, MediaType> = { photo: 'images', video: 'videos' };
 
-export const mediaPicker: MediaPicker = { pickAssets, compressPhoto };
+export const mediaPicker: MediaPicker = { pickAssets, compressPhoto, deleteCachedFile };
 
 async function pickAssets(request: PickRequest): Promise<PickResult> {
   const isCamera = request.source === 'camera';
@@ -77,4 +77,11 @@ async function compressPhoto(uri: string): Promise<string> {
   // Eight decoded camera photos can exhaust the memory before the garbage collector frees them.
   [original, resized, context].forEach((nativeObject) => nativeObject.release());
   return result.uri;
+}
+
+function deleteCachedFile(uri: string): void {
+  // Any other URI is the user's original.
+  if (uri.startsWith(Paths.cache.uri)) {
+    new File(uri).delete();
+  }
 }

@@ -70,3 +70,17 @@ it('shows the queue from the background task while the app is not running', asyn
 
   expect(notifier.notifications).toHaveLength(1);
 });
+
+it('shows nothing from a background task during which the user signs out', async () => {
+  const { server, notifier, dependencies, store, dispose } = await createChatFixture();
+  dispose();
+  server.queueMessagePush('First');
+  server.api.handleRoute('GET /me/devices/{device_token}/pushes', async () => {
+    await store.getState().signOut();
+    return { items: server.pushes, has_more: false };
+  });
+
+  await receivePushesInBackground(dependencies);
+
+  expect(notifier.notifications).toEqual([]);
+});

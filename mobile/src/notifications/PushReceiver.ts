@@ -65,11 +65,17 @@ export class PushReceiver {
     }
     const latestPushesById = new Map(pushes.map((push) => [getNotificationId(push), push]));
     for (const [id, { id: pushId, title, body, payload }] of latestPushesById) {
-      if (id !== this.mutedChatKey) {
+      if (id !== this.mutedChatKey && (await this.isUserSignedIn())) {
         const data = { pushId, userId: this.userId, payload };
         await notifier.showNotification({ id, title, body, data });
       }
     }
+  }
+
+  /** A session can end during a request, and nothing aborts the background task's. */
+  private async isUserSignedIn(): Promise<boolean> {
+    const session = await readStoredSession(this.dependencies.secureStorage);
+    return session?.user.id === this.userId;
   }
 }
 

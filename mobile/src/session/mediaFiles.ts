@@ -22,18 +22,13 @@ export async function deleteUnusedFiles(
   await Promise.all(unusedNames.map(directory.deleteFile)).catch(logFailure);
 }
 
-/** Erases the user's files and the image caches, which can hold applicants' photos. */
-export async function eraseMedia(directory: MediaDirectory): Promise<void> {
+/** Deletes the cached images, applicants' photos among them, and the shared CVs and exports. */
+export async function deleteCachedFiles(shareSheet: ShareSheet): Promise<void> {
   await Promise.all([
-    ...directory.listFileNames().map(directory.deleteFile),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
+    shareSheet.deleteSharedFiles(),
   ]).catch(logFailure);
-}
-
-/** Erases the CV PDFs and data exports that were written for the share sheet. */
-export async function eraseSharedFiles(shareSheet: ShareSheet): Promise<void> {
-  await shareSheet.deleteSharedFiles().catch(logFailure);
 }
 
 /** A file that cannot be deleted must not stop a session from starting or ending. */

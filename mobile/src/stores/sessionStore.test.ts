@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { createDeferred } from '../../dev/testing/deferred';
 import { startFakeApiServer } from '../../dev/testing/fakeApiServer';
@@ -7,6 +8,7 @@ import { buildApplication, buildApplicationPayload, buildUser } from '../../dev/
 import { launchSessionStore, signInUser } from '../../dev/testing/sessionFixture';
 import type { Application } from '../api/schema';
 import { cachedQueries } from '../db/tables';
+import { deleteStoredSession } from '../session/storedSession';
 
 const APPLY = 'POST /jobs/{job_id}/applications';
 
@@ -38,6 +40,17 @@ describe('restart', () => {
     const actual = (await launchSessionStore(dependencies)).getState().session;
 
     expect(actual).toMatchObject({ user, activeRole: 'employer' });
+  });
+
+  it('erases a cache whose session is missing', async () => {
+    const { dependencies, database, queryClient } = await createSignedInFixture();
+    queryClient.setQueryData(['profile'], 'private');
+    await database.select().from(cachedQueries);
+    await deleteStoredSession(dependencies.secureStorage);
+
+    await launchSessionStore(dependencies);
+
+    expect(await database.select().from(cachedQueries)).toEqual([]);
   });
 
   it('fails instead of signing out when the secure storage is unreadable', async () => {
@@ -130,6 +143,23 @@ describe('expiry', () => {
     const { store } = await createExpiredFixture();
 
     expect(store.getState()).toMatchObject({ session: null, hasExpired: true });
+  });
+
+  it('erases the cached images', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+    const { store } = await createExpiredFixture();
+
+    await signInUser(store);
+
+    expect(clearDiskCache).toHaveBeenCalled();
+  });
+
+  it('erases the shared files', async () => {
+    const { dependencies, store } = await createExpiredFixture();
+
+    await signInUser(store);
+
+    expect(dependencies.shareSheet.deleteSharedFiles).toHaveBeenCalled();
   });
 
   it('sends the queued item with the new token when the same user signs in', async () => {

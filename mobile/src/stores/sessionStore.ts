@@ -2,11 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/client';
 import type { Role, Session, User } from '../api/schema';
-import { deleteUserRows, openDatabase } from '../db/database';
-import { CACHE_TABLES, UNSENT_INPUT_TABLES } from '../db/tables';
+import { openDatabase } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { Mutex } from '../lib/mutex';
-import { eraseMedia, eraseSharedFiles } from '../session/mediaFiles';
+import { eraseCachedRows, eraseCaches, eraseUnsentInput } from '../session/erasure';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -39,7 +38,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 /** Opens the local database and resumes the stored session, if any. It needs no connection. */
 export async function loadSessionStore(dependencies: Dependencies): Promise<SessionStore> {
-  const { apiUrl, secureStorage, executeSql, notifier } = dependencies;
+  const { apiUrl, secureStorage, executeSql } = dependencies;
   const database = await openDatabase(executeSql);
   // Each transition has several asynchronous steps, which must not interleave with another's.
   const mutex = new Mutex();
@@ -80,11 +79,9 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     await deleteStoredSession(secureStorage);
     services?.dispose();
     store.setState({ session: null, services: null });
-    void notifier.dismissAllNotifications();
     void revokeToken(apiUrl, session.token);
-    await deleteUserRows(database, [...UNSENT_INPUT_TABLES, ...CACHE_TABLES], session.user.id);
-    await eraseMedia(await dependencies.openMediaDirectory(session.user.id));
-    await eraseSharedFiles(dependencies.shareSheet);
+    await eraseUnsentInput(dependencies, database, session.user.id);
+    await eraseCaches(dependencies, database);
   }
 
   // Another request can get 401 before this one's response arrives. Holding the mutex keeps that
@@ -102,9 +99,8 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     }
     services?.dispose();
     store.setState({ session: null, services: null, hasExpired: true });
-    void notifier.dismissAllNotifications();
     await deleteStoredSession(secureStorage);
-    await deleteUserRows(database, CACHE_TABLES, session.user.id);
+    await eraseCaches(dependencies, database);
   }
 
   async function updateUser(user: User): Promise<void> {
@@ -129,6 +125,9 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
   const storedSession = await readStoredSession(secureStorage);
   if (storedSession) {
     await startSession(storedSession);
+  } else {
+    // A restored iOS backup has the database without the session, as does an interrupted sign-out.
+    await eraseCachedRows(database);
   }
   return store;
 }

@@ -106,6 +106,15 @@ describe('editing', () => {
     expect(await publishAndGetKeys()).toEqual(['bar.jpg', 'terrace.jpg', 'tour.mp4']);
   });
 
+  it('deletes the cached copies of an added photo', async () => {
+    dependencies.mediaPicker.compressPhoto = async () => 'file:///compressed.jpg';
+
+    await pickAssets([buildPhoto('bar')]);
+
+    const { calls } = jest.mocked(dependencies.mediaPicker.deleteCachedFile).mock;
+    await waitFor(() => expect(calls).toEqual([['file:///compressed.jpg'], ['file:///bar.jpg']]));
+  });
+
   it('moves the chosen cover to the front', async () => {
     await pickAssets([buildPhoto('bar'), buildPhoto('terrace')]);
 
