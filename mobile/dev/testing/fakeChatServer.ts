@@ -81,11 +81,12 @@ export class FakeChatServer {
   }
 
   /** Answers the next `message:send` with an error event. */
-  failNextMessage(status: number, code: ErrorCode): void {
+  failNextMessage(status: number, code: ErrorCode, retryAfterSeconds?: number): void {
+    const problem = { title: '', detail: '', status, code, retry_after_seconds: retryAfterSeconds };
     const { answerMessage } = this.socket;
     this.socket.answerMessage = ({ id }) => {
       this.socket.answerMessage = answerMessage;
-      return { type: 'error', message_id: id, problem: { title: '', detail: '', status, code } };
+      return { type: 'error', message_id: id, problem };
     };
   }
 

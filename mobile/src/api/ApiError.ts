@@ -18,6 +18,8 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   readonly fieldErrors: FieldError[];
   readonly retryAfterSeconds: number | undefined;
+  /** For `rate_limited`, when the limit ends on the device clock. */
+  readonly rateLimitEndMs: number | undefined;
 
   constructor(code: ApiErrorCode, details: ApiErrorDetails = {}) {
     super(details.detail ? `${code}: ${details.detail}` : code, { cause: details.cause });
@@ -26,6 +28,9 @@ export class ApiError extends Error {
     this.status = details.status;
     this.fieldErrors = details.fieldErrors ?? [];
     this.retryAfterSeconds = details.retryAfterSeconds;
+    if (code === 'rate_limited' && details.retryAfterSeconds !== undefined) {
+      this.rateLimitEndMs = Date.now() + details.retryAfterSeconds * 1000;
+    }
   }
 
   /** Whether the same request can succeed later: no response, 408, 429 or 5xx. */

@@ -22,7 +22,7 @@ export class OutboxStorage {
     return rows as OutboxItem[];
   }
 
-  async saveItem(item: OutboxItem): Promise<void> {
+  async saveItem({ rateLimitEndMs, ...item }: OutboxItem): Promise<void> {
     await this.database
       .insert(outboxItems)
       .values({ ...item, userId: this.userId })

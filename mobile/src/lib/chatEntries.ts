@@ -1,7 +1,7 @@
 import type { Interview, Message } from '../api/schema';
 import type { OutboxItem } from '../outbox/types';
 
-export type DeliveryStatus = 'waiting' | 'sending' | 'refused' | 'sent' | 'read';
+export type DeliveryStatus = 'waiting' | 'rateLimited' | 'sending' | 'refused' | 'sent' | 'read';
 
 /** One bubble: a stored message, or one that is still in the outbox. */
 export interface ChatEntry {
@@ -23,9 +23,12 @@ interface ChatEntrySources {
   isConnected: boolean;
 }
 
-export function getQueuedStatus(item: OutboxItem<'message'>, isConnected: boolean): DeliveryStatus {
+function getQueuedStatus(item: OutboxItem<'message'>, isConnected: boolean): DeliveryStatus {
   if (item.refusal) {
     return 'refused';
+  }
+  if (item.rateLimitEndMs !== undefined) {
+    return 'rateLimited';
   }
   return isConnected ? 'sending' : 'waiting';
 }

@@ -2,7 +2,8 @@
 // The offset is computed here because time zone libraries read it from the `longOffset` option of
 // Intl.DateTimeFormat, on which Hermes cannot be relied.
 
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const MARCH = 3;

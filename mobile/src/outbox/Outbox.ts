@@ -54,34 +54,35 @@ export class Outbox {
     payload: OutboxPayloads[Kind],
   ): Promise<OutboxOutcome> {
     const sender = this.senders[kind];
+    const id = `${kind}:${sender.getDeduplicationKey(payload)}`;
+    const orderingKey = `${kind}:${sender.getOrderingKey(payload)}`;
+    if (this.findNextItem(orderingKey)?.id === id) {
+      // A limit on the replaced payload, such as on its uploads, may not apply to the new one.
+      this.getTask(orderingKey).cancelServerDelay();
+      this.setRateLimitEnd(orderingKey, undefined);
+    }
     const item: OutboxItem = {
-      id: `${kind}:${sender.getDeduplicationKey(payload)}`,
-      orderingKey: `${kind}:${sender.getOrderingKey(payload)}`,
+      id,
+      orderingKey,
       kind,
       payload,
       createdAt: new Date().toISOString(),
       refusal: null,
+      rateLimitEndMs: this.findNextItem(orderingKey)?.rateLimitEndMs,
     };
+    await this.saveItem(item);
 
-    this.putInStore(item);
-    try {
-      await this.storage.saveItem(item);
-    } catch (error) {
-      this.removeFromStore(item.id);
-      throw error;
-    }
-
-    const firstAttempt = this.processOrderingKey(item.orderingKey);
+    const firstAttempt = this.getTask(orderingKey).runAttempt();
     if (!sender.isLongRunning?.(payload)) {
       await firstAttempt;
     }
-    return this.getOutcome(item.id);
+    return this.getOutcome(id);
   }
 
   /** Attempts to send every waiting item without waiting for its backoff. */
   async processItems(): Promise<void> {
     const orderingKeys = new Set(this.listItems().map((item) => item.orderingKey));
-    await Promise.all([...orderingKeys].map((key) => this.processOrderingKey(key)));
+    await Promise.all([...orderingKeys].map((key) => this.getTask(key).runAttempt()));
   }
 
   async removeItem(itemId: string): Promise<void> {
@@ -89,20 +90,33 @@ export class Outbox {
     await this.storage.deleteItem(itemId);
   }
 
-  private processOrderingKey(orderingKey: string): Promise<void> {
+  private async saveItem(item: OutboxItem): Promise<void> {
+    this.putInStore(item);
+    try {
+      await this.storage.saveItem(item);
+    } catch (error) {
+      this.removeFromStore(item.id);
+      throw error;
+    }
+  }
+
+  private getTask(orderingKey: string): RetryingTask {
     const task =
       this.tasksByOrderingKey.get(orderingKey) ??
       new RetryingTask(() => this.sendWaitingItems(orderingKey));
     this.tasksByOrderingKey.set(orderingKey, task);
-    return task.runAttempt();
+    return task;
+  }
+
+  private findNextItem(orderingKey: string): OutboxItem | undefined {
+    return this.listItems().find((item) => item.orderingKey === orderingKey && !item.refusal);
   }
 
   /** Sends one ordering key's items, oldest first. Rejects at the first transient failure. */
   private async sendWaitingItems(orderingKey: string): Promise<void> {
+    this.setRateLimitEnd(orderingKey, undefined);
     while (this.isRunning && onlineManager.isOnline()) {
-      const item = this.listItems().find(
-        (candidate) => candidate.orderingKey === orderingKey && !candidate.refusal,
-      );
+      const item = this.findNextItem(orderingKey);
       if (!item) {
         return;
       }
@@ -129,6 +143,7 @@ export class Outbox {
         throw error;
       }
       if (error.isTransient) {
+        this.setRateLimitEnd(item.orderingKey, error.rateLimitEndMs);
         throw error;
       }
       return { code: error.code, fieldErrors: error.fieldErrors };
@@ -138,6 +153,16 @@ export class Outbox {
   private async refuseItem(item: OutboxItem, refusal: Refusal): Promise<void> {
     this.putInStore({ ...item, refusal });
     await this.storage.saveRefusal(item.id, refusal);
+  }
+
+  private setRateLimitEnd(orderingKey: string, rateLimitEndMs: number | undefined): void {
+    if (this.findNextItem(orderingKey)?.rateLimitEndMs === rateLimitEndMs) {
+      return;
+    }
+    const items = this.listItems().map((item) =>
+      item.orderingKey === orderingKey && !item.refusal ? { ...item, rateLimitEndMs } : item,
+    );
+    this.store.setState({ items });
   }
 
   private getOutcome(itemId: string): OutboxOutcome {

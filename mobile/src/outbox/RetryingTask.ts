@@ -7,7 +7,8 @@ export class RetryingTask {
   private readonly mutex = new Mutex();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
-  private isDelayedByServer = false;
+  /** On the device clock, because `retryTimer` does not advance while the phone sleeps. */
+  private serverDelayEndMs = 0;
   private isStopped = false;
 
   constructor(private readonly task: () => Promise<void>) {}
@@ -18,7 +19,7 @@ export class RetryingTask {
    */
   runAttempt(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.isStopped || this.isDelayedByServer) {
+      if (this.isStopped || Date.now() < this.serverDelayEndMs) {
         return;
       }
       clearTimeout(this.retryTimer);
@@ -31,6 +32,10 @@ export class RetryingTask {
     });
   }
 
+  cancelServerDelay(): void {
+    this.serverDelayEndMs = 0;
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
@@ -41,10 +46,11 @@ export class RetryingTask {
       return;
     }
     this.failureCount += 1;
-    this.isDelayedByServer = retryAfterSeconds > 0;
-    const delayMs = Math.max(retryAfterSeconds * 1000, getBackoffDelayMs(this.failureCount));
+    const serverDelayMs = retryAfterSeconds * 1000;
+    this.serverDelayEndMs = Date.now() + serverDelayMs;
+    const delayMs = Math.max(serverDelayMs, getBackoffDelayMs(this.failureCount));
     this.retryTimer = setTimeout(() => {
-      this.isDelayedByServer = false;
+      this.cancelServerDelay();
       void this.runAttempt();
     }, delayMs);
   }

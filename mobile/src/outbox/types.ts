@@ -49,6 +49,8 @@ export interface OutboxItem<Kind extends OutboxKind = OutboxKind> {
   createdAt: string;
   /** A refused item is never sent again, and stays until it is dismissed or replaced. */
   refusal: Refusal | null;
+  /** When the rate limit that holds this item back ends. It is not stored. */
+  rateLimitEndMs?: number;
 }
 
 export type OutboxOutcome =

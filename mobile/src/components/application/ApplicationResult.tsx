@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { JobCard } from '../../api/schema';
+import { describeRateLimit, formatWaitingLabel, type WaitingItem } from '../../lib/outboxFormat';
 import { JobWithCompany } from '../job/JobSummary';
 import { Card, ResultScreen } from '../ui';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
@@ -32,6 +33,8 @@ export type ApplicationOutcome = keyof typeof CONTENT_BY_OUTCOME;
 interface ApplicationResultProps {
   outcome: ApplicationOutcome;
   job: JobCard;
+  /** The outbox item, for the `waiting` outcome. */
+  waitingItem: WaitingItem | undefined;
   onViewApplications: () => void;
   onFindMoreJobs: () => void;
 }
@@ -39,18 +42,20 @@ interface ApplicationResultProps {
 export function ApplicationResult({
   outcome,
   job,
+  waitingItem,
   onViewApplications,
   onFindMoreJobs,
 }: ApplicationResultProps): React.JSX.Element {
   const { t } = useTranslation();
   const { tone, icon, titleKey, messageKey } = CONTENT_BY_OUTCOME[outcome];
+  const rateLimitMessage = waitingItem && describeRateLimit(waitingItem, t);
 
   return (
     <ResultScreen
       tone={tone}
       icon={icon}
-      title={t(titleKey)}
-      message={t(messageKey, { company: job.company.name })}
+      title={waitingItem ? formatWaitingLabel(waitingItem, t) : t(titleKey)}
+      message={rateLimitMessage ?? t(messageKey, { company: job.company.name })}
       primaryAction={{ label: t('apply.findMoreJobs'), onPress: onFindMoreJobs }}
       secondaryAction={{ label: t('apply.viewApplications'), onPress: onViewApplications }}
     >

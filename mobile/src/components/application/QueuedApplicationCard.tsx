@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWaitingStatus } from '../../lib/outboxFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
@@ -29,7 +30,7 @@ export function QueuedApplicationCard({
           icon="time-outline"
           variant="label"
           color="warning"
-          text={t('common.waitingForConnection')}
+          text={formatWaitingStatus(item, t)}
         />
       </Card>
     );

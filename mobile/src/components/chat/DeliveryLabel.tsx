@@ -7,6 +7,7 @@ import { Icon, Text } from '../ui';
 
 export const ICON_BY_STATUS: Record<DeliveryStatus, IconName> = {
   waiting: 'time-outline',
+  rateLimited: 'hourglass-outline',
   sending: 'time-outline',
   refused: 'alert-circle',
   sent: 'checkmark',

@@ -12,6 +12,7 @@ type Appearance = 'received' | 'delivered' | 'queued' | 'refused' | 'hidden';
 
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, Appearance> = {
   waiting: 'queued',
+  rateLimited: 'queued',
   sending: 'delivered',
   refused: 'refused',
   sent: 'delivered',
@@ -61,7 +62,7 @@ interface BubbleFooterProps {
 function BubbleFooter({ entry: { status, timeMs }, color }: BubbleFooterProps): React.JSX.Element {
   const { t } = useTranslation();
 
-  if (status === 'waiting' || status === 'refused') {
+  if (status === 'waiting' || status === 'rateLimited' || status === 'refused') {
     return <DeliveryLabel status={status} color={color} />;
   }
   return (

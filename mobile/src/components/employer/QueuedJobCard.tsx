@@ -5,6 +5,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
 import { getCoverKey } from '../../lib/media';
+import { formatWaitingStatus } from '../../lib/outboxFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
@@ -49,7 +50,7 @@ export function QueuedJobCard({
           icon={isUploading ? 'cloud-upload-outline' : 'time-outline'}
           variant="label"
           color={isUploading ? 'accent' : 'warning'}
-          text={t(isUploading ? 'media.uploading.title' : 'common.waitingForConnection')}
+          text={isUploading ? t('media.uploading.title') : formatWaitingStatus(item, t)}
         />
       </Card>
     );

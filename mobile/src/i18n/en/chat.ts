@@ -37,6 +37,7 @@ export const chat = {
   editRefused: 'Edit message',
   status: {
     waiting: 'Waiting for connection',
+    rateLimited: 'Limit reached',
     sending: 'Sending',
     refused: 'Not sent',
     sent: 'Sent',

@@ -39,6 +39,7 @@ export const chat: typeof en = {
   editRefused: 'Ndrysho mesazhin',
   status: {
     waiting: 'Në pritje të lidhjes',
+    rateLimited: 'U arrit kufiri',
     sending: 'Po dërgohet',
     refused: 'Nuk u dërgua',
     sent: 'U dërgua',

@@ -17,6 +17,7 @@ export { jobForm } from './jobForm';
 export { location } from './location';
 export { notifications } from './notifications';
 export { media } from './media';
+export { outbox } from './outbox';
 export { privacy } from './privacy';
 export { profile } from './profile';
 export { safety } from './safety';

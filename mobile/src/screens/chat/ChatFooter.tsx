@@ -9,6 +9,7 @@ import { useFormSnapshot, type FormSnapshot } from '../../data/formSnapshot';
 import { useQueuedMessages } from '../../data/messages';
 import { useDismissItem, useEnqueueItem } from '../../data/outbox';
 import { getChatKey, type ChatAddress, type ChatHeading } from '../../lib/chat';
+import { describeRateLimit, formatWaitingLabel } from '../../lib/outboxFormat';
 import type { BlockTarget } from '../../lib/safetyTargets';
 import type { OutboxItem } from '../../outbox/types';
 import { showErrorToast } from '../../stores/toastStore';
@@ -115,8 +116,25 @@ function Composer({
           onEdit={(body) => changeText(`${body}\n${text}`.trim())}
         />
       )}
+      <RateLimitBanner chatKey={getChatKey(address)} />
       <MessageInput text={text} onChangeText={changeText} onSend={sendMessage} />
     </ScreenFooter>
+  );
+}
+
+function RateLimitBanner({ chatKey }: { chatKey: string }): React.JSX.Element | undefined {
+  const { t } = useTranslation();
+  const item = useQueuedMessages(chatKey).find(({ rateLimitEndMs }) => rateLimitEndMs);
+
+  return (
+    item && (
+      <Banner
+        tone="warning"
+        icon="hourglass-outline"
+        title={formatWaitingLabel(item, t)}
+        message={describeRateLimit(item, t)}
+      />
+    )
   );
 }
 

@@ -78,6 +78,16 @@ describe('sending', () => {
     expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Hello');
   });
 
+  it('says why and until when a rate-limited message waits', async () => {
+    server.failNextMessage(429, 'rate_limited', 3600);
+    await renderChat();
+
+    await sendMessage('Hello');
+
+    expect(await screen.findByText(/^Waiting until/)).toBeOnTheScreen();
+    expect(screen.getByText(/limit of messages/)).toBeOnTheScreen();
+  });
+
   it('sends 2,000 emoji', async () => {
     await renderChat();
 

@@ -6,6 +6,7 @@ import { Button, ResultScreen, type Action } from '../../components/ui';
 import { useOutboxItems } from '../../data/outbox';
 import { useUploadActivity } from '../../data/uploads';
 import { useShareJob } from '../../hooks/usePublicPages';
+import { describeRateLimit, formatWaitingLabel } from '../../lib/outboxFormat';
 import { useNotificationPrompt } from '../../notifications/permission';
 
 /** Follows the job's outbox item until it is sent or refused. */
@@ -56,8 +57,8 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
       <ResultScreen
         tone="warning"
         icon="time-outline"
-        title={t('common.waitingForConnection')}
-        message={t('jobForm.published.waitingMessage')}
+        title={formatWaitingLabel(queuedJob, t)}
+        message={describeRateLimit(queuedJob, t) ?? t('jobForm.published.waitingMessage')}
         primaryAction={goToJobsAction}
       />
     );

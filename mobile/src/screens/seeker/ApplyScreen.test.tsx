@@ -94,6 +94,16 @@ it('confirms a waiting application when the connection returns', async () => {
   expect(await screen.findByText('Application sent')).toBeOnTheScreen();
 });
 
+it('says why and until when a rate-limited application waits', async () => {
+  apiServer.respondWithProblem(APPLY_ROUTE, 429, 'rate_limited', { retry_after_seconds: 3600 });
+  await renderForm();
+
+  await submitNote('');
+
+  expect(await screen.findByText(/^Waiting until/)).toBeOnTheScreen();
+  expect(screen.getByText(/today’s limit of applications/)).toBeOnTheScreen();
+});
+
 it('keeps the application when an earlier job request answers after it', async () => {
   const { store } = await renderForm();
   const staleResponse = createDeferred<Job>();

@@ -96,6 +96,7 @@ function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Ele
       <ApplicationResult
         outcome={outcome}
         job={job}
+        waitingItem={outcome === 'waiting' ? waitingItem : undefined}
         onFindMoreJobs={() => navigation.popToTop()}
         onViewApplications={() =>
           navigation.popTo('SeekerTabs', { screen: 'MyJobs', params: { segment: 'applications' } })

@@ -13,6 +13,7 @@ import { useSession } from '../../context/SessionContext';
 import { useQueuedApplication } from '../../data/applications';
 import { useProfile } from '../../data/profile';
 import { useToggleSavedJob } from '../../data/savedJobs';
+import { formatWaitingLabel } from '../../lib/outboxFormat';
 
 export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element {
   const { t } = useTranslation();
@@ -71,7 +72,7 @@ function ApplyAction({ job }: { job: JobCard }): React.JSX.Element {
   if (queuedItem && !queuedItem.refusal) {
     return (
       <ApplicationStatusButton
-        label={t('common.waitingForConnection')}
+        label={formatWaitingLabel(queuedItem, t)}
         tone="warning"
         onPress={() => navigation.navigate('Apply', { jobId: job.id })}
       />
