@@ -13,7 +13,10 @@ export function createFakeMediaDependencies(): MediaDependencies {
   const directoriesByUserId = new Map<string, MediaDirectory>();
   return {
     mediaPicker: {
- pickAssets: jest.fn(async () => []), compressPhoto: async (uri) => uri, deleteCachedFile: jest.fn() },
+      pickAssets: jest.fn(async () => []),
+      compressPhoto: async (uri) => uri,
+      deleteCachedFile: jest.fn(),
+    },
     async openMediaDirectory(userId) {
       const directory = directoriesByUserId.get(userId) ?? createMemoryDirectory();
       directoriesByUserId.set(userId, directory);

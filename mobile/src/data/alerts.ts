@@ -6,13 +6,9 @@ import type { Alert, AlertInput, AlertPage, SearchFilter } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import { findAlertByFilter, getAlertFilter } from '../lib/searchFilter';
 import { showErrorToast } from '../stores/toastStore';
-import {
-  prependCachedItem,
-  removeCachedItems,
-  updateCachedItem,
-  usePaginatedQuery,
-  type PaginatedQuery,
-} from './pagination';
+import { prependCachedItem, removeCachedItems, updateCachedItem } from './listCache';
+import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 export function useAlerts(): PaginatedQuery<AlertPage> {
@@ -35,7 +31,7 @@ export function useSaveAlert(): UseMutationResult<Alert, Error, SearchFilter> {
     },
     onSuccess: (alert) => {
       prependCachedItem(queryClient, queryKeys.alerts, alert);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
+      void restartQueries(queryClient, [queryKeys.alerts]);
     },
     onError: showErrorToast,
   });

@@ -19,12 +19,9 @@ import type {
 import { useApiClient } from '../context/SessionContext';
 import type { TargetStage } from '../lib/stageChanges';
 import { invalidateEmployerJob } from './employerJobCache';
-import {
-  removeCachedItems,
-  updateCachedItem,
-  usePaginatedQuery,
-  type PaginatedQuery,
-} from './pagination';
+import { removeCachedItems, updateCachedItem } from './listCache';
+import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
 
 const STAGE_CHANGE_KEY = ['stageChange'];
@@ -83,7 +80,7 @@ export function useRecordApplicationView(): UseMutationResult<void, Error, strin
       for (const queryKey of APPLICANT_LIST_KEYS) {
         updateCachedItem<Application>(queryClient, queryKey, applicationId, changes);
       }
-      void queryClient.invalidateQueries({ queryKey: queryKeys.employerJobs });
+      void restartQueries(queryClient, [queryKeys.employerJobs]);
     },
   });
 }
@@ -117,13 +114,11 @@ export function useChangeStage(): UseMutationResult<void, Error, StageChangeRequ
     onSuccess: (_result, request) => cacheStageChange(queryClient, request),
     // A refusal refetches too, since it means that an applicant withdrew or has moved already.
     onSettled: (_result, _error, { applications }) => {
-      for (const queryKey of [
+      void restartQueries(queryClient, [
         ...APPLICANT_LIST_KEYS,
         queryKeys.application,
         queryKeys.ownCompany,
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      ]);
       void invalidateEmployerJob(queryClient, applications[0].job_id);
     },
   });

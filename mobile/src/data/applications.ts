@@ -7,19 +7,17 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { readData } from '../api/client';
 import type { Application, ApplicationPage } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import type { OutboxItem } from '../outbox/types';
-import { updateCachedJob } from './jobCache';
+import { updateCachedJob, updateCachedJobStatuses } from './jobCache';
+import { updateCachedItem } from './listCache';
 import { useOutboxItems } from './outbox';
-import {
-  getPageItems,
-  updateCachedItem,
-  usePaginatedQuery,
-  type PaginatedQuery,
-} from './pagination';
+import { getPageItems, usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** The applications that the user sent, newest first. */
@@ -29,6 +27,13 @@ export function useOwnApplications(): PaginatedQuery<ApplicationPage> {
     queryKey: queryKeys.ownApplications,
     fetchPage: (cursor) => readData(api.GET('/me/applications', { params: { query: { cursor } } })),
   });
+}
+
+/** Keeps the status on job cards current, since a stage change does not refetch the feed. */
+export function useApplicationStatusSync(): void {
+  const queryClient = useQueryClient();
+  const { data } = useOwnApplications();
+  useEffect(() => updateCachedJobStatuses(queryClient, getPageItems(data)), [queryClient, data]);
 }
 
 /** One application. It starts from the copy in a cached list, so it opens offline too. */
@@ -85,6 +90,6 @@ export function useWithdrawApplication(
       updateCachedJob(queryClient, application.job_id, { application: { id, status } });
     },
     // The employer may have hired or rejected the user in the meantime.
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    onError: () => void restartQueries(queryClient, [queryKey]),
   });
 }

@@ -1,15 +1,11 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { readData } from '../api/client';
 import type { Block } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
-import { removeCachedItems, usePaginatedQuery, type Page, type PaginatedQuery } from './pagination';
-import { refetchAfterWrite } from './queryClient';
+import { removeCachedItems } from './listCache';
+import { usePaginatedQuery, type Page, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const AFFECTED_QUERY_KEYS = [
@@ -41,7 +37,7 @@ export function useBlockUser(userId: string): UseMutationResult<void, Error, voi
   return useMutation({
     mutationFn: async () => {
       await api.PUT('/me/blocks/{user_id}', { params: { path: { user_id: userId } } });
-      refetchAffectedQueries(queryClient);
+      void restartQueries(queryClient, AFFECTED_QUERY_KEYS);
     },
   });
 }
@@ -53,11 +49,7 @@ export function useUnblockUser(userId: string): UseMutationResult<void, Error, v
     mutationFn: async () => {
       await api.DELETE('/me/blocks/{user_id}', { params: { path: { user_id: userId } } });
       removeCachedItems(queryClient, queryKeys.blocks, [userId]);
-      refetchAffectedQueries(queryClient);
+      void restartQueries(queryClient, AFFECTED_QUERY_KEYS);
     },
   });
-}
-
-function refetchAffectedQueries(queryClient: QueryClient): void {
-  AFFECTED_QUERY_KEYS.forEach((queryKey) => void refetchAfterWrite(queryClient, queryKey));
 }

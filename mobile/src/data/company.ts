@@ -11,6 +11,7 @@ import type { Company, CompanyInput, JobCardPage } from '../api/schema';
 import { useApiClient, useUserServices } from '../context/SessionContext';
 import { getPositionParams } from '../stores/locationStore';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 /** The user's company, or null before its first save. */
@@ -41,9 +42,7 @@ export function useSaveCompany(): UseMutationResult<Company, Error, CompanyInput
       queryClient.setQueryData(queryKeys.ownCompany, company);
       queryClient.setQueryData([...queryKeys.company, company.id], company);
       // Each job carries its company's name and logo.
-      for (const queryKey of [queryKeys.companyJobs, queryKeys.job]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void restartQueries(queryClient, [queryKeys.companyJobs, queryKeys.job]);
     },
   });
 }

@@ -1,8 +1,9 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { Conversation, ConversationPage } from '../api/schema';
+import type { Conversation } from '../api/schema';
 import { getChatAddress, type ChatAddress } from '../lib/chat';
-import { getPageItems, updateCachedPages } from './pagination';
+import { listCachedItems, updateCachedPages } from './listCache';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 export function getConversationKey({ jobId, seekerId }: ChatAddress): QueryKey {
@@ -13,16 +14,9 @@ export function findInboxConversation(
   queryClient: QueryClient,
   { jobId, seekerId }: ChatAddress,
 ): Conversation | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ConversationPage>>({ queryKey: queryKeys.inbox })
-    .flatMap(([, data]) => getPageItems(data))
-    .find((conversation) => conversation.job_id === jobId && conversation.seeker_id === seekerId);
-}
-
-/** Refetches, and discards a request in flight, whose response may predate the change. */
-export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  return listCachedItems<Conversation>(queryClient, queryKeys.inbox).find(
+    (conversation) => conversation.job_id === jobId && conversation.seeker_id === seekerId,
+  );
 }
 
 /** Writes a conversation from a socket event to its query, its inbox and the tab badge. */
@@ -46,11 +40,11 @@ export function updateCachedConversation(
 
   for (const queryKey of [conversationKey, inboxKey]) {
     if (queryClient.isFetching({ queryKey }) > 0) {
-      void restartQueries(queryClient, queryKey);
+      void restartQueries(queryClient, [queryKey]);
     }
   }
   if (!previous || isUnread(previous) !== isUnread(conversation)) {
-    void restartQueries(queryClient, queryKeys.unreadCounts);
+    void restartQueries(queryClient, [queryKeys.unreadCounts]);
   }
 }
 

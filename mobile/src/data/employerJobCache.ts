@@ -2,12 +2,12 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { EmployerJob, Job, JobState } from '../api/schema';
 import {
-  findCachedItem,
+  listCachedItems,
   prependCachedItem,
   removeCachedItems,
   updateCachedItem,
-} from './pagination';
-import { refetchAfterWrite } from './queryClient';
+} from './listCache';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const NEW_JOB_STATISTICS = {
@@ -25,7 +25,8 @@ export function getEmployerJobsKey(state: JobState | undefined): QueryKey {
 
 /** Shows a job that the server has stored in the employer's lists, even if their refetch fails. */
 export function cacheEmployerJob(queryClient: QueryClient, job: Job): void {
-  const cachedJob = findCachedItem<EmployerJob>(queryClient, queryKeys.employerJobs, job.id);
+  const cachedJobs = listCachedItems<EmployerJob>(queryClient, queryKeys.employerJobs);
+  const cachedJob = cachedJobs.find(({ id }) => id === job.id);
   const employerJob: EmployerJob = {
     ...NEW_JOB_STATISTICS,
     ...cachedJob,
@@ -48,11 +49,10 @@ export async function invalidateEmployerJob(
   queryClient: QueryClient,
   jobId: string,
 ): Promise<void> {
-  const affectedKeys = [
+  await restartQueries(queryClient, [
     [...queryKeys.job, jobId],
     queryKeys.employerJobs,
     queryKeys.hiringSummary,
     queryKeys.companyJobs,
-  ];
-  await Promise.all(affectedKeys.map((queryKey) => refetchAfterWrite(queryClient, queryKey)));
+  ]);
 }

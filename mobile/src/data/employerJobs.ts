@@ -11,8 +11,9 @@ import type { EmployerJob, EmployerJobPage, HiringSummary, JobState } from '../a
 import { useApiClient } from '../context/SessionContext';
 import { convertJobToInput } from '../lib/jobFormValues';
 import { getEmployerJobsKey, invalidateEmployerJob } from './employerJobCache';
+import { removeCachedItems } from './listCache';
 import { useOutboxItems } from './outbox';
-import { removeCachedItems, usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 
 /** Omits a draft that has a newer version in the outbox, which screens show in its place. */

@@ -4,7 +4,8 @@ import { readData } from '../api/client';
 import type { Application, InterviewAnswer, InterviewInput } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import { invalidateEmployerJob } from './employerJobCache';
-import { removeCachedItems, updateCachedItem } from './pagination';
+import { removeCachedItems, updateCachedItem } from './listCache';
+import { restartQueries } from './queryClient';
 import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** The resources that show an interview to either participant. */
@@ -31,9 +32,7 @@ export function useScheduleInterview(
       }
     },
     onSettled: () => {
-      for (const queryKey of [...INTERVIEW_KEYS, ...APPLICANT_LIST_KEYS]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void restartQueries(queryClient, [...INTERVIEW_KEYS, ...APPLICANT_LIST_KEYS]);
       void invalidateEmployerJob(queryClient, application.job_id);
     },
   });
@@ -47,9 +46,8 @@ export function useAnswerInterview(
   const queryClient = useQueryClient();
   const params = { path: { interview_id: interviewId } };
 
-  async function refetchInterview(): Promise<void> {
-    const keys = [...INTERVIEW_KEYS, queryKeys.ownApplications];
-    await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  function refetchInterview(): Promise<void> {
+    return restartQueries(queryClient, [...INTERVIEW_KEYS, queryKeys.ownApplications]);
   }
 
   return useMutation({

@@ -1,7 +1,7 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { Application, Job, JobCard } from '../api/schema';
-import { getPageItems, updateCachedItem, type Page } from './pagination';
+import { listCachedItems, updateCachedItem } from './listCache';
 import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
 
 /** Applies `changes` to a job's cached detail and to its card in every cached list. */
@@ -20,15 +20,24 @@ export function updateCachedJob(
 
 /** Returns the job's card from any cached list of jobs or of the user's applications. */
 export function findCachedJobCard(queryClient: QueryClient, jobId: string): JobCard | undefined {
-  const cards = JOB_CARD_LIST_KEYS.flatMap((queryKey) =>
-    listCachedItems<JobCard>(queryClient, queryKey),
-  );
+  const cards = listCachedJobCards(queryClient);
   const applications = listCachedItems<Application>(queryClient, queryKeys.ownApplications);
   return [...cards, ...applications.map(({ job }) => job)].find(({ id }) => id === jobId);
 }
 
-function listCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-    .flatMap(([, data]) => getPageItems(data));
+/** Copies each application's status to its job's cached cards, where it differs. */
+export function updateCachedJobStatuses(
+  queryClient: QueryClient,
+  applications: Application[],
+): void {
+  const cards = listCachedJobCards(queryClient);
+  for (const { id, status, job_id: jobId } of applications) {
+    if (cards.some((card) => card.id === jobId && card.application?.status !== status)) {
+      updateCachedJob(queryClient, jobId, { application: { id, status } });
+    }
+  }
+}
+
+function listCachedJobCards(queryClient: QueryClient): JobCard[] {
+  return JOB_CARD_LIST_KEYS.flatMap((queryKey) => listCachedItems<JobCard>(queryClient, queryKey));
 }

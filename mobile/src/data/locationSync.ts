@@ -1,11 +1,11 @@
-import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDependencies } from '../context/DependenciesContext';
 import { computeDistanceKm, type Position } from '../lib/position';
 import { refreshLocation, useLocationStore } from '../stores/locationStore';
-import { refetchAfterWrite } from './queryClient';
-import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
+import { restartQueries } from './queryClient';
+import { JOB_KEYS } from './queryKeys';
 
 /** A refetch reorders the feed, which a smaller move does not justify. */
 const MIN_REFETCH_DISTANCE_KM = 1;
@@ -19,7 +19,7 @@ export function useLocationSync(): void {
     () =>
       useLocationStore.subscribe((state, previousState) => {
         if (hasMoved(previousState.position, state.position)) {
-          refetchJobs(queryClient);
+          void restartQueries(queryClient, JOB_KEYS);
         }
       }),
     [queryClient],
@@ -42,10 +42,4 @@ function hasMoved(previous: Position | null, current: Position | null): boolean 
   return previous && current
     ? computeDistanceKm(previous, current) >= MIN_REFETCH_DISTANCE_KM
     : previous !== current;
-}
-
-function refetchJobs(queryClient: QueryClient): void {
-  for (const queryKey of [...JOB_CARD_LIST_KEYS, queryKeys.job]) {
-    void refetchAfterWrite(queryClient, queryKey);
-  }
 }

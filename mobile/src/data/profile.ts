@@ -10,7 +10,8 @@ import { useState } from 'react';
 import { readData, readOptionalData } from '../api/client';
 import type { SeekerProfile } from '../api/schema';
 import { useApiClient, useUserServices } from '../context/SessionContext';
-import { JOB_CARD_LIST_KEYS, queryKeys } from './queryKeys';
+import { restartQueries } from './queryClient';
+import { JOB_KEYS, queryKeys } from './queryKeys';
 
 /** The user's CV, or null before its first save. A saved CV is complete enough to apply with. */
 export function useProfile(): UseQueryResult<SeekerProfile | null> {
@@ -50,9 +51,7 @@ export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, Seeker
       await queryClient.cancelQueries({ queryKey: queryKeys.profile });
       queryClient.setQueryData(queryKeys.profile, profile);
       // The city, desired trades and minimum pay determine each job's distance and rank.
-      for (const queryKey of [...JOB_CARD_LIST_KEYS, queryKeys.job]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void restartQueries(queryClient, JOB_KEYS);
     },
   });
 }

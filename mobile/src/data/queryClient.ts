@@ -34,15 +34,19 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 /**
- * Refetches the queries that a write has changed. `invalidateQueries` alone would keep a first
- * fetch that is in flight, although the server may have answered it before the write.
+ * Refetches the queries whose data has changed on the server. `invalidateQueries` alone can keep a
+ * request that is in flight, although the server may have answered it before the change.
  */
-export async function refetchAfterWrite(
+export async function restartQueries(
   queryClient: QueryClient,
-  queryKey: QueryKey,
+  queryKeys: QueryKey[],
 ): Promise<void> {
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
-  await queryClient.invalidateQueries({ queryKey });
+  await Promise.all(
+    queryKeys.map(async (queryKey) => {
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
 }
 
 /** Restores the stored cache, then stores each change until the returned function is called. */

@@ -39,5 +39,8 @@ export const JOB_CARD_LIST_KEYS = [
   queryKeys.search,
 ];
 
+/** The resources that show jobs to a seeker. */
+export const JOB_KEYS = [...JOB_CARD_LIST_KEYS, queryKeys.job];
+
 /** The resources whose pages hold the applications that the user received. */
 export const APPLICANT_LIST_KEYS = [queryKeys.jobApplications, queryKeys.receivedApplications];

@@ -8,6 +8,7 @@ import { getPositionParams } from '../stores/locationStore';
 import { showErrorToast } from '../stores/toastStore';
 import { updateCachedJob } from './jobCache';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
+import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 export function useSavedJobs(): PaginatedQuery<JobCardPage> {
@@ -55,7 +56,7 @@ export function useToggleSavedJob(): (job: JobCard) => void {
     },
     onSuccess: (_data, job, toggles) => {
       toggles.isSaved = !job.is_saved;
-      void queryClient.invalidateQueries({ queryKey: queryKeys.savedJobs });
+      void restartQueries(queryClient, [queryKeys.savedJobs]);
     },
     onError: showErrorToast,
     onSettled: (_data, _error, job, toggles) => {

@@ -81,6 +81,18 @@ it('writes only the query that changed', async () => {
   expect(insertions).toHaveLength(1);
 });
 
+it('repeats a failed write with the next change', async () => {
+  const { queryClient, executeSql, waitForWrites, restartApp } = await createCacheFixture();
+  jest.spyOn(console, 'warn').mockReturnValueOnce();
+  executeSql.mockRejectedValueOnce(new Error('disk is full'));
+  queryClient.setQueryData(['profile'], 'stored');
+  await waitForWrites();
+
+  queryClient.setQueryData(['feed'], 'changed');
+
+  expect((await restartApp()).getQueryData(['profile'])).toBe('stored');
+});
+
 it('discards a cache that another version of the app wrote', async () => {
   const { queryClient, database, waitForWrites, restartApp } = await createCacheFixture();
   queryClient.setQueryData(['profile'], 'stored');

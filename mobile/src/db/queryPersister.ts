@@ -66,7 +66,13 @@ export class QueryPersister implements Persister {
           appVersion: buster,
         }),
       );
-    await database.batch([deletion, ...insertions]);
+    try {
+      await database.batch([deletion, ...insertions]);
+    } catch (error) {
+      // The server has the data, so a full disk costs only its offline copy.
+      console.warn('Failed to store the query cache', error);
+      this.storedUpdateCounts = previousCounts;
+    }
   }
 
   async removeClient(): Promise<void> {

@@ -80,8 +80,9 @@ async function compressPhoto(uri: string): Promise<string> {
 }
 
 function deleteCachedFile(uri: string): void {
-  // Any other URI is the user's original.
-  if (uri.startsWith(Paths.cache.uri)) {
-    new File(uri).delete();
+  const file = new File(uri);
+  // A file outside the cache is the user's original.
+  if (uri.startsWith(Paths.cache.uri) && file.exists) {
+    file.delete();
   }
 }

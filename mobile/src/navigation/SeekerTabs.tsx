@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { useSavedJobs } from '../data/savedJobs';
 import { useOpenTappedNotification } from '../notifications/taps';
 import { InboxScreen } from '../screens/chat/InboxScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -21,8 +20,6 @@ export function SeekerTabs(): React.JSX.Element {
   const inboxOptions = useInboxTabOptions('seeker');
   useOpenPendingLink();
   useOpenTappedNotification('seeker');
-  // Keeps Saved cached for offline use, also when its segment has not been opened.
-  useSavedJobs();
 
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>

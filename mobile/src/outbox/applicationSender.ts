@@ -2,8 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { readData, type ApiClient } from '../api/client';
 import { updateCachedJob } from '../data/jobCache';
-import { prependCachedItem } from '../data/pagination';
-import { refetchAfterWrite } from '../data/queryClient';
+import { prependCachedItem } from '../data/listCache';
+import { restartQueries } from '../data/queryClient';
 import { queryKeys } from '../data/queryKeys';
 import type { ApplicationPayload, OutboxSender } from './types';
 
@@ -22,16 +22,11 @@ export function createApplicationSender(
         }),
       );
 
-      // A refetch that began on the same reconnection may answer without the application.
-      const jobFilter = { queryKey: [...queryKeys.job, job.id] };
-      await queryClient.cancelQueries(jobFilter);
-
       const { id, status } = application;
       updateCachedJob(queryClient, job.id, { application: { id, status } });
       queryClient.setQueryData([...queryKeys.application, id], application);
       prependCachedItem(queryClient, queryKeys.ownApplications, application);
-      void refetchAfterWrite(queryClient, queryKeys.ownApplications);
-      void queryClient.invalidateQueries(jobFilter);
+      void restartQueries(queryClient, [queryKeys.ownApplications, [...queryKeys.job, job.id]]);
     },
   };
 }

@@ -1,11 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Conversation, Message, NotificationKind, ServerEvent } from '../api/schema';
-import {
-  getConversationKey,
-  restartQueries,
-  updateCachedConversation,
-} from '../data/conversationCache';
+import { getConversationKey, updateCachedConversation } from '../data/conversationCache';
+import { restartQueries } from '../data/queryClient';
 import { APPLICANT_LIST_KEYS, queryKeys } from '../data/queryKeys';
 import { getChatAddress, getChatKey } from '../lib/chat';
 import type { Outbox } from '../outbox/Outbox';
@@ -25,6 +22,8 @@ const QUERY_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
   stage_change: [...APPLICATION_KEYS, queryKeys.savedJobs],
 };
 
+const EVENT_QUERY_KEYS = [...new Set(Object.values(QUERY_KEYS_BY_KIND).flat())];
+
 interface EventTargets {
   queryClient: QueryClient;
   messageCache: MessageCache;
@@ -36,7 +35,7 @@ export function handleServerEvent(event: ServerEvent, targets: EventTargets): vo
   switch (event.type) {
     case 'session:ready':
       // Any event may have been missed while disconnected.
-      refreshQueries(targets.queryClient, Object.values(QUERY_KEYS_BY_KIND).flat());
+      void restartQueries(targets.queryClient, EVENT_QUERY_KEYS);
       void targets.outbox.processItems();
       void targets.pushTask.runAttempt();
       break;
@@ -48,16 +47,12 @@ export function handleServerEvent(event: ServerEvent, targets: EventTargets): vo
       void applyConversation(targets, event.conversation);
       break;
     case 'refresh':
-      refreshQueries(targets.queryClient, QUERY_KEYS_BY_KIND[event.kind]);
+      void restartQueries(targets.queryClient, QUERY_KEYS_BY_KIND[event.kind]);
       break;
     case 'push:queued':
       void targets.pushTask.runAttempt();
       break;
   }
-}
-
-function refreshQueries(queryClient: QueryClient, keys: QueryKey[]): void {
-  new Set(keys).forEach((queryKey) => void restartQueries(queryClient, queryKey));
 }
 
 async function applyConversation(
@@ -74,6 +69,6 @@ async function applyConversation(
     await messageCache.syncHistory(conversation);
   } catch {
     // The conversation's query repeats the catch-up, and shows a second failure in the open chat.
-    await restartQueries(queryClient, getConversationKey(address));
+    await restartQueries(queryClient, [getConversationKey(address)]);
   }
 }

@@ -73,7 +73,9 @@ export function ConversationRow({
             </View>
           )}
         </View>
-        {(status === 'waiting' || status === 'rateLimited') && <DeliveryLabel status={status} color="warning" />}
+        {(status === 'waiting' || status === 'rateLimited') && (
+          <DeliveryLabel status={status} color="warning" />
+        )}
         {status === 'refused' && <DeliveryLabel status={status} color="danger" />}
       </View>
     </Touchable>

@@ -46,7 +46,7 @@ export const jobForm = {
   },
   draftSaved: 'Draft saved',
   changesSaved: 'Changes saved',
-  savedOffline: 'Saved on your phone. We’ll send it when the connection is back.',
+  savedOffline: 'Saved on your phone. We’ll send it as soon as we can.',
   published: {
     title: 'Your job is live',
     message: 'Candidates can apply for the next 30 days. You’ll find them under Your jobs.',

@@ -48,7 +48,7 @@ export const jobForm: typeof en = {
   },
   draftSaved: 'Drafti u ruajt',
   changesSaved: 'Ndryshimet u ruajtën',
-  savedOffline: 'U ruajt në telefon. Do ta dërgojmë sapo të kthehet lidhja.',
+  savedOffline: 'U ruajt në telefon. Do ta dërgojmë sapo të jetë e mundur.',
   published: {
     title: 'Puna u publikua',
     message: 'Kandidatët mund të aplikojnë për 30 ditë. Do t’i gjesh te “Punët e tua”.',
