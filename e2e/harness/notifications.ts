@@ -1,11 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { NotificationPermission } from '../../mobile/src/dependencies';
+import type { PermissionState } from '../../mobile/src/dependencies';
 
 /** A page starts with `blocked`, so that neither a banner nor the app's explanation covers it. */
 export async function setNotificationPermission(
   page: Page,
-  permission: NotificationPermission,
+  permission: PermissionState,
 ): Promise<void> {
   await page.evaluate(
     (value) => localStorage.setItem('preview.notificationPermission', value),

@@ -75,12 +75,12 @@ export interface PdfDocument {
 }
 
 /** `blocked` means that the system shows no more prompts, so only its settings can grant it. */
-export type LocationPermission = 'granted' | 'requestable' | 'blocked';
+export type PermissionState = 'granted' | 'requestable' | 'blocked';
 
 /** The device position, in the foreground only. */
 export interface LocationService {
-  getPermission: () => Promise<LocationPermission>;
-  requestPermission: () => Promise<LocationPermission>;
+  getPermission: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
   /** Rejects when location services are off or report no position in time. */
   getPosition: () => Promise<Position>;
 }
@@ -106,8 +106,6 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
-export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
-
 /** What a notification carries, and a tap on it reports. */
 export type NotificationData = { pushId: string; userId: string; payload: NotificationPayload };
 
@@ -121,8 +119,8 @@ export interface LocalNotification {
 
 /** The system's notifications. */
 export interface Notifier {
-  getPermission: () => Promise<NotificationPermission>;
-  requestPermission: () => Promise<NotificationPermission>;
+  getPermission: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
   showNotification: (notification: LocalNotification) => Promise<void>;
   dismissNotification: (id: string) => Promise<void>;
   dismissAllNotifications: () => Promise<void>;

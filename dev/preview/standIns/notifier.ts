@@ -1,7 +1,7 @@
 import type {
   LocalNotification,
   NotificationData,
-  NotificationPermission,
+  PermissionState,
   Notifier,
 } from '@zanat/mobile/src/dependencies';
 
@@ -13,7 +13,7 @@ const bannersById = new Map<string, HTMLElement>();
 /** Draws each notification as a banner that stays until it is tapped or closed. */
 export const notifier: Notifier = {
   getPermission: async () =>
-    (localStorage.getItem(PERMISSION_KEY) as NotificationPermission | null) ?? 'requestable',
+    (localStorage.getItem(PERMISSION_KEY) as PermissionState | null) ?? 'requestable',
 
   async requestPermission() {
     localStorage.setItem(PERMISSION_KEY, 'granted');

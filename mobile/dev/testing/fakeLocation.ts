@@ -1,8 +1,8 @@
-import type { LocationPermission, LocationService } from '../../src/dependencies';
+import type { PermissionState, LocationService } from '../../src/dependencies';
 
 /** A device in Tirana whose user has not been asked yet, and gives `promptResult` when asked. */
-export function createFakeLocation(promptResult: LocationPermission = 'granted'): LocationService {
-  let permission: LocationPermission = 'requestable';
+export function createFakeLocation(promptResult: PermissionState = 'granted'): LocationService {
+  let permission: PermissionState = 'requestable';
   return {
     getPermission: async () => permission,
     requestPermission: async () => {

@@ -1,12 +1,12 @@
 import type {
   LocalNotification,
   NotificationData,
-  NotificationPermission,
+  PermissionState,
   Notifier,
 } from '../../src/dependencies';
 
 export class FakeNotifier implements Notifier {
-  permission: NotificationPermission = 'granted';
+  permission: PermissionState = 'granted';
   /** The notifications in the system's list, oldest first. */
   notifications: LocalNotification[] = [];
   /** The tap that launches the app. */
@@ -14,11 +14,11 @@ export class FakeNotifier implements Notifier {
 
   private readonly tapListeners = new Set<(data: NotificationData) => void>();
 
-  async getPermission(): Promise<NotificationPermission> {
+  async getPermission(): Promise<PermissionState> {
     return this.permission;
   }
 
-  async requestPermission(): Promise<NotificationPermission> {
+  async requestPermission(): Promise<PermissionState> {
     this.permission = 'granted';
     return this.permission;
   }

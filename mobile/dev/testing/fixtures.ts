@@ -14,9 +14,9 @@ import type {
   User,
 } from '../../src/api/schema';
 import type { Page } from '../../src/data/pagination';
+import { DAY_MS } from '../../src/lib/timeZone';
 import type { ApplicationPayload, JobPayload } from '../../src/outbox/types';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const JOB_DESCRIPTION = 'Kërkojmë kamarier për turnin e pasdites, gjashtë ditë në javë.';
 
 /** The ISO timestamp `dayOffset` days from now. */

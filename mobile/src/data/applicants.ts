@@ -18,7 +18,7 @@ import type {
 } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import type { TargetStage } from '../lib/stageChanges';
-import { invalidateEmployerJob } from './employerJobCache';
+import { refetchEmployerJob } from './employerJobCache';
 import { removeCachedItems, updateCachedItem } from './listCache';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { restartQueries } from './queryClient';
@@ -119,7 +119,7 @@ export function useChangeStage(): UseMutationResult<void, Error, StageChangeRequ
         queryKeys.application,
         queryKeys.ownCompany,
       ]);
-      void invalidateEmployerJob(queryClient, applications[0].job_id);
+      void refetchEmployerJob(queryClient, applications[0].job_id);
     },
   });
 }

@@ -32,7 +32,7 @@ export function useExportCv(): UseMutationResult<void, Error, SeekerProfile> {
     mutationFn: async (profile) => {
       const isPhotoMissing = profile.photo_key !== undefined && photoQuery.data === undefined;
       const { data: photoDataUri } = isPhotoMissing ? await photoQuery.refetch() : photoQuery;
-      await sharePdf(buildCvDocument({ profile, phone, photoDataUri }, t, locale));
+      await sharePdf(buildCvDocument({ profile, phone, photoDataUri }, locale, t));
     },
   });
 }

@@ -45,10 +45,7 @@ export function cacheEmployerJob(queryClient: QueryClient, job: Job): void {
 }
 
 /** Refetches everything that shows the content or the state of one of the employer's jobs. */
-export async function invalidateEmployerJob(
-  queryClient: QueryClient,
-  jobId: string,
-): Promise<void> {
+export async function refetchEmployerJob(queryClient: QueryClient, jobId: string): Promise<void> {
   await restartQueries(queryClient, [
     [...queryKeys.job, jobId],
     queryKeys.employerJobs,

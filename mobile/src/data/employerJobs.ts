@@ -10,7 +10,7 @@ import { readData } from '../api/client';
 import type { EmployerJob, EmployerJobPage, HiringSummary, JobState } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
 import { convertJobToInput } from '../lib/jobFormValues';
-import { getEmployerJobsKey, invalidateEmployerJob } from './employerJobCache';
+import { getEmployerJobsKey, refetchEmployerJob } from './employerJobCache';
 import { removeCachedItems } from './listCache';
 import { useOutboxItems } from './outbox';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
@@ -48,7 +48,7 @@ export function useCloseJob(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: async (jobId) => {
       await api.POST('/jobs/{job_id}/close', { params: { path: { job_id: jobId } } });
-      await invalidateEmployerJob(queryClient, jobId);
+      await refetchEmployerJob(queryClient, jobId);
     },
   });
 }
@@ -72,7 +72,7 @@ export function useReopenJob(): UseMutationResult<void, Error, ReopenRequest> {
         await api.PUT('/jobs/{job_id}', { params, body: { ...convertJobToInput(job), openings } });
       }
       await api.POST('/jobs/{job_id}/reopen', { params });
-      await invalidateEmployerJob(queryClient, jobId);
+      await refetchEmployerJob(queryClient, jobId);
     },
   });
 }

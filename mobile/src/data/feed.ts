@@ -1,12 +1,13 @@
 import { readData } from '../api/client';
 import type { JobCardPage, TradeId } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
+import { MINUTE_MS } from '../lib/timeZone';
 import { getPositionParams } from '../stores/locationStore';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 
 /** A refetch reorders the feed, so a brief switch to another app must not cause one. */
-const FOREGROUND_REFETCH_AGE_MS = 15 * 60 * 1000;
+const FOREGROUND_REFETCH_AGE_MS = 15 * MINUTE_MS;
 
 /** The ranked open jobs of one trade, or of all trades when `tradeId` is undefined. */
 export function useFeed(tradeId: TradeId | undefined): PaginatedQuery<JobCardPage> {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useSession, useUserServices } from '../context/SessionContext';
-import { FormSnapshotStorage } from '../db/formSnapshotStorage';
+import { FormSnapshotStorage } from '../db/FormSnapshotStorage';
 
 export interface FormSnapshot<Values> {
   /** What the form held when the app was last closed with it open, or null. */

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { readData } from '../api/client';
 import type { Application, InterviewAnswer, InterviewInput } from '../api/schema';
 import { useApiClient } from '../context/SessionContext';
-import { invalidateEmployerJob } from './employerJobCache';
+import { refetchEmployerJob } from './employerJobCache';
 import { removeCachedItems, updateCachedItem } from './listCache';
 import { restartQueries } from './queryClient';
 import { APPLICANT_LIST_KEYS, queryKeys } from './queryKeys';
@@ -33,7 +33,7 @@ export function useScheduleInterview(
     },
     onSettled: () => {
       void restartQueries(queryClient, [...INTERVIEW_KEYS, ...APPLICANT_LIST_KEYS]);
-      void invalidateEmployerJob(queryClient, application.job_id);
+      void refetchEmployerJob(queryClient, application.job_id);
     },
   });
 }

@@ -3,9 +3,10 @@ import { persistQueryClient, type Persister } from '@tanstack/react-query-persis
 import Constants from 'expo-constants';
 
 import { ApiError } from '../api/ApiError';
+import { DAY_MS } from '../lib/timeZone';
 
 const STALE_TIME_MS = 30_000;
-const MAX_STORED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_STORED_AGE_MS = 30 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   // With `networkMode: 'always'` a request made offline fails at once instead of pausing, so a

@@ -3,7 +3,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlExecutor, SqlValue } from '../dependencies';
-import { Mutex } from '../lib/mutex';
+import { Mutex } from '../lib/Mutex';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './transaction';

@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { createTextSchema } from './textSchema';
+
 export const MAX_NOTE_LENGTH = 500;
 
 export interface ApplicationFormValues {
   note: string;
 }
 
-export function createApplicationSchema(
+export function createApplicationFormSchema(
   t: TFunction,
 ): z.ZodType<ApplicationFormValues, ApplicationFormValues> {
-  const tooLongMessage = t('validation.tooLong', { maxLength: MAX_NOTE_LENGTH });
-  return z.object({ note: z.string().trim().normalize().max(MAX_NOTE_LENGTH, tooLongMessage) });
+  return z.object({ note: createTextSchema(MAX_NOTE_LENGTH, t) });
 }

@@ -8,7 +8,7 @@ const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 80;
 export const MAX_ABOUT_LENGTH = 2000;
 
-export function createCompanySchema(t: TFunction): z.ZodType<CompanyInput, CompanyInput> {
+export function createCompanyFormSchema(t: TFunction): z.ZodType<CompanyInput, CompanyInput> {
   return z.object({
     name: createTextSchema(MAX_NAME_LENGTH, t).min(MIN_NAME_LENGTH, t('company.form.nameError')),
     trade_id: z.number(t('company.form.tradeError')),

@@ -9,7 +9,7 @@ const EXPERIENCE = { title: 'Bariste', employer: 'Kafe Era', start_month: '2025-
 
 function buildDocument(profile: Partial<SeekerProfile>, locale: Locale = 'en') {
   const content = { profile: buildSeekerProfile(profile), phone: PHONE };
-  return buildCvDocument(content, i18n.getFixedT(locale), locale);
+  return buildCvDocument(content, locale, i18n.getFixedT(locale));
 }
 
 describe('buildCvDocument', () => {
@@ -44,7 +44,7 @@ describe('buildCvDocument', () => {
     const photoDataUri = 'data:image/jpeg;base64,AAAA';
     const content = { profile: buildSeekerProfile(), phone: PHONE, photoDataUri };
 
-    const { html } = buildCvDocument(content, i18n.t, 'en');
+    const { html } = buildCvDocument(content, 'en', i18n.t);
 
     expect(html).toContain(`src="${photoDataUri}"`);
   });

@@ -23,8 +23,8 @@ export interface CvDocumentContent {
 
 export function buildCvDocument(
   content: CvDocumentContent,
-  t: TFunction,
   locale: Locale,
+  t: TFunction,
 ): PdfDocument {
   const { profile } = content;
   const languages = profile.languages.map((language) => formatLanguage(language, t));
@@ -36,8 +36,8 @@ export function buildCvDocument(
         <style>${CV_DOCUMENT_STYLE}</style>
       </head>
       <body>
-        ${renderHeader(content, t, locale)}
-        ${renderPersonalDetails(content, t, locale)}
+        ${renderHeader(content, locale, t)}
+        ${renderPersonalDetails(content, locale, t)}
         ${renderExperienceSection(profile.experiences, t)}
         ${renderTagSection(t('cv.skills'), profile.skills)}
         ${renderTagSection(t('cv.languages'), languages)}
@@ -60,8 +60,8 @@ function escapeHtml(text: string): string {
 
 function renderHeader(
   { profile, photoDataUri }: CvDocumentContent,
-  t: TFunction,
   locale: Locale,
+  t: TFunction,
 ): string {
   const headline = joinDetails(profile.desired_trades.map((id) => getTradeName(id, locale)));
   return `<header>
@@ -76,8 +76,8 @@ function renderHeader(
 
 function renderPersonalDetails(
   { profile, phone }: CvDocumentContent,
-  t: TFunction,
   locale: Locale,
+  t: TFunction,
 ): string {
   const items = [
     { label: t('cv.document.phone'), value: formatPhoneNumber(phone) },

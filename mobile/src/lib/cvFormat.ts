@@ -9,7 +9,7 @@ import { getLocalDateTime } from './timeZone';
 import { getTradeName } from './trades';
 
 /** "24 years old · Tirana". The age is the one reached in the current year. */
-export function formatAgeAndCity(cv: CvSnapshot, t: TFunction, locale: Locale): string {
+export function formatAgeAndCity(cv: CvSnapshot, locale: Locale, t: TFunction): string {
   const currentYear = getLocalDateTime(Date.now()).year;
   return joinDetails([
     cv.birth_year !== undefined && t('cv.age', { age: currentYear - cv.birth_year }),
@@ -34,7 +34,7 @@ export function formatLanguage({ code, level }: Language, t: TFunction): string 
 }
 
 /** "Barista, Shop and retail · Full time · 60,000+ ALL", or an empty string without preferences. */
-export function formatJobPreferences(profile: SeekerProfile, t: TFunction, locale: Locale): string {
+export function formatJobPreferences(profile: SeekerProfile, locale: Locale, t: TFunction): string {
   return joinDetails([
     profile.desired_trades.map((tradeId) => getTradeName(tradeId, locale)).join(', '),
     profile.desired_types.map((type) => t(`terms.jobType.${type}`)).join(', '),

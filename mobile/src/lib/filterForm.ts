@@ -8,8 +8,7 @@ import {
   type RadiusKm,
   type SearchFilter,
 } from '../api/schema';
-import { formatInteger } from './numberFormat';
-import { parsePay } from './pay';
+import { formatPayInput, parseOptionalPay } from './pay';
 import { createOptionalPaySchema } from './paySchema';
 import type { Position } from './position';
 import { applyRadiusCentre, MAX_QUERY_LENGTH } from './searchFilter';
@@ -42,7 +41,7 @@ export function convertFilterToValues(filter: SearchFilter, t: TFunction): Filte
   const { min_pay, radius_km, lat, lng, ...otherFields } = filter;
   return {
     ...otherFields,
-    minPay: min_pay === undefined ? '' : formatInteger(min_pay, t),
+    minPay: formatPayInput(min_pay, t),
     radiusKm: radius_km ?? null,
   };
 }
@@ -52,10 +51,9 @@ export function convertValuesToFilter(
   { minPay, radiusKm, ...otherFields }: FilterFormValues,
   position: Position | null,
 ): SearchFilter {
-  const pay = parsePay(minPay);
   const filter = {
     ...otherFields,
-    min_pay: pay.isValid ? pay.value : undefined,
+    min_pay: parseOptionalPay(minPay),
     radius_km: radiusKm ?? undefined,
   };
   return applyRadiusCentre(filter, position);

@@ -1,13 +1,13 @@
 import { buildApplication, buildInterview, buildJobCard } from '../../dev/testing/fixtures';
 import { i18n } from '../i18n';
-import { createInterviewSchema, getInterviewFormValues } from './interviewForm';
+import { createInterviewFormSchema, createInterviewFormValues } from './interviewForm';
 
-const schema = createInterviewSchema(i18n.getFixedT('en'));
+const schema = createInterviewFormSchema(i18n.getFixedT('en'));
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-20T23:30:00Z') }));
 afterEach(() => jest.useRealTimers());
 
-describe('createInterviewSchema', () => {
+describe('createInterviewFormSchema', () => {
   it.each([
     ['2027-03-27', '10:30', '2027-03-27T09:30:00.000Z'],
     ['2027-03-28', '01:59', '2027-03-28T00:59:00.000Z'],
@@ -29,11 +29,11 @@ describe('createInterviewSchema', () => {
   });
 });
 
-describe('getInterviewFormValues', () => {
+describe('createInterviewFormValues', () => {
   it('proposes tomorrow in Albania, at the area and city of the job', () => {
     const job = buildJobCard({ area: 'Blloku', city_id: 1 });
 
-    const actual = getInterviewFormValues(buildApplication({ job }));
+    const actual = createInterviewFormValues(buildApplication({ job }));
 
     expect(actual).toEqual({ date: '2027-03-22', time: '10:00', location: 'Blloku, Tiranë' });
   });
@@ -41,7 +41,7 @@ describe('getInterviewFormValues', () => {
   it('starts from the upcoming invitation', () => {
     const interview = buildInterview({ starts_at: '2027-03-29T08:30:00Z' });
 
-    const actual = getInterviewFormValues(buildApplication({ interview }));
+    const actual = createInterviewFormValues(buildApplication({ interview }));
 
     expect(actual).toEqual({ date: '2027-03-29', time: '10:30', location: interview.location });
   });

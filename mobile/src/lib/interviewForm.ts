@@ -21,7 +21,7 @@ export interface InterviewFormValues {
 }
 
 /** Starts from the upcoming invitation, or else from tomorrow morning at the job's area and city. */
-export function getInterviewFormValues(
+export function createInterviewFormValues(
   { interview, job }: Application,
   nowMs = Date.now(),
 ): InterviewFormValues {
@@ -35,7 +35,7 @@ export function getInterviewFormValues(
   return { date: getLocalIsoDate(nowMs + DAY_MS), time: DEFAULT_TIME, location };
 }
 
-export function createInterviewSchema(
+export function createInterviewFormSchema(
   t: TFunction,
 ): z.ZodType<InterviewInput, InterviewFormValues> {
   return z

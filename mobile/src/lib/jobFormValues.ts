@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Benefit, CityId, Company, Job, JobInput, JobType, TradeId } from '../api/schema';
-import { formatInteger } from './numberFormat';
-import { parsePay, type PayRange } from './pay';
+import { formatPayInput, parseOptionalPay, type PayRange } from './pay';
 import { readPosition, type Position } from './position';
 
 export interface JobFormValues {
@@ -110,17 +109,12 @@ type PayValues = Pick<JobFormValues, 'payMin' | 'payMax'>;
 
 export function formatPayValues(range: PayRange, t: TFunction): PayValues {
   return {
-    payMin: range.pay_min === undefined ? '' : formatInteger(range.pay_min, t),
-    payMax: range.pay_max === undefined ? '' : formatInteger(range.pay_max, t),
+    payMin: formatPayInput(range.pay_min, t),
+    payMax: formatPayInput(range.pay_max, t),
   };
 }
 
 /** An empty or invalid amount is undefined. */
 export function readPayRange(values: PayValues): PayRange {
-  return { pay_min: readPayAmount(values.payMin), pay_max: readPayAmount(values.payMax) };
-}
-
-function readPayAmount(text: string): number | undefined {
-  const result = parsePay(text);
-  return result.isValid ? result.value : undefined;
+  return { pay_min: parseOptionalPay(values.payMin), pay_max: parseOptionalPay(values.payMax) };
 }

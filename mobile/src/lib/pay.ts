@@ -37,6 +37,11 @@ export function formatPayRange(range: PayRange, t: TFunction): string {
   return figures ? `${figures} ${t('format.currency')}` : t('format.negotiable');
 }
 
+/** The text of an amount field: "60,000", or an empty string without an amount. */
+export function formatPayInput(amount: number | undefined, t: TFunction): string {
+  return amount === undefined ? '' : formatInteger(amount, t);
+}
+
 // These patterns match the output of normalizeText, which is lower case and has no diacritics.
 const FOREIGN_CURRENCY = /[€$£]|eur|usd|gbp|chf|dollar/;
 const OLD_LEK = /vjet|\bold\b/;
@@ -89,6 +94,12 @@ export function parsePay(input: string): ParseResult<number, PayFailureCause> {
     return { isValid: false, cause: 'tooHigh' };
   }
   return { isValid: true, value: amount };
+}
+
+/** Like `parsePay`, but an empty or invalid amount is undefined. */
+export function parseOptionalPay(input: string): number | undefined {
+  const result = parsePay(input);
+  return result.isValid ? result.value : undefined;
 }
 
 function readAmount(text: string): number | undefined {

@@ -8,8 +8,8 @@ import {
   type SeekerProfile,
   type TradeId,
 } from '../api/schema';
-import { formatInteger } from './numberFormat';
-import { parsePay } from './pay';
+import { formatPayInput, parseOptionalPay } from './pay';
+import { createOptionalPaySchema } from './paySchema';
 import { createTextSchema } from './textSchema';
 import { getLocalDateTime } from './timeZone';
 
@@ -42,7 +42,7 @@ export function createProfileFormValues(
     city_id: profile?.city_id ?? null,
     desired_trades: profile?.desired_trades ?? [],
     desired_types: profile?.desired_types ?? [],
-    min_pay_all: profile?.min_pay_all ? formatInteger(profile.min_pay_all, t) : '',
+    min_pay_all: formatPayInput(profile?.min_pay_all, t),
   };
 }
 
@@ -66,7 +66,7 @@ export function createProfileFormSchema(
       .pipe(z.number(t('profile.details.cityRequired'))),
     desired_trades: z.array(z.number()),
     desired_types: z.array(z.enum(jobTypeValues)),
-    min_pay_all: createMinimumPaySchema(t),
+    min_pay_all: createOptionalPaySchema(t).transform(parseOptionalPay),
   });
 }
 
@@ -83,17 +83,4 @@ function createBirthYearSchema(t: TFunction): z.ZodType<number | undefined, stri
     .pipe(
       z.number().min(MIN_BIRTH_YEAR, invalidMessage).max(latestYear, tooLateMessage).optional(),
     );
-}
-
-function createMinimumPaySchema(t: TFunction): z.ZodType<number | undefined, string> {
-  return z.string().transform((text, context) => {
-    const result = parsePay(text);
-    if (result.isValid) {
-      return result.value;
-    }
-    if (result.cause !== 'empty') {
-      context.addIssue(t(`validation.pay.${result.cause}`));
-    }
-    return undefined;
-  });
 }

@@ -16,7 +16,7 @@ export interface ReportFormValues {
   note: string;
 }
 
-export function createReportSchema(
+export function createReportFormSchema(
   targetKind: ReportTargetKind,
   t: TFunction,
 ): z.ZodType<ReportFormValues, ReportFormValues> {

@@ -36,11 +36,6 @@ function canMoveToStage(application: Application, stage: TargetStage): boolean {
   return TARGET_STAGES_BY_STATUS[application.status].includes(stage);
 }
 
-/** Whether the application is neither hired, rejected nor withdrawn. */
-export function isAwaitingDecision({ status }: Application): boolean {
-  return TARGET_STAGES_BY_STATUS[status].includes('hired');
-}
-
 export function isNewApplication(application: Application): boolean {
   return application.status === 'applied' && application.viewed_at === undefined;
 }

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
-import type { LocationPermission, LocationService } from '../dependencies';
+import type { LocationService } from '../dependencies';
+import { convertPermission } from './permission';
 
 const POSITION_TIMEOUT_MS = 15_000;
 const RECENT_POSITION_OPTIONS = { maxAge: 60_000, requiredAccuracy: 200 };
@@ -17,13 +18,6 @@ export const location: LocationService = {
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };
-
-function convertPermission(response: Location.LocationPermissionResponse): LocationPermission {
-  if (response.granted) {
-    return 'granted';
-  }
-  return response.canAskAgain ? 'requestable' : 'blocked';
-}
 
 /** expo-location has no timeout, and a device without reception may never report a position. */
 function measurePosition(): Promise<Location.LocationObject> {

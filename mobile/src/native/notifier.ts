@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { NotificationData, NotificationPermission, Notifier } from '../dependencies';
+import type { NotificationData, Notifier } from '../dependencies';
 import { i18n } from '../i18n';
+import { convertPermission } from './permission';
 
 const CHANNEL_ID = 'updates';
 
@@ -54,16 +55,6 @@ function subscribeToTaps(listener: (data: NotificationData) => void): () => void
   // The tap that launched the app can precede the subscription.
   handleResponse(Notifications.getLastNotificationResponse());
   return () => subscription.remove();
-}
-
-function convertPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) {
-    return 'granted';
-  }
-  return canAskAgain ? 'requestable' : 'blocked';
 }
 
 async function createChannelIfMissing(): Promise<void> {

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { create } from 'zustand';
 
 import { useDependencies } from '../context/DependenciesContext';
-import type { NotificationPermission, Notifier } from '../dependencies';
+import type { PermissionState, Notifier } from '../dependencies';
 import { useIsForeground } from '../hooks/useIsForeground';
 
 /** What the user has just done. It selects the explanation. */
@@ -35,7 +35,7 @@ async function openPromptOnce(notifier: Notifier, reason: PromptReason): Promise
 
 interface PermissionControl {
   /** Undefined until the first read. */
-  permission: NotificationPermission | undefined;
+  permission: PermissionState | undefined;
   requestPermission: () => void;
 }
 
@@ -43,7 +43,7 @@ interface PermissionControl {
 export function useNotificationPermission(): PermissionControl {
   const { notifier } = useDependencies();
   const isForeground = useIsForeground();
-  const [permission, setPermission] = useState<NotificationPermission>();
+  const [permission, setPermission] = useState<PermissionState>();
 
   useEffect(() => {
     if (isForeground) {

@@ -7,7 +7,7 @@ import type { MediaKind } from '../api/schema';
 import type { MediaDirectory } from '../dependencies';
 import { getBackoffDelayMs } from '../lib/backoff';
 import { getMediaKind, getUploadId, isLocalKey } from '../lib/media';
-import { Mutex } from '../lib/mutex';
+import { Mutex } from '../lib/Mutex';
 
 const MAX_RETRY_COUNT = 3;
 

@@ -5,7 +5,7 @@ import { createFakeDependencies } from '../../dev/testing/fakeDependencies';
 import { buildApplicationPayload, buildJobCard } from '../../dev/testing/fixtures';
 import { ApiError } from '../api/ApiError';
 import { openDatabase } from '../db/database';
-import { OutboxStorage } from '../db/outboxStorage';
+import { OutboxStorage } from '../db/OutboxStorage';
 import { MAX_BACKOFF_DELAY_MS } from '../lib/backoff';
 import { Outbox } from './Outbox';
 import type { ApplicationPayload, OutboxSender, OutboxSenders } from './types';

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
-import type { OutboxStorage } from '../db/outboxStorage';
+import type { OutboxStorage } from '../db/OutboxStorage';
 import { RetryingTask } from './RetryingTask';
 import type {
   OutboxItem,

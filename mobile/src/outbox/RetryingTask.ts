@@ -1,6 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { getBackoffDelayMs } from '../lib/backoff';
-import { Mutex } from '../lib/mutex';
+import { Mutex } from '../lib/Mutex';
 
 /** Runs a task on request, never concurrently, and again after a delay whenever it fails. */
 export class RetryingTask {

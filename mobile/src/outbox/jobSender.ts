@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { readData, type ApiClient } from '../api/client';
-import { cacheEmployerJob, invalidateEmployerJob } from '../data/employerJobCache';
+import { cacheEmployerJob, refetchEmployerJob } from '../data/employerJobCache';
 import type { MediaUploader } from './MediaUploader';
 import type { JobPayload, OutboxSender } from './types';
 
@@ -30,7 +30,7 @@ export function createJobSender(
         await api.POST('/jobs/{job_id}/publish', { params });
         cacheEmployerJob(queryClient, { ...job, state: 'open' });
       }
-      void invalidateEmployerJob(queryClient, jobId);
+      void refetchEmployerJob(queryClient, jobId);
     },
   };
 }

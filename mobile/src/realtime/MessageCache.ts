@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { readData, type ApiClient } from '../api/client';
 import type { Conversation, Message } from '../api/schema';
-import type { MessageStorage } from '../db/messageStorage';
+import type { MessageStorage } from '../db/MessageStorage';
 import { getChatAddress, getChatKey } from '../lib/chat';
 import { mergeMessages, restartHistory, type MessageHistory } from '../lib/messageHistory';
-import { Mutex } from '../lib/mutex';
+import { Mutex } from '../lib/Mutex';
 
 /** The number of messages that one request returns. */
 const PAGE_SIZE = 50;

@@ -4,7 +4,7 @@ import { startFakeApiServer } from '../../dev/testing/fakeApiServer';
 import { createFakeDependencies } from '../../dev/testing/fakeDependencies';
 import { buildJob, buildJobInput, buildJobPayload, buildUser } from '../../dev/testing/fixtures';
 import { getUserServices, launchSessionStore, signInUser } from '../../dev/testing/sessionFixture';
-import { FormSnapshotStorage } from '../db/formSnapshotStorage';
+import { FormSnapshotStorage } from '../db/FormSnapshotStorage';
 import { createLocalKey } from '../lib/media';
 
 const SAVE_JOB = 'PUT /jobs/{job_id}';

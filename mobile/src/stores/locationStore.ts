@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-import type { LocationPermission, LocationService } from '../dependencies';
+import type { PermissionState, LocationService } from '../dependencies';
 import { roundPosition, type Position } from '../lib/position';
 
 export interface LocationState {
-  permission: LocationPermission;
+  permission: PermissionState;
   /** Rounded. Null without the permission, and until the device reports one. */
   position: Position | null;
 }

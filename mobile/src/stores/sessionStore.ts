@@ -4,7 +4,7 @@ import { createApiClient } from '../api/client';
 import type { Role, Session, User } from '../api/schema';
 import { openDatabase } from '../db/database';
 import type { Dependencies } from '../dependencies';
-import { Mutex } from '../lib/mutex';
+import { Mutex } from '../lib/Mutex';
 import { eraseCachedRows, eraseCaches, eraseUnsentInput } from '../session/erasure';
 import {
   deleteStoredSession,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Application } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
-import { isAwaitingDecision } from '../../lib/stageChanges';
+import { isApplicationPending } from '../../lib/applicationProgress';
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
 import { MessageApplicantButton } from '../chat/MessageButtons';
 import { ApplicantInterviewRow } from '../interview/ApplicantInterview';
@@ -35,7 +35,7 @@ export function ApplicantCard({
         )}
         <ApplicantSummary application={application} trailing={<Chevron />} />
       </Touchable>
-      {isAwaitingDecision(application) && (
+      {isApplicationPending(application) && (
         <View style={styles.buttons}>
           <ApplicantInterviewRow
             application={application}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CvSnapshot, JobCard } from '../../api/schema';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { createApplicationSchema, MAX_NOTE_LENGTH } from '../../lib/applicationForm';
+import { createApplicationFormSchema, MAX_NOTE_LENGTH } from '../../lib/applicationForm';
 import type { OutboxItem } from '../../outbox/types';
 import { CvCard } from '../cv/CvCard';
 import { JobWithCompany } from '../job/JobSummary';
@@ -40,7 +40,7 @@ export function ApplicationForm({
   const { t } = useTranslation();
   const storedNote = queuedItem?.payload.note ?? '';
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createApplicationSchema(t)),
+    resolver: zodResolver(createApplicationFormSchema(t)),
     defaultValues: { note: storedNote },
     mode: 'onChange',
   });

@@ -30,7 +30,7 @@ export function CvIdentity({ cv, size = 'regular' }: CvIdentityProps): React.JSX
       <View style={styles.texts}>
         <Text variant={nameVariant}>{cv.full_name}</Text>
         <Text variant={detailVariant} color="textMuted">
-          {formatAgeAndCity(cv, t, locale)}
+          {formatAgeAndCity(cv, locale, t)}
         </Text>
       </View>
     </View>

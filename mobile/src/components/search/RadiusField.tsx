@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radiusKmValues, type RadiusKm } from '../../api/schema';
-import type { LocationPermission } from '../../dependencies';
+import type { PermissionState } from '../../dependencies';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { formatDistance } from '../../lib/numberFormat';
 import { SPACING } from '../../theme';
@@ -12,7 +12,7 @@ const ACTION_KEY_BY_PERMISSION = {
   requestable: 'location.allow',
   blocked: 'common.openSettings',
   granted: 'common.retry',
-} as const satisfies Record<LocationPermission, string>;
+} as const satisfies Record<PermissionState, string>;
 
 interface RadiusFieldProps {
   value: RadiusKm | null;

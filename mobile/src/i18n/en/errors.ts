@@ -1,6 +1,6 @@
-import type { ErrorCode } from '../../api/schema';
+import type { ApiErrorCode } from '../../api/ApiError';
 
-export const errors: Record<ErrorCode | 'no_connection' | 'timeout', string> = {
+export const errors: Record<ApiErrorCode, string> = {
   account_suspended: 'This account is suspended for breaking Zanat’s rules.',
   alert_limit_reached: 'You can have up to 20 alerts. Delete one to add another.',
   application_withdrawn: 'This application was withdrawn.',

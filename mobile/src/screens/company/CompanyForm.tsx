@@ -14,7 +14,7 @@ import {
   TradeField,
 } from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { createCompanySchema, MAX_ABOUT_LENGTH } from '../../lib/companyForm';
+import { createCompanyFormSchema, MAX_ABOUT_LENGTH } from '../../lib/companyForm';
 import { showErrorToast } from '../../stores/toastStore';
 import { PhotoField } from '../media/PhotoField';
 
@@ -29,7 +29,7 @@ interface CompanyFormProps {
 export function CompanyForm({ company, onSave, onSaved }: CompanyFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm<CompanyInput>({
-    resolver: zodResolver(createCompanySchema(t)),
+    resolver: zodResolver(createCompanyFormSchema(t)),
     defaultValues: company ?? { name: '', trade_id: undefined, city_id: undefined, about: '' },
   });
   const discardConfirmation = useDiscardConfirmation(formState.isDirty);

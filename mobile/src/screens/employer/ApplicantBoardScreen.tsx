@@ -16,7 +16,7 @@ import { PaginatedList, Screen, StackHeader, TextLink } from '../../components/u
 import { useJobApplications, useStatusCounts } from '../../data/applicants';
 import { useJob } from '../../data/jobs';
 import { getPageItems } from '../../data/pagination';
-import { isAwaitingDecision } from '../../lib/stageChanges';
+import { isApplicationPending } from '../../lib/applicationProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { StageChangeSheets } from './StageChangeSheets';
 import { useApplicantSelection } from './useApplicantSelection';
@@ -75,7 +75,7 @@ export function ApplicantBoardScreen({
         <BoardHeader
           job={jobQuery.data}
           counts={counts}
-          onSelectPress={applications.some(isAwaitingDecision) ? selection.start : undefined}
+          onSelectPress={applications.some(isApplicationPending) ? selection.start : undefined}
           onMenuPress={(job) => jobActions.openMenu({ ...job, hired_count: counts?.hired ?? 0 })}
         />
       )}

@@ -15,7 +15,7 @@ import {
 import { useScheduleInterview } from '../../data/interviews';
 import { playSuccessHaptic } from '../../haptics';
 import { getApplicantName } from '../../lib/applicantFormat';
-import { createInterviewSchema, getInterviewFormValues } from '../../lib/interviewForm';
+import { createInterviewFormSchema, createInterviewFormValues } from '../../lib/interviewForm';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
 interface InterviewFormProps {
@@ -53,8 +53,8 @@ function InterviewForm({
   const { t } = useTranslation();
   const { mutateAsync, isPending } = useScheduleInterview(application);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createInterviewSchema(t)),
-    defaultValues: getInterviewFormValues(application),
+    resolver: zodResolver(createInterviewFormSchema(t)),
+    defaultValues: createInterviewFormValues(application),
   });
 
   async function sendInvitation(input: InterviewInput): Promise<void> {

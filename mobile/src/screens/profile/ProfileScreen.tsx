@@ -66,7 +66,7 @@ function ProfileContent({ profile }: { profile: SeekerProfile }): React.JSX.Elem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const exportCv = useExportCv();
-  const jobPreferences = formatJobPreferences(profile, t, useLocale());
+  const jobPreferences = formatJobPreferences(profile, useLocale(), t);
 
   function exportPdf(): void {
     exportCv.mutate(profile, { onError: () => showToast(t('profile.exportFailed'), 'danger') });

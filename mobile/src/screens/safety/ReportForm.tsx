@@ -19,7 +19,7 @@ import {
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { getErrorMessage } from '../../lib/errorMessage';
 import {
-  createReportSchema,
+  createReportFormSchema,
   MAX_REPORT_NOTE_LENGTH,
   REASONS_BY_TARGET_KIND,
   type ReportFormValues,
@@ -41,7 +41,7 @@ export function ReportForm({
 }: ReportFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createReportSchema(target.kind, t)),
+    resolver: zodResolver(createReportFormSchema(target.kind, t)),
     defaultValues: { note: '' },
   });
   const {

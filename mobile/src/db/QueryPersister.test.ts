@@ -2,7 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 
 import { createFakeDependencies } from '../../dev/testing/fakeDependencies';
 import { getUserServices, launchSessionStore, signInUser } from '../../dev/testing/sessionFixture';
-import { MAX_STORED_PAGES, MAX_STORED_QUERIES_PER_RESOURCE } from './queryPersister';
+import { MAX_STORED_PAGES, MAX_STORED_QUERIES_PER_RESOURCE } from './QueryPersister';
 import { cachedQueries } from './tables';
 
 async function createCacheFixture() {
