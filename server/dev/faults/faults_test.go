@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	// Covers the slowest steps: the first mail digest after 1 minute, and a notification's retries after 30, 60 and 120 s.
+	// Covers the slowest steps: the mail digest after 1 minute, and a notification's retries after 30, 60 and 120 s.
 	stepTimeout     = 4 * time.Minute
 	progressTimeout = time.Minute
 	pollInterval    = 100 * time.Millisecond
@@ -38,12 +38,12 @@ func TestFaultRun(t *testing.T) {
 	cluster := startCluster(t)
 	run := faultRun{cluster, startWorkload(t, cluster)}
 	run.waitForProgress(t)
-	run.createReport(t)
 
 	t.Run("clients continue while a killed replica restarts", run.testKilledReplica)
 	t.Run("connection lost during a commit gives 503", run.testLostCommits)
 	t.Run("connection lost during any statement gives 503", run.testLostStatements)
 	t.Run("readyz fails without the database and recovers", run.testDatabaseOutage)
+	run.createReport(t)
 	t.Run("sign-in recovers from a hanging SMS gateway", run.testHangingSmsGateway)
 	t.Run("interrupted body is not refused", run.testInterruptedBody)
 	t.Run("SIGTERM drains requests", run.testShutdownDrainsRequests)
@@ -136,7 +136,7 @@ func (r faultRun) testShutdownClosesSockets(t *testing.T) {
 	r.restartReplica(t, target)
 }
 
-// createReport gives the first replica a digest to send, a minute after its start.
+// createReport makes a replica contact the mail relay within a minute, while the next steps run.
 func (r faultRun) createReport(t *testing.T) {
 	t.Helper()
 	output, err := r.buildCommand("moderator", "add", "+355692123456", "moderator@zanat.example").CombinedOutput()

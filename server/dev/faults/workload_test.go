@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
@@ -45,14 +46,14 @@ func startWorkload(t *testing.T, c *cluster) *workload {
 	t.Helper()
 	ctx, cancel := context.WithTimeout(t.Context(), workloadTimeout)
 	t.Cleanup(cancel)
-	w := &workload{stopped: make(chan struct{})}
-	for range employerCount {
-		employer, seekers := createEmployer(t, c), make([]*client, seekerCountPerEmployer)
-		for index := range seekers {
-			seekers[index] = createSeeker(t, c)
-		}
-		w.employers, w.seekers = append(w.employers, employer), append(w.seekers, seekers...)
-		w.group.Go(func() error { return w.runRounds(ctx, employer, seekers) })
+	// Every alert must exist before the first job is published.
+	w := &workload{
+		employers: lo.Times(employerCount, func(int) *client { return createEmployer(t, c) }),
+		seekers:   lo.Times(employerCount*seekerCountPerEmployer, func(int) *client { return createSeeker(t, c) }),
+		stopped:   make(chan struct{}),
+	}
+	for index, seekers := range lo.Chunk(w.seekers, seekerCountPerEmployer) {
+		w.group.Go(func() error { return w.runRounds(ctx, w.employers[index], seekers) })
 	}
 	return w
 }
