@@ -4,6 +4,7 @@ package httpserver
 import (
 	"compress/gzip"
 	"context"
+	"errors"
 	"net/http"
 	"time"
 
@@ -62,7 +63,8 @@ func mountProbes(router chi.Router, checkReadiness func(context.Context) error) 
 	router.Head("/healthz", reportAlive)
 	router.With(limitRequest).Get("/readyz", func(writer http.ResponseWriter, request *http.Request) {
 		if err := checkReadiness(request.Context()); err != nil {
-			writeError(writer, request, apierror.New(api.ErrorCodeServiceUnavailable, "the database is unreachable"))
+			unavailable := apierror.New(api.ErrorCodeServiceUnavailable, "the database is unreachable")
+			writeError(writer, request, errors.Join(unavailable, err))
 			return
 		}
 		writer.WriteHeader(http.StatusNoContent)
