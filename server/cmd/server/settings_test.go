@@ -20,7 +20,8 @@ func TestDeploymentPageListsEverySetting(t *testing.T) {
 	page, err := os.ReadFile("../../../docs/deployment.md")
 	require.NoError(t, err)
 
-	actual := lo.Map(settingRowPattern.FindAllStringSubmatch(string(page), -1), func(row []string, _ int) string { return row[1] })
+	rows := settingRowPattern.FindAllStringSubmatch(string(page), -1)
+	actual := lo.Map(rows, func(row []string, _ int) string { return row[1] })
 
 	require.ElementsMatch(t, expected, actual)
 }
