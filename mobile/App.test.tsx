@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from './dev/testing/fakeApiServer';
 import { createFakeDependencies } from './dev/testing/fakeDependencies';
@@ -47,6 +47,15 @@ it('resumes the session when a failed start-up is retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText(job.title)).toBeOnTheScreen();
+});
+
+it('hides the screen from screen readers while a sheet is open', async () => {
+  await renderApp({ user });
+  const jobTitle = await screen.findByText(job.title);
+
+  await pressButton('Location');
+
+  expect(isHiddenFromAccessibility(jobTitle)).toBe(true);
 });
 
 it('identifies crash reports by the user id', async () => {

@@ -114,6 +114,9 @@ export const TYPOGRAPHY = {
   tabLabel: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
+/** WCAG's 200%. At the 357% that iOS allows, a header and a footer would fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 16, card: 14 } as const;
 
 export const RADIUS = { input: 12, button: 14, card: 16, sheet: 24, round: 999 } as const;

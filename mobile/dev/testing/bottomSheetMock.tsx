@@ -1,4 +1,8 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 
 interface BottomSheetModalProps {
   ref?: Ref<{ present: () => void; dismiss: () => void }>;
@@ -6,7 +10,7 @@ interface BottomSheetModalProps {
   children: ReactNode;
 }
 
-/** Renders its content only while presented. The library's own mock always renders it. */
+/** Renders its content at the root, while presented. The library's mock always renders it inline. */
 export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalProps): ReactNode {
   const [isPresented, setIsPresented] = useState(false);
 
@@ -20,5 +24,9 @@ export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalP
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? (
+    <Portal>
+      <View>{children}</View>
+    </Portal>
+  ) : null;
 }

@@ -1,8 +1,20 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-/** Waits for the button named `name` and presses it. */
+/** Waits for the button named `name` and presses it. Fails if VoiceOver could not reach it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  if (hasAccessibleAncestor(button)) {
+    throw new Error(`The button ${String(name)} is nested in an accessible element`);
+  }
+  await fireEventAsync.press(button);
+}
+
+function hasAccessibleAncestor({ parent }: typeof screen.root): boolean {
+  if (parent === null) {
+    return false;
+  }
+  const isHostElement = typeof parent.type === 'string';
+  return (isHostElement && parent.props.accessible === true) || hasAccessibleAncestor(parent);
 }
 
 /** Waits for the input labelled `label` and replaces its text. */

@@ -11,6 +11,7 @@ import { renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import type { User } from '../../src/api/schema';
+import { AccessibilityLayer } from '../../src/components/ui';
 import { RootProviders } from '../../src/context/RootProviders';
 import { SessionProvider } from '../../src/context/SessionContext';
 import type { Dependencies } from '../../src/dependencies';
@@ -28,7 +29,7 @@ interface RenderScreenOptions<Props> {
   dependencies?: Dependencies;
 }
 
-interface RenderedScreen {
+export interface RenderedScreen {
   store: SessionStore;
   /** The `{name, params}` that the screen last navigated to. Going back gives `Previous`. */
   getCurrentRoute: () => object | undefined;
@@ -53,16 +54,18 @@ export async function renderScreen<Props>(
     <RootProviders dependencies={dependencies}>
       <SessionProvider store={store}>
         <BottomSheetModalProvider>
-          <NavigationContainer
-            ref={navigationRef}
-            initialState={{ routes }}
-            onUnhandledAction={(action) => unhandledActions.push(action)}
-          >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Previous">{() => null}</Stack.Screen>
-              <Stack.Screen name="Tested" component={component as ComponentType} />
-            </Stack.Navigator>
-          </NavigationContainer>
+          <AccessibilityLayer>
+            <NavigationContainer
+              ref={navigationRef}
+              initialState={{ routes }}
+              onUnhandledAction={(action) => unhandledActions.push(action)}
+            >
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Previous">{() => null}</Stack.Screen>
+                <Stack.Screen name="Tested" component={component as ComponentType} />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </AccessibilityLayer>
         </BottomSheetModalProvider>
       </SessionProvider>
     </RootProviders>,

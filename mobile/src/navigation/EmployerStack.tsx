@@ -3,20 +3,21 @@ import { ApplicantBoardScreen } from '../screens/employer/ApplicantBoardScreen';
 import { ApplicantDetailScreen } from '../screens/employer/ApplicantDetailScreen';
 import { ReceivedApplicationsScreen } from '../screens/employer/ReceivedApplicationsScreen';
 import { JobFormScreen } from '../screens/jobForm/JobFormScreen';
-import { commonScreens } from './commonScreens';
+import { renderCommonScreens } from './commonScreens';
 import { EmployerTabs } from './EmployerTabs';
-import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
+import { Stack, STACK_OPTIONS, useFormOptions } from './Stack';
 
 export function EmployerStack(): React.JSX.Element {
+  const formOptions = useFormOptions();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="EmployerTabs" component={EmployerTabs} />
-      <Stack.Screen name="JobForm" component={JobFormScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="JobForm" component={JobFormScreen} options={formOptions} />
       <Stack.Screen name="ApplicantBoard" component={ApplicantBoardScreen} />
       <Stack.Screen name="ReceivedApplications" component={ReceivedApplicationsScreen} />
       <Stack.Screen name="ApplicantDetail" component={ApplicantDetailScreen} />
       <Stack.Screen name="CompanyEditor" component={CompanyEditorScreen} />
-      {commonScreens}
+      {renderCommonScreens(formOptions)}
     </Stack.Navigator>
   );
 }

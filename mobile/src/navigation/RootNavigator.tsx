@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 
 import type { Role } from '../api/schema';
+import { AccessibilityLayer } from '../components/ui';
 import { useSessionStore } from '../context/SessionContext';
 import type { SessionState } from '../stores/sessionStore';
 import { EmployerStack } from './EmployerStack';
@@ -29,8 +30,10 @@ export function RootNavigator(): React.JSX.Element {
 
   // The key discards the history on a role switch, which would otherwise keep the common screens.
   return (
-    <NavigationContainer key={stackName} theme={theme}>
-      <ActiveStack />
-    </NavigationContainer>
+    <AccessibilityLayer>
+      <NavigationContainer key={stackName} theme={theme}>
+        <ActiveStack />
+      </NavigationContainer>
+    </AccessibilityLayer>
   );
 }

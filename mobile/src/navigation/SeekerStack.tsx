@@ -7,18 +7,19 @@ import { SkillsEditorScreen } from '../screens/profile/SkillsEditorScreen';
 import { AlertResultsScreen } from '../screens/search/AlertResultsScreen';
 import { ApplicationDetailScreen } from '../screens/seeker/ApplicationDetailScreen';
 import { ApplyScreen } from '../screens/seeker/ApplyScreen';
-import { commonScreens } from './commonScreens';
+import { renderCommonScreens } from './commonScreens';
 import { SeekerTabs } from './SeekerTabs';
-import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
+import { Stack, STACK_OPTIONS, useFormOptions } from './Stack';
 
 export function SeekerStack(): React.JSX.Element {
+  const formOptions = useFormOptions();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SeekerTabs" component={SeekerTabs} />
       <Stack.Screen name="AlertResults" component={AlertResultsScreen} />
-      <Stack.Screen name="Apply" component={ApplyScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="Apply" component={ApplyScreen} options={formOptions} />
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
-      <Stack.Group screenOptions={FORM_OPTIONS}>
+      <Stack.Group screenOptions={formOptions}>
         <Stack.Screen name="CvEditor" component={CvEditorScreen} />
         <Stack.Screen name="ExperienceEditor" component={ExperienceEditorScreen} />
         <Stack.Screen name="JobPreferencesEditor" component={JobPreferencesEditorScreen} />
@@ -26,7 +27,7 @@ export function SeekerStack(): React.JSX.Element {
         <Stack.Screen name="SkillsEditor" component={SkillsEditorScreen} />
       </Stack.Group>
       <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
-      {commonScreens}
+      {renderCommonScreens(formOptions)}
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,8 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList } from './routes';
 
@@ -7,5 +11,8 @@ export const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Screens draw their own headers. */
 export const STACK_OPTIONS = { headerShown: false };
 
-/** For a form that has a close button in place of a back button. */
-export const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+/** For a form that has a close button instead of a back button. */
+export function useFormOptions(): NativeStackNavigationOptions {
+  // The reduce-motion setting of iOS does not apply to a custom transition.
+  return { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom', gestureEnabled: false };
+}

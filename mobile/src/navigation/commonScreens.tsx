@@ -1,3 +1,5 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { CompanyProfileScreen } from '../screens/company/CompanyProfileScreen';
 import { MediaViewerScreen } from '../screens/media/MediaViewerScreen';
@@ -11,21 +13,23 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Stack } from './Stack';
 
 /** The screens that both roles can open. */
-export const commonScreens = (
-  <Stack.Group>
-    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-    <Stack.Screen
-      name="MediaViewer"
-      component={MediaViewerScreen}
-      options={{ animation: 'fade', gestureEnabled: false }}
-    />
-    <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
-    <Stack.Screen name="Chat" component={ChatScreen} />
-    <Stack.Screen name="Report" component={ReportScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="Blocked" component={BlockedScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-  </Stack.Group>
-);
+export function renderCommonScreens(formOptions: NativeStackNavigationOptions): React.JSX.Element {
+  return (
+    <Stack.Group>
+      <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+      <Stack.Screen
+        name="MediaViewer"
+        component={MediaViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} options={formOptions} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Group>
+  );
+}

@@ -1,4 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOutlineIcon, Icon } from '../components/ui';
@@ -11,6 +12,10 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps the size of the labels, and enlarges one on a long press instead.
+  const labelScale = Platform.OS === 'ios' ? 1 : Math.max(1, fontScale);
+  const extraLabelHeight = TYPOGRAPHY.tabLabel.lineHeight * (labelScale - 1);
 
   return {
     headerShown: false,
@@ -18,7 +23,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
     tabBarBadgeStyle: styles.badge,
-    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + extraLabelHeight + insets.bottom },
   };
 }
 

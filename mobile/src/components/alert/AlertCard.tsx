@@ -42,7 +42,13 @@ export function AlertCard({
             </Text>
           </View>
         </Touchable>
-        <Switch label={t('alerts.toggle', { title })} value={alert.active} onChange={onToggle} />
+        <Switch
+          // A recycled row must not animate from the previous alert's value.
+          key={alert.id}
+          label={t('alerts.toggle', { title })}
+          value={alert.active}
+          onChange={onToggle}
+        />
       </View>
       <Divider />
       <View style={styles.footer}>

@@ -5,6 +5,7 @@ import type { Application, ApplicationStatus } from '../../api/schema';
 import { useColors } from '../../hooks/useColors';
 import { countReachedStages, PROGRESS_STAGES } from '../../lib/applicationProgress';
 import { getForegroundColor, RADIUS, SPACING, type ForegroundName } from '../../theme';
+import { Graphic } from '../ui';
 
 const COLOR_BY_STATUS: Record<ApplicationStatus, ForegroundName> = {
   applied: 'accent',
@@ -27,7 +28,7 @@ export function StageBar({ application }: { application: Application }): React.J
   });
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.bar}>
+    <Graphic label={label} style={styles.bar}>
       {PROGRESS_STAGES.map((stage, index) => (
         <View
           key={stage}
@@ -37,7 +38,7 @@ export function StageBar({ application }: { application: Application }): React.J
           ]}
         />
       ))}
-    </View>
+    </Graphic>
   );
 }
 

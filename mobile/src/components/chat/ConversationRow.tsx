@@ -6,7 +6,7 @@ import { formatCounterpartName, formatInboxTime, type ChatHeading } from '../../
 import type { ChatEntry } from '../../lib/chatEntries';
 import { formatInterviewPreview } from '../../lib/interview';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme';
-import { Skeleton, Text, Touchable } from '../ui';
+import { Graphic, Skeleton, Text, Touchable } from '../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { DeliveryLabel } from './DeliveryLabel';
 
@@ -62,15 +62,14 @@ export function ConversationRow({
             {status && !lastEntry.isHidden ? t('chat.inbox.ownPreview', { text }) : text}
           </Text>
           {isUnread && (
-            <View
-              role="img"
-              aria-label={t('chat.inbox.unreadCount', { count: unreadCount })}
+            <Graphic
+              label={t('chat.inbox.unreadCount', { count: unreadCount })}
               style={styles.badge}
             >
               <Text variant="badge" color="onAccent">
                 {unreadCount}
               </Text>
-            </View>
+            </Graphic>
           )}
         </View>
         {(status === 'waiting' || status === 'rateLimited') && (

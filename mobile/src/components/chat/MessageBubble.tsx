@@ -5,7 +5,7 @@ import { createStylesHook } from '../../hooks/useColors';
 import type { ChatEntry, DeliveryStatus } from '../../lib/chatEntries';
 import { formatTime } from '../../lib/dateFormat';
 import { RADIUS, SPACING, type ForegroundName } from '../../theme';
-import { Icon, Text } from '../ui';
+import { Graphic, Icon, Text } from '../ui';
 import { DeliveryLabel, ICON_BY_STATUS } from './DeliveryLabel';
 
 type Appearance = 'received' | 'delivered' | 'queued' | 'refused' | 'hidden';
@@ -71,9 +71,9 @@ function BubbleFooter({ entry: { status, timeMs }, color }: BubbleFooterProps): 
         {formatTime(timeMs)}
       </Text>
       {status && (
-        <View role="img" aria-label={t(`chat.status.${status}`)}>
+        <Graphic label={t(`chat.status.${status}`)}>
           <Icon name={ICON_BY_STATUS[status]} size={16} color={color} />
-        </View>
+        </Graphic>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { createStylesHook, useColors } from '../../hooks/useColors';
 import { MAX_MESSAGE_LENGTH } from '../../lib/chat';
 import { createTextSchema } from '../../lib/textSchema';
-import { HEIGHT, OPACITY, RADIUS, SPACING, TYPOGRAPHY } from '../../theme';
+import { HEIGHT, MAX_FONT_SCALE, OPACITY, RADIUS, SPACING, TYPOGRAPHY } from '../../theme';
 import { FieldError, Icon, Touchable } from '../ui';
 
 const MAX_INPUT_HEIGHT = 132;
@@ -30,7 +30,8 @@ export function MessageInput({ text, onChangeText, onSend }: MessageInputProps):
           aria-label={t('chat.placeholder')}
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={onChangeText}
           style={[styles.input, error && styles.invalid]}

@@ -1,7 +1,7 @@
 import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type CellRendererProps } from 'react-native';
 
 import type { Interview } from '../../api/schema';
 import { useColors } from '../../hooks/useColors';
@@ -9,18 +9,22 @@ import type { ChatEntry } from '../../lib/chatEntries';
 import { formatDay } from '../../lib/dateFormat';
 import { capitalizeText } from '../../lib/text';
 import { getLocalDateTime } from '../../lib/timeZone';
-import { TYPOGRAPHY, type Colors } from '../../theme';
+import { SPACING, TYPOGRAPHY, type Colors } from '../../theme';
 import { MessageBubble } from './MessageBubble';
 
 const USER = { id: 'user' };
 const COUNTERPART = { id: 'counterpart' };
+
+type RenderInvitation = (interview: Interview) => ReactNode;
+
+const RenderInvitationContext = createContext<RenderInvitation>(() => null);
 
 interface MessageListProps {
   /** Oldest first. */
   entries: ChatEntry[];
   /** Shown above the oldest entry. */
   header: ReactElement | undefined;
-  renderInvitation: (interview: Interview) => ReactElement;
+  renderInvitation: RenderInvitation;
   onStartReached: () => void;
   onEntryLongPress: (entry: ChatEntry) => void;
 }
@@ -36,38 +40,67 @@ export function MessageList({
   const { t } = useTranslation();
   const colors = useColors();
 
-  function renderBubble({ message }: { message: MessageType.Any }): ReactElement {
-    const entry = message.metadata as ChatEntry;
-    return entry.interview ? renderInvitation(entry.interview) : <MessageBubble entry={entry} />;
-  }
+  return (
+    <RenderInvitationContext value={renderInvitation}>
+      <Chat
+        user={USER}
+        messages={entries.map(convertEntry).reverse()}
+        theme={buildTheme(colors)}
+        renderBubble={renderBubble}
+        customDateHeaderText={(timeMs) => capitalizeText(formatDay(timeMs, t))}
+        // The composer is a sibling of the list, so that it also exists in an empty chat.
+        customBottomComponent={() => null}
+        onSendPress={() => undefined}
+        onMessageLongPress={(message) => onEntryLongPress(message.metadata as ChatEntry)}
+        usePreviewData={false}
+        flatListProps={{
+          CellRendererComponent: MessageCell,
+          // The list is inverted, so its footer is at the top.
+          ListFooterComponent: header,
+          contentContainerStyle: styles.content,
+          keyboardShouldPersistTaps: 'handled',
+          // Keeps the reader's position when a message arrives while they are scrolled back.
+          maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
+          // The library's `onEndReached` ignores a fling that reaches the very end.
+          onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) {
+              onStartReached();
+            }
+          },
+        }}
+      />
+    </RenderInvitationContext>
+  );
+}
+
+function renderBubble({ message }: { message: MessageType.Any }): ReactElement {
+  return <MessageBubble entry={message.metadata as ChatEntry} />;
+}
+
+/**
+ * Renders an invitation without the library's row. That row is one accessible Pressable, and
+ * VoiceOver cannot reach the buttons inside it.
+ */
+function MessageCell({
+  item,
+  style,
+  onLayout,
+  children,
+}: CellRendererProps<unknown>): React.JSX.Element {
+  const renderInvitation = use(RenderInvitationContext);
+  // A day header has no metadata.
+  const entry = (item as { metadata?: ChatEntry }).metadata;
 
   return (
-    <Chat
-      user={USER}
-      messages={entries.map(convertEntry).reverse()}
-      theme={buildTheme(colors)}
-      renderBubble={renderBubble}
-      customDateHeaderText={(timeMs) => capitalizeText(formatDay(timeMs, t))}
-      // The composer is a sibling of the list, so that it also exists in an empty chat.
-      customBottomComponent={() => null}
-      onSendPress={() => undefined}
-      onMessageLongPress={(message) => onEntryLongPress(message.metadata as ChatEntry)}
-      usePreviewData={false}
-      flatListProps={{
-        // The list is inverted, so its footer is at the top.
-        ListFooterComponent: header,
-        contentContainerStyle: styles.content,
-        keyboardShouldPersistTaps: 'handled',
-        // Keeps the reader's position when a message arrives while they are scrolled back.
-        maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
-        // The library's `onEndReached` ignores a fling that reaches the very end.
-        onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) {
-            onStartReached();
-          }
-        },
-      }}
-    />
+    <View style={style} onLayout={onLayout}>
+      {entry?.interview ? (
+        <View style={[styles.invitation, entry.status && styles.ownInvitation]}>
+          {renderInvitation(entry.interview)}
+        </View>
+      ) : (
+        children
+      )}
+    </View>
   );
 }
 
@@ -102,4 +135,12 @@ function buildTheme(colors: Colors): Theme {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  // The margins align it with the library's bubbles.
+  invitation: {
+    alignSelf: 'flex-start',
+    marginLeft: 20,
+    marginRight: SPACING.lg,
+    marginBottom: SPACING.md,
+  },
+  ownInvitation: { alignSelf: 'flex-end' },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { CityId } from '../../api/schema';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -40,6 +41,11 @@ export function MapPointField({
     }
   }
 
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   function confirmPin(pin: Position): void {
     setIsPickerOpen(false);
     onChange(pin);
@@ -70,13 +76,7 @@ export function MapPointField({
         </Card>
       )}
       <ChipGroup>
-        {PinMap && (
-          <Chip
-            icon="map"
-            label={t('location.point.choose')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )}
+        {PinMap && <Chip icon="map" label={t('location.point.choose')} onPress={openPicker} />}
         <Chip
           icon="navigate"
           label={t(isLocating ? 'location.locating' : 'location.useMyLocation')}

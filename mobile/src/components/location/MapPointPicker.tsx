@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -29,11 +30,14 @@ export function MapPointPicker({
   const { t } = useTranslation();
   const locale = useLocale();
   const isMotionReduced = useReducedMotion();
+  // A native modal would cover a screen that a notification or a link opens.
+  const isFocused = useIsFocused();
   const [pin, setPin] = useState(initialPin);
   const isTooFar = pin !== null && !isNearCity(pin, city);
 
   return (
     <Modal
+      visible={isFocused}
       animationType={isMotionReduced ? 'none' : 'slide'}
       statusBarTranslucent
       navigationBarTranslucent

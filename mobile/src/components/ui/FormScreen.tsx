@@ -1,16 +1,16 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme';
 import { ScrollToFieldContext } from './Field';
 import { Screen, ScreenFooter } from './Screen';
+import { useFieldScroll } from './useFieldScroll';
 
 /** Keeps the error or counter under the focused input above the footer. */
 const CARET_CLEARANCE = 56;
@@ -35,24 +35,10 @@ export function FormScreen({
   children,
 }: FormScreenProps): React.JSX.Element {
   const bottomInset = useBottomInset();
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-
-  const scrollToField = useCallback(
-    (field: View) => {
-      if (contentRef.current) {
-        field.measureLayout(contentRef.current, (_left, top) => {
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(0, top - SPACING.lg),
-            animated: !isMotionReduced,
-          });
-        });
-      }
-    },
-    [isMotionReduced],
+  const { scrollViewRef, contentRef, scrollToField } = useFieldScroll<KeyboardAwareScrollViewRef>(
+    SPACING.lg,
   );
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen>
@@ -60,6 +46,8 @@ export function FormScreen({
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
+        // The iOS keyboard of a multiline input has no key that dismisses it.
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { HEIGHT, SPACING } from '../../theme';
 import type { Action } from './Button';
 import { ScreenFooter } from './Screen';
 import { SheetModal, type SheetVisibilityProps } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
@@ -66,11 +66,9 @@ export function SheetLayout({
         </View>
         {header}
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingTop: headerHeight, paddingBottom }]}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetScrollView paddingTop={headerHeight} paddingBottom={paddingBottom}>
+        {children}
+      </SheetScrollView>
       {footer ? (
         <View
           style={styles.footer}
@@ -98,6 +96,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen },
   footer: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 }));

@@ -4,13 +4,16 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useColors';
 import { RADIUS, SPACING } from '../../theme';
+import { AccessibilityLayer, useSheetStackEntry } from './AccessibilityLayer';
 
 const MAX_HEIGHT_RATIO = 0.92;
 const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
@@ -42,7 +45,7 @@ export function SheetModal({
   isTall = false,
   children,
 }: SheetModalProps): React.JSX.Element {
-  const styles = useStyles();
+  const sheetId = useSheetStackEntry(isOpen);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const modalRef = useRef<BottomSheetModal>(null);
@@ -63,6 +66,8 @@ export function SheetModal({
   }, [isOpen]);
 
   useBackButtonDismissal({ isOpen, onClose });
+  useScreenBlurDismissal({ isOpen, onClose });
+  useAnnouncement(isOpen ? label : undefined);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {
@@ -90,15 +95,15 @@ export function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <View
+      <AccessibilityLayer
+        sheetId={sheetId}
         role="dialog"
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onClose}
-        style={styles.dialog}
       >
         <IsInSheetContext value>{children}</IsInSheetContext>
-      </View>
+      </AccessibilityLayer>
     </BottomSheetModal>
   );
 }
@@ -117,6 +122,19 @@ function useBackButtonDismissal({ isOpen, onClose }: SheetVisibilityProps): void
     });
     return () => subscription.remove();
   }, [isOpen]);
+}
+
+/** A notification or a link can open another screen, and the sheet would stay above it. */
+function useScreenBlurDismissal({ isOpen, onClose }: SheetVisibilityProps): void {
+  // Undefined for a sheet outside the navigator.
+  const navigation = use(NavigationContext);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (isOpen) {
+      return navigation?.addListener('blur', () => closeSheet());
+    }
+  }, [isOpen, navigation]);
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): React.JSX.Element {
@@ -143,7 +161,6 @@ function SheetHandle(): React.JSX.Element {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  dialog: { flex: 1 },
   background: {
     marginHorizontal: -1,
     borderWidth: 1,

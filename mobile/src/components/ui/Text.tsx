@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
-import { getForegroundColor, TYPOGRAPHY, type ForegroundName } from '../../theme';
+import { getForegroundColor, MAX_FONT_SCALE, TYPOGRAPHY, type ForegroundName } from '../../theme';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
@@ -21,6 +21,7 @@ export function Text({
   const colorStyle = { color: getForegroundColor(useColors(), color) };
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[styles[variant], colorStyle, isCentered && styles.centered, style]}
     />

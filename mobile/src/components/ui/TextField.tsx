@@ -1,13 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useActiveColorScheme, useColors } from '../../hooks/useColors';
 import { countCodePoints } from '../../lib/text';
-import { HEIGHT, RADIUS, SPACING, TYPOGRAPHY, type IconName } from '../../theme';
+import { HEIGHT, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY, type IconName } from '../../theme';
 import { Field, type FieldHandle, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IsInSheetContext } from './SheetModal';
+import { SheetViewportHeightContext } from './SheetScrollView';
 import { Text } from './Text';
 
 const MULTILINE_MIN_HEIGHT = 112;
@@ -50,6 +51,14 @@ export function TextField({
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
 
+  // A tall sheet shrinks above the keyboard without scrolling, which can hide the focused input.
+  const sheetViewportHeight = use(SheetViewportHeightContext);
+  useEffect(() => {
+    if (isFocused && sheetViewportHeight !== undefined) {
+      fieldRef.current?.focus();
+    }
+  }, [isFocused, sheetViewportHeight]);
+
   // Gaining focus scrolls an input into view, so only a focused one needs an explicit scroll.
   useImperativeHandle(ref, () => ({
     focus: () => (isFocused ? fieldRef : inputRef).current?.focus(),
@@ -82,6 +91,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           ref={(input: TextInput | null | undefined) => {
             inputRef.current = input;

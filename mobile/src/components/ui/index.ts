@@ -1,3 +1,4 @@
+export { AccessibilityLayer } from './AccessibilityLayer';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Avatar } from './Avatar';
 export { Badge, BadgeGroup } from './Badge';
@@ -15,6 +16,7 @@ export { CrashScreen, ErrorBoundary } from './ErrorBoundary';
 export { Field, FieldError, type FieldHandle, type FieldProps } from './Field';
 export { FormScreen } from './FormScreen';
 export { FormTextField } from './FormTextField';
+export { Graphic } from './Graphic';
 export { HeaderIconButton, StackHeader, TabHeader } from './Header';
 export { Chevron, getOutlineIcon, Icon } from './Icon';
 export { IconButton } from './IconButton';

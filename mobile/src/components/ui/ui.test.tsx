@@ -1,42 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useState } from 'react';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { showToast } from '../../stores/toastStore';
-import { CityField, ConfirmationSheet, ErrorBoundary, StackHeader, Text } from '.';
-
-describe('CityField', () => {
-  function CityForm() {
-    const [cityId, setCityId] = useState<number>();
-    return <CityField label="City" value={cityId} onChange={setCityId} />;
-  }
-
-  it('shows the city that was found and selected', async () => {
-    await renderScreen(CityForm);
-    fireEvent.press(screen.getByRole('button', { name: 'City: Choose' }));
-
-    fireEvent.changeText(screen.getByLabelText('Search for a city'), 'vlorë');
-    fireEvent.press(screen.getByRole('radio'));
-
-    expect(screen.getByRole('button', { name: 'City: Vlore' })).toBeOnTheScreen();
-  });
-
-  it('closes its sheet on the Android back button and consumes the press', async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderScreen(CityForm);
-    fireEvent.press(screen.getByRole('button', { name: 'City: Choose' }));
-    platform.restore();
-    const newestListener = addListener.mock.lastCall?.[1] as () => boolean;
-
-    const isConsumed = await act(async () => newestListener());
-
-    expect(isConsumed).toBe(true);
-    expect(screen.queryByLabelText('Search for a city')).not.toBeOnTheScreen();
-  });
-});
+import { SPACING } from '../../theme';
+import {
+  ConfirmationSheet,
+  ErrorBanner,
+  ErrorBoundary,
+  FieldError,
+  Screen,
+  ScreenFooter,
+  Spinner,
+  StackHeader,
+  Text,
+} from '.';
 
 describe('useDiscardConfirmation', () => {
   function EditedForm() {
@@ -54,9 +35,9 @@ describe('useDiscardConfirmation', () => {
     ['Discard', 'Previous'],
   ])('after "%s" the current route is %s', async (answer, expected) => {
     const { getCurrentRoute } = await renderScreen(EditedForm);
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
-    fireEvent.press(screen.getByRole('button', { name: answer }));
+    await pressButton(answer);
 
     expect(getCurrentRoute()).toMatchObject({ name: expected });
   });
@@ -75,9 +56,58 @@ describe('ToastHost', () => {
   });
 });
 
+describe('failures', () => {
+  it.each([
+    ['FieldError', FieldError],
+    ['ErrorBanner', ErrorBanner],
+  ])('%s announces its message to screen readers', async (_name, Failure) => {
+    await renderAsync(<Failure message="Enter a title." />);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Enter a title.',
+      { queue: true },
+    );
+  });
+});
+
+describe('Spinner', () => {
+  it('is a named progress indicator', async () => {
+    await renderAsync(<Spinner />);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+});
+
+describe('Text', () => {
+  it('follows the system font scale up to 200%', async () => {
+    await renderAsync(<Text>Barista</Text>);
+
+    expect(screen.getByText('Barista')).toHaveProp('maxFontSizeMultiplier', 2);
+  });
+});
+
+describe('safe areas', () => {
+  async function renderWithInsets(element: React.JSX.Element) {
+    const insets = { top: 47, bottom: 34, left: 0, right: 0 };
+    await renderAsync(<SafeAreaInsetsContext value={insets}>{element}</SafeAreaInsetsContext>);
+  }
+
+  it('keeps a Screen below the status bar', async () => {
+    await renderWithInsets(<Screen>{null}</Screen>);
+
+    expect(screen.root).toHaveStyle({ paddingTop: 47 });
+  });
+
+  it('keeps a ScreenFooter above the home indicator', async () => {
+    await renderWithInsets(<ScreenFooter />);
+
+    expect(screen.root).toHaveStyle({ paddingBottom: 34 + SPACING.md });
+  });
+});
+
 describe('ErrorBoundary', () => {
   it('renders its children again on retry', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(console, 'error').mockImplementation();
     const Content = jest.fn((): React.JSX.Element => {
       throw new Error('render failed');
     });
@@ -86,10 +116,9 @@ describe('ErrorBoundary', () => {
         <Content />
       </ErrorBoundary>
     ));
-    consoleError.mockRestore();
     Content.mockReturnValue(<Text>Recovered</Text>);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

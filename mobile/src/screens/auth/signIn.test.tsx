@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { buildSession } from '../../../dev/testing/fixtures';
+import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { clearSignIn, setSignInDeadlines } from '../../stores/signInStore';
 import { PhoneSignInScreen } from './PhoneSignInScreen';
@@ -25,8 +26,8 @@ function setClockMs(nowMs: number) {
 describe('PhoneSignInScreen', () => {
   async function submitNumber(text: string) {
     const rendered = await renderScreen(PhoneSignInScreen, { user: null });
-    fireEvent.changeText(screen.getByLabelText('Phone number'), text);
-    fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+    await typeText('Phone number', text);
+    await pressButton('Send code');
     return rendered;
   }
 
@@ -53,7 +54,7 @@ describe('PhoneSignInScreen', () => {
     await screen.findByText(/couldn’t send the SMS/);
     apiServer.respondWith('POST /auth/code', { resend_after_seconds: 60 });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     await waitFor(() => expect(getCurrentRoute()).toMatchObject(CODE_ROUTE));
   });
@@ -75,8 +76,8 @@ describe('PhoneSignInScreen', () => {
     const { getCurrentRoute } = await renderScreen(PhoneSignInScreen, { user: null });
     setSignInDeadlines(PHONE, { codeExpiresAtMs: Date.now() + 580_000 });
 
-    fireEvent.changeText(screen.getByLabelText('Phone number'), '069 212 3456');
-    fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+    await typeText('Phone number', '069 212 3456');
+    await pressButton('Send code');
 
     await waitFor(() => expect(getCurrentRoute()).toMatchObject(CODE_ROUTE));
   });
@@ -192,7 +193,7 @@ describe('SignInCodeScreen', () => {
     apiServer.respondWith('POST /auth/code', { resend_after_seconds: 45 });
     await renderCodeScreen();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
 
     expect(await screen.findByText(/new code in 45 s/)).toBeOnTheScreen();
   });
@@ -201,7 +202,7 @@ describe('SignInCodeScreen', () => {
     apiServer.respondWithProblem('POST /auth/verify', 403, 'account_suspended');
     await renderScreen(SignInCodeScreen, { user: null, params: CODE_ROUTE.params });
 
-    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+    await typeText('6-digit code', '123456');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/suspended.*write to the address/);
   });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { FakeChatServer } from '../../../dev/testing/fakeChatServer';
@@ -167,6 +167,15 @@ describe('a cached invitation in the chat', () => {
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
     expect(screen.queryByText('Confirm')).toBeNull();
+  });
+
+  it('can be answered with a screen reader', async () => {
+    const server = await renderChat();
+    server.api.respondWith(ANSWER);
+
+    await pressButton('Confirm');
+
+    await waitFor(() => expect(server.api.listRequests(ANSWER)).toHaveLength(1));
   });
 
   it('cannot be answered in a closed conversation', async () => {

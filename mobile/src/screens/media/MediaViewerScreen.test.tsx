@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { act, screen } from '@testing-library/react-native';
+import { useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 
 import { startFakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { pressButton } from '../../../dev/testing/interactions';
@@ -48,4 +48,14 @@ it('starts a new player when the user retries a failed video', async () => {
   await pressButton('Try again');
 
   expect(secondPlayer.play).toHaveBeenCalled();
+});
+
+it('stops the video while another screen covers the viewer', async () => {
+  mockPlayer('readyToPlay');
+  await openVideo();
+  const { navigation } = screen.UNSAFE_getByType(MediaViewerScreen).props;
+
+  await act(async () => navigation.push('Previous'));
+
+  expect(screen.UNSAFE_queryByType(VideoView)).toBeNull();
 });

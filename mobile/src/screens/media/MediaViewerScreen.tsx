@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,8 @@ export function MediaViewerScreen({
 }: RootScreenProps<'MediaViewer'>): React.JSX.Element {
   const { media, initialIndex, isPrivate } = route.params;
   const { t } = useTranslation();
+  // A notification or a link can open another screen above this one.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const pageHeight = useSafeAreaFrame().height - insets.top - insets.bottom - HEIGHT.control;
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -37,7 +40,7 @@ export function MediaViewerScreen({
     if (kind === 'photo') {
       return <ZoomablePhoto mediaKey={key} isPrivate={isPrivate} />;
     }
-    if (isPlaying) {
+    if (isPlaying && isFocused) {
       return <VideoPlayer mediaKey={key} isPrivate={isPrivate} />;
     }
     return (
@@ -54,7 +57,7 @@ export function MediaViewerScreen({
 
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton
           icon="close"

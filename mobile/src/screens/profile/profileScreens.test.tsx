@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { createFakeDependencies } from '../../../dev/testing/fakeDependencies';
 import { buildSeekerProfile } from '../../../dev/testing/fixtures';
+import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { useProfile } from '../../data/profile';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -17,10 +18,6 @@ beforeEach(() => {
   apiServer.respondWith('GET /me/profile', buildSeekerProfile());
   apiServer.handleRoute('PUT /me/profile', ({ body }) => body);
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function getSavedProfile() {
   await screen.findByText('Your CV is saved.');
@@ -64,7 +61,7 @@ describe('CvEditorScreen', () => {
   it('keeps the typed text after a failed save', async () => {
     apiServer.respondWithProblem('PUT /me/profile', 500, 'internal_error');
     await renderScreen(CvEditorScreen);
-    fireEvent.changeText(await screen.findByLabelText('Full name'), 'Elira Çela');
+    await typeText('Full name', 'Elira Çela');
 
     await pressButton('Save');
 
@@ -74,7 +71,7 @@ describe('CvEditorScreen', () => {
 
   it('asks before discarding an edit', async () => {
     await renderScreen(CvEditorScreen);
-    fireEvent.changeText(await screen.findByLabelText('Full name'), 'Elira Çela');
+    await typeText('Full name', 'Elira Çela');
 
     await pressButton('Close');
 
@@ -104,7 +101,7 @@ describe('ExperienceEditorScreen', () => {
 
   it('changes only the edited entry', async () => {
     await editSecondEntry();
-    fireEvent.changeText(await screen.findByLabelText('Job title'), 'Banakiere');
+    await typeText('Job title', 'Banakiere');
 
     await pressButton('Save');
 

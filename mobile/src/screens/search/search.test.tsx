@@ -78,7 +78,7 @@ describe('search', () => {
     await typeText(SEARCH_FIELD, 'nate');
     await waitFor(() => expect(listSearchParams().at(-1)?.query).toBe('nate'));
 
-    await fireEventAsync.press(await screen.findByRole('button', { name: 'Clear filters' }));
+    await pressButton('Clear filters');
 
     await waitFor(() => expect(listSearchParams().at(-1)).toEqual({ query: 'nate' }));
   });

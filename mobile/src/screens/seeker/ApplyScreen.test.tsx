@@ -1,8 +1,9 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { buildApplication, buildJob, buildSeekerProfile } from '../../../dev/testing/fixtures';
+import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import { getUserServices } from '../../../dev/testing/sessionFixture';
@@ -38,8 +39,8 @@ async function renderForm() {
 }
 
 async function submitNote(note: string) {
-  await fireEventAsync.changeText(screen.getByLabelText(NOTE_LABEL), note);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Send application' }));
+  await typeText(NOTE_LABEL, note);
+  await pressButton('Send application');
 }
 
 it('sends the trimmed note and confirms', async () => {

@@ -11,6 +11,7 @@ import {
   buildSeekerProfile,
   buildUser,
 } from '../../../dev/testing/fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import type { JobCard } from '../../api/schema';
@@ -31,10 +32,6 @@ beforeEach(() => {
 async function renderLoadedFeed() {
   await renderScreen(FeedScreen);
   await screen.findByText('Bariste');
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('states', () => {

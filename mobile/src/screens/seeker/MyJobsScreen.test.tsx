@@ -8,6 +8,7 @@ import {
   buildPage,
   buildTimestamp,
 } from '../../../dev/testing/fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import { getUserServices } from '../../../dev/testing/sessionFixture';
@@ -61,7 +62,7 @@ describe('Applications', () => {
     apiServer.respondWithProblem('POST /jobs/{job_id}/applications', 409, 'job_closed');
     await renderWithQueuedApplication();
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Dismiss' }));
+    await pressButton('Dismiss');
 
     expect(await screen.findByText('No applications yet')).toBeOnTheScreen();
   });
@@ -111,8 +112,8 @@ describe('Application detail', () => {
     });
     await renderApplication(application);
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Withdraw application' }));
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Withdraw' }));
+    await pressButton('Withdraw application');
+    await pressButton('Withdraw');
 
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
