@@ -29,3 +29,19 @@ BEGIN
 END $$;
 CREATE TRIGGER delete_notifications AFTER UPDATE OF hidden_at ON messages
 FOR EACH ROW WHEN (NEW.hidden_at IS NOT NULL) EXECUTE FUNCTION delete_message_notifications();
+
+-- Likewise the title of a hidden job. Its owner keeps their own notifications.
+CREATE FUNCTION delete_job_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  employer_id uuid := (SELECT owner_id FROM companies WHERE id = NEW.company_id);
+BEGIN
+  DELETE FROM notifications
+  WHERE sender_id = employer_id AND payload->>'job_id' = NEW.id::text AND payload->>'job_title' IS NOT NULL;
+  DELETE FROM queued_pushes
+  WHERE sender_id = employer_id AND content->'payload'->>'job_id' = NEW.id::text
+    AND content->'payload'->>'job_title' IS NOT NULL;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_notifications AFTER UPDATE OF state ON jobs
+FOR EACH ROW WHEN (NEW.state = 'hidden' AND OLD.state <> 'hidden') EXECUTE FUNCTION delete_job_notifications();

@@ -53,10 +53,13 @@ INSERT INTO sessions (user_id, expires_at) VALUES (@user_id, @expires_at) RETURN
 -- name: GetSession :one
 SELECT * FROM sessions WHERE id = @id;
 
+-- name: LockSession :execrows
+SELECT FROM sessions WHERE id = @id FOR NO KEY UPDATE;
+
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE id = @id;
 
 -- name: DeleteExpiredSignInData :exec
 WITH deleted_codes AS (DELETE FROM sign_in_codes WHERE sign_in_codes.expires_at < @cutoff),
      deleted_sends AS (DELETE FROM sms_sends WHERE sent_at < @cutoff)
-DELETE FROM sessions WHERE sessions.expires_at < @cutoff;
+DELETE FROM sessions WHERE sessions.expires_at <= @now;

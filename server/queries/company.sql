@@ -5,6 +5,9 @@ WHERE companies.id = @id AND users.deleted_at IS NULL AND users.suspended_at IS 
 -- name: GetCompanyByOwner :one
 SELECT * FROM companies WHERE owner_id = @owner_id;
 
+-- name: GetCompanyOwnerID :one
+SELECT owner_id FROM companies WHERE id = @id;
+
 -- name: LockCompany :exec
 SELECT FROM companies WHERE id = @id FOR NO KEY UPDATE;
 

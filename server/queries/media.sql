@@ -31,6 +31,7 @@ SELECT
     OR EXISTS (
       SELECT FROM companies
       WHERE companies.owner_id = uploads.owner_id AND uploads.key IN (companies.logo_key, companies.cover_key)
+        AND users.suspended_at IS NULL
     )
   )::boolean AS is_public,
   (
@@ -49,7 +50,7 @@ SELECT
 FROM uploads JOIN users ON users.id = uploads.owner_id
 WHERE uploads.key = @key AND users.deleted_at IS NULL;
 
--- name: CheckUploadExists :one
+-- name: HasUpload :one
 SELECT EXISTS (
   SELECT FROM uploads JOIN users ON users.id = uploads.owner_id
   WHERE uploads.key = @key AND users.deleted_at IS NULL

@@ -95,3 +95,10 @@ func computeTemplateName() (string, error) {
 	}
 	return fmt.Sprintf("zanat_template_%.6x", hash.Sum(nil)), nil
 }
+
+// ExecuteSQL runs statement on the server's database.
+func (s *Server) ExecuteSQL(t testing.TB, statement string, arguments ...any) {
+	t.Helper()
+	_, err := s.OpenDatabase(t).Pool.Exec(t.Context(), statement, arguments...)
+	require.NoError(t, err)
+}

@@ -106,7 +106,10 @@ func (a *App) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, a.settings.HTTPAddress, a.Handler) })
 	group.Go(func() error { return httpserver.Serve(ctx, a.settings.MetricsAddress, a.MetricsHandler) })
-	group.Go(func() error { return a.runScheduler(ctx) })
+	group.Go(func() error {
+		runScheduler(ctx, a.tasks)
+		return nil
+	})
 	return group.Wait()
 }
 

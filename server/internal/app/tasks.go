@@ -3,10 +3,7 @@ package app
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"time"
-
-	"github.com/robfig/cron/v3"
 )
 
 // task is scheduled work. It finds what is due from the database and the injected clock, so it is
@@ -44,21 +41,5 @@ func (a *App) RunTasks(ctx context.Context) error {
 			return fmt.Errorf("%s: %w", task.name, err)
 		}
 	}
-	return nil
-}
-
-func (a *App) runScheduler(ctx context.Context) error {
-	logger := cron.PrintfLogger(slog.NewLogLogger(slog.Default().Handler(), slog.LevelError))
-	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)))
-	for _, task := range a.tasks {
-		scheduler.Schedule(cron.Every(task.interval), cron.FuncJob(func() {
-			if err := task.run(ctx); err != nil && ctx.Err() == nil {
-				slog.ErrorContext(ctx, "task failed", "task", task.name, "error", err)
-			}
-		}))
-	}
-	scheduler.Start()
-	<-ctx.Done()
-	<-scheduler.Stop().Done()
 	return nil
 }

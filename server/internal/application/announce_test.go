@@ -38,3 +38,12 @@ func TestDelayedApplicantsAreAnnouncedTogether(t *testing.T) {
 
 	require.Equal(t, []int{1, 2}, listAnnouncedCounts(t, fixture))
 }
+
+func TestWithdrawnApplicationIsNotAnnounced(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+
+	fixture.Seeker.SendWithdrawal(t, fixture.Application.ID).RequireSuccess(t)
+
+	require.Empty(t, listAnnouncedCounts(t, fixture))
+}

@@ -71,7 +71,7 @@ func checkInterviewTime(startsAt, now time.Time) error {
 	}
 }
 
-// lockVisibleJob refuses a hidden job, whose title must not reach a notification.
+// lockVisibleJob refuses a hidden job, for which no interview may be arranged.
 func lockVisibleJob(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) (db.LockJobRow, error) {
 	lockedJob, err := queries.LockJob(ctx, db.LockJobParams{ID: jobID, Now: now})
 	if err == nil && lockedJob.State == db.JobStateHidden {

@@ -3,12 +3,14 @@ package application
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
+	"zanat/server/internal/notification"
 	"zanat/server/internal/session"
 )
 
@@ -29,7 +31,10 @@ func (s *Service) RecordApplicationView(
 		if err != nil || rowCount == 0 {
 			return err
 		}
-		return recordEvent(ctx, queries, db.ApplicationEventKindViewed, now, row.ID)
+		if err := recordEvent(ctx, queries, db.ApplicationEventKindViewed, now, row.ID); err != nil {
+			return err
+		}
+		return notification.RequestRefresh(ctx, queries, api.NotificationKindStageChange, row.SeekerID)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("record view of application %s: %w", request.ApplicationID, err)
@@ -53,21 +58,30 @@ func (s *Service) WithdrawApplication(
 		if row.Stage == db.ApplicationStatusHired || row.Stage == db.ApplicationStatusRejected {
 			return apierror.New(api.ErrorCodeInvalidStageChange, "cannot withdraw an application at stage %s", row.Stage)
 		}
-		if err := queries.WithdrawApplication(ctx, db.WithdrawApplicationParams{ID: row.ID, Now: now}); err != nil {
-			return err
-		}
-		err = queries.CancelUpcomingInterviews(
-			ctx,
-			db.CancelUpcomingInterviewsParams{ApplicationIDs: []uuid.UUID{row.ID}, Now: now},
-		)
-		if err != nil {
-			return err
-		}
-		return recordEvent(ctx, queries, db.ApplicationEventKindWithdrawn, now, row.ID)
+		return storeWithdrawal(ctx, queries, row, now)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("withdraw application %s: %w", request.ApplicationID, err)
 	}
 	application, err := s.loadApplication(ctx, request.ApplicationID)
 	return api.WithdrawApplication200JSONResponse(application), err
+}
+
+func storeWithdrawal(ctx context.Context, queries *db.Queries, row db.Application, now time.Time) error {
+	if err := queries.WithdrawApplication(ctx, db.WithdrawApplicationParams{ID: row.ID, Now: now}); err != nil {
+		return err
+	}
+	cancellation := db.CancelUpcomingInterviewsParams{ApplicationIDs: []uuid.UUID{row.ID}, Now: now}
+	if err := queries.CancelUpcomingInterviews(ctx, cancellation); err != nil {
+		return err
+	}
+	if err := recordEvent(ctx, queries, db.ApplicationEventKindWithdrawn, now, row.ID); err != nil {
+		return err
+	}
+
+	employerID, err := queries.GetCompanyOwnerID(ctx, row.CompanyID)
+	if err != nil {
+		return err
+	}
+	return notification.RequestRefresh(ctx, queries, api.NotificationKindNewApplicant, employerID)
 }

@@ -99,3 +99,23 @@ func TestEmployerCannotWithdrawApplication(t *testing.T) {
 
 	fixture.Employer.SendWithdrawal(t, fixture.Application.ID).RequireProblem(t, api.ErrorCodeNotFound)
 }
+
+func TestOpeningCvRefreshesSeekersScreens(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	socket := fixture.Seeker.OpenSocket(t)
+
+	fixture.Employer.Send(t, fmt.Sprintf("POST /applications/%s/views", fixture.Application.ID), nil).RequireSuccess(t)
+
+	require.Equal(t, api.NotificationKindStageChange, socket.WaitForEvent(t, "refresh").Kind)
+}
+
+func TestWithdrawalRefreshesEmployersBoard(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	socket := fixture.Employer.OpenSocket(t)
+
+	fixture.Seeker.SendWithdrawal(t, fixture.Application.ID).RequireSuccess(t)
+
+	require.Equal(t, api.NotificationKindNewApplicant, socket.WaitForEvent(t, "refresh").Kind)
+}

@@ -133,3 +133,12 @@ func TestUnverifiedNumberIsErasedAfterTwoDays(t *testing.T) {
 	require.NoError(t, err)
 	require.Empty(t, sendTimes)
 }
+
+func TestVerificationResetsSendLimits(t *testing.T) {
+	t.Parallel()
+	server, code := startWithCode(t)
+
+	verifyCode(t, server, code).RequireSuccess(t)
+
+	requestCode(t, server, phone).RequireSuccess(t)
+}

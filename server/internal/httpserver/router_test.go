@@ -7,6 +7,7 @@ import (
 	"regexp"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -113,4 +114,13 @@ func TestCoordinatesNearZeroDoNotUnderflow(t *testing.T) {
 	fixture := servertest.StartWithApplication(t)
 
 	require.Len(t, fixture.Seeker.ListJobIDs(t, "/feed?lat=5e-324&lng=5e-324"), 1)
+}
+
+func TestTimeWithLargestOffsetIsAccepted(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	startsAt := fixture.Server.Clock.Now().AddDate(0, 0, 3).Format(time.DateOnly) + "T12:00:00+24:00"
+	route := fmt.Sprintf("PUT /applications/%s/interview", fixture.Application.ID)
+
+	fixture.Employer.Send(t, route, map[string]string{"starts_at": startsAt, "location": "Te recepsioni"}).RequireSuccess(t)
 }

@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
-
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
@@ -70,24 +68,4 @@ func Close(ctx context.Context, queries *db.Queries, job db.LockJobRow, reason d
 		)
 	}
 	return notification.Enqueue(ctx, queries, now, notifications...)
-}
-
-// BuildApplicantNotification returns a notification from job's employer to one of its applicants.
-func BuildApplicantNotification(
-	kind api.NotificationKind,
-	job db.LockJobRow,
-	applicationID, seekerID uuid.UUID,
-) notification.Notification {
-	return notification.Notification{
-		RecipientID: seekerID,
-		SenderID:    &job.EmployerID,
-		Payload: api.NotificationPayload{
-			Kind:          kind,
-			Role:          api.RoleSeeker,
-			JobID:         &job.ID,
-			JobTitle:      &job.Title,
-			SenderName:    &job.CompanyName,
-			ApplicationID: &applicationID,
-		},
-	}
 }

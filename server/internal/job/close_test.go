@@ -84,3 +84,15 @@ func TestEmployerGetsOneNoticeFromThreeDaysBeforeExpiry(t *testing.T) {
 
 	require.Equal(t, []int{0, 1, 1}, actualCounts)
 }
+
+func TestRenewedJobGetsAnotherExpiryNotice(t *testing.T) {
+	t.Parallel()
+	server, employer, job := startWithOpenJob(t)
+	server.Clock.Advance(28 * clock.Day)
+	server.RunTasks(t)
+
+	employer.SendJobAction(t, job.ID, "reopen").RequireSuccess(t)
+	server.Clock.Advance(28 * clock.Day)
+
+	require.Len(t, server.ListNotifications(t, employer, api.NotificationKindJobExpiring), 2)
+}

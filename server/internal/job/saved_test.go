@@ -69,3 +69,10 @@ func TestAnotherUsersDraftCannotBeSaved(t *testing.T) {
 
 	addSavedJob(t, server.CreateSeeker(t), draft.ID).RequireProblem(t, api.ErrorCodeNotFound)
 }
+
+func TestOwnJobCannotBeSaved(t *testing.T) {
+	t.Parallel()
+	_, employer, job := startWithOpenJob(t)
+
+	addSavedJob(t, employer, job.ID).RequireProblem(t, api.ErrorCodeOwnJob)
+}

@@ -2,6 +2,7 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -33,7 +34,9 @@ func (s *Service) DeleteUnusedMedia(ctx context.Context) error {
 	return s.deleteDueFiles(ctx, now)
 }
 
+// deleteDueFiles continues after a key that fails, and returns the last such failure.
 func (s *Service) deleteDueFiles(ctx context.Context, now time.Time) error {
+	var lastFailure error
 	for {
 		keys, err := s.database.ClaimFileDeletions(ctx, db.ClaimFileDeletionsParams{
 			Now:       now,
@@ -41,15 +44,19 @@ func (s *Service) deleteDueFiles(ctx context.Context, now time.Time) error {
 			BatchSize: cleanupBatchSize,
 		})
 		if err != nil || len(keys) == 0 {
-			return err
+			return errors.Join(lastFailure, err)
 		}
 		for _, key := range keys {
-			if err := s.deleteFiles(ctx, key); err != nil {
-				return err
-			}
-			if err := s.database.CompleteFileDeletion(ctx, key); err != nil {
-				return err
+			if err := s.completeDeletion(ctx, key); err != nil {
+				lastFailure = err
 			}
 		}
 	}
+}
+
+func (s *Service) completeDeletion(ctx context.Context, key string) error {
+	if err := s.deleteFiles(ctx, key); err != nil {
+		return err
+	}
+	return s.database.CompleteFileDeletion(ctx, key)
 }

@@ -53,7 +53,7 @@ func (s *Service) ServeMediaToModerator(writer http.ResponseWriter, request *htt
 	if err != nil {
 		return err
 	}
-	exists, err := s.database.CheckUploadExists(request.Context(), key)
+	exists, err := s.database.HasUpload(request.Context(), key)
 	if err != nil {
 		return fmt.Errorf("check upload: %w", err)
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -44,38 +45,36 @@ func (s *Service) DeleteStaleNotifications(ctx context.Context) error {
 	return s.database.DeleteStaleNotifications(ctx, s.clock.Now().Add(-maxNotificationAge))
 }
 
+// deliverBatch completes during a shutdown, because a batch that is sent and not deleted is sent again.
 func (s *Service) deliverBatch(ctx context.Context, rows []db.ClaimNotificationsRow) error {
-	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
 	defer cancel()
-	messages, err := buildMessages(rows)
-	if err != nil {
-		return err
-	}
-	if len(messages) > 0 {
+
+	if messages := buildMessages(ctx, rows); len(messages) > 0 {
 		if err := s.gateway.Send(ctx, messages); err != nil {
 			return err
 		}
 	}
-	return s.database.DeleteNotifications(
-		ctx,
-		lo.Map(rows, func(row db.ClaimNotificationsRow, _ int) uuid.UUID { return row.ID }),
-	)
+	ids := lo.Map(rows, func(row db.ClaimNotificationsRow, _ int) uuid.UUID { return row.ID })
+	return s.database.DeleteNotifications(ctx, ids)
 }
 
-// buildMessages omits the notifications that their recipients turned off.
-func buildMessages(rows []db.ClaimNotificationsRow) ([]push.Message, error) {
+// buildMessages omits the notifications that their recipients turned off. It also omits one that
+// cannot be decoded, which would otherwise fail its batch on every retry.
+func buildMessages(ctx context.Context, rows []db.ClaimNotificationsRow) []push.Message {
 	var messages []push.Message
 	for _, row := range rows {
 		content := api.Push{ID: row.ID, CreatedAt: row.CreatedAt}
 		if err := json.Unmarshal(row.Payload, &content.Payload); err != nil {
-			return nil, fmt.Errorf("decode notification %s: %w", row.ID, err)
+			slog.ErrorContext(ctx, "notification payload is invalid", "notification_id", row.ID, "error", err)
+			continue
 		}
 		if isKindEnabled(content.Payload.Kind, row.User) {
 			content.Title, content.Body = composeText(content.Payload, row.User.Locale)
 			messages = append(messages, push.Message{RecipientID: row.User.ID, SenderID: row.SenderID, Content: content})
 		}
 	}
-	return messages, nil
+	return messages
 }
 
 func isKindEnabled(kind api.NotificationKind, recipient db.User) bool {

@@ -88,13 +88,15 @@ var templates = map[string]map[db.Locale]template{
 	},
 }
 
+var hiddenJobTitleByLocale = map[db.Locale]string{db.LocaleSq: "Punë e hequr", db.LocaleEn: "Removed job"}
+
 func composeText(payload api.NotificationPayload, locale db.Locale) (title, body string) {
 	selected := templates[getTemplateKey(payload)][locale]
 	startsAt := lo.FromPtr(payload.Interview).StartsAt
 	replacer := strings.NewReplacer(
 		"{count}", strconv.Itoa(lo.FromPtr(payload.Count)),
 		"{date}", formatDate(startsAt, locale),
-		"{job}", lo.FromPtr(payload.JobTitle),
+		"{job}", lo.FromPtrOr(payload.JobTitle, hiddenJobTitleByLocale[locale]),
 		"{preview}", lo.FromPtr(payload.MessagePreview),
 		"{sender}", lo.FromPtr(payload.SenderName),
 		"{time}", formatTime(startsAt),

@@ -16,6 +16,7 @@ import (
 func FuzzDecodeCursor(f *testing.F) {
 	f.Add([]byte(`{"time":"2027-01-09T08:00:00.123456+01:00","id":"0b6f4f0e-5d0c-4a53-9f6b-0d1f6f1d2c3a"}`))
 	f.Add([]byte(`{"time":"2027-01-09T08:00:00+24:00"}`))
+	f.Add([]byte(`{"time":"9999-12-31T23:59:59-01:00"}`))
 	f.Add([]byte(`{"time":null,"id":1}`))
 	f.Fuzz(func(t *testing.T, content []byte) {
 		expected, err := pagination.DecodeCursor(new(base64.RawURLEncoding.EncodeToString(content)), pagination.FirstKey)

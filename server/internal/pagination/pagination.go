@@ -43,7 +43,7 @@ func DecodeCursor[Cursor any](encoded *string, firstPage Cursor) (Cursor, error)
 	return cursor, nil
 }
 
-// isEncodable is false for a time that Go parses but does not encode, such as one with the offset +24:00.
+// isEncodable is false for a time that Go parses but does not encode, such as one that is in the year 10000 in UTC.
 func isEncodable(cursor any) bool {
 	_, err := json.Marshal(cursor)
 	return err == nil

@@ -3,13 +3,18 @@ package postgres
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"zanat/server/internal/db"
 )
+
+const maxTransactionAttempts = 3
 
 // Database runs the generated queries on a connection pool.
 type Database struct {
@@ -37,11 +42,16 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{Queries: db.New(pool), Pool: pool}, nil
 }
 
-// RunInTransaction commits if operation returns nil, and rolls back otherwise.
-func (d *Database) RunInTransaction(ctx context.Context, operation func(*db.Queries) error) error {
-	return pgx.BeginFunc(ctx, d.Pool, func(transaction pgx.Tx) error {
-		return operation(d.WithTx(transaction))
-	})
+// RunInTransaction commits if operation returns nil, and rolls back otherwise. Two statements that
+// each lock several rows can deadlock, and operation then runs again, so it must only use queries.
+func (d *Database) RunInTransaction(ctx context.Context, operation func(*db.Queries) error) (err error) {
+	for range maxTransactionAttempts {
+		err = pgx.BeginFunc(ctx, d.Pool, func(transaction pgx.Tx) error { return operation(d.WithTx(transaction)) })
+		if !HasErrorCode(err, pgerrcode.DeadlockDetected) {
+			break
+		}
+	}
+	return err
 }
 
 // RunInBatches calls processBatch, each time in a new transaction, until it reports 0 rows.
@@ -61,4 +71,10 @@ func (d *Database) RunInBatches(ctx context.Context, processBatch func(*db.Queri
 // Close releases every connection.
 func (d *Database) Close() {
 	d.Pool.Close()
+}
+
+// HasErrorCode reports whether err is an error from PostgreSQL with the SQLSTATE code.
+func HasErrorCode(err error, code string) bool {
+	databaseError, isDatabaseError := errors.AsType[*pgconn.PgError](err)
+	return isDatabaseError && databaseError.Code == code
 }

@@ -44,6 +44,11 @@ func NewQueueGateway(database *postgres.Database) Gateway {
 func (g queueGateway) Register(ctx context.Context, deviceToken uuid.UUID, owner session.Session) error {
 	binding := db.UpsertDeviceTokenParams{Token: deviceToken, UserID: owner.UserID, SessionID: owner.ID}
 	return g.database.RunInTransaction(ctx, func(queries *db.Queries) error {
+		// The lock orders this registration with a sign-out and with the session's other registrations.
+		sessionCount, err := queries.LockSession(ctx, owner.ID)
+		if err != nil || sessionCount == 0 {
+			return err
+		}
 		if err := queries.DeleteReplacedDeviceTokens(ctx, db.DeleteReplacedDeviceTokensParams(binding)); err != nil {
 			return err
 		}

@@ -2,6 +2,7 @@ package push_test
 
 import (
 	"fmt"
+	"net/http"
 	"testing"
 	"time"
 
@@ -148,4 +149,15 @@ func TestPushIsDeletedAfterThreeDays(t *testing.T) {
 	fixture.Server.RunTasks(t)
 
 	require.Empty(t, fixture.listQueue(t))
+}
+
+func TestConcurrentRegistrationsOfOneSessionSucceed(t *testing.T) {
+	t.Parallel()
+	user := servertest.Start(t).CreateUser(t)
+
+	actual := servertest.SendConcurrently(20, func(int) servertest.Response {
+		return user.Send(t, fmt.Sprintf("PUT /me/devices/%s", uuid.New()), nil)
+	})
+
+	require.Equal(t, map[int]int{http.StatusNoContent: 20}, actual)
 }

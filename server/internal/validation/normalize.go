@@ -3,6 +3,7 @@ package validation
 import (
 	"reflect"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
@@ -10,8 +11,8 @@ import (
 	"zanat/server/internal/apierror"
 )
 
-// normalizeValue normalizes every string reachable from value, and turns each omitted array into
-// an empty one, which SQL does not read as NULL.
+// normalizeValue normalizes every string and time reachable from value, and turns each omitted
+// array into an empty one, which SQL does not read as NULL.
 func normalizeValue(value reflect.Value, fieldName string) error {
 	switch value.Kind() {
 	case reflect.String:
@@ -28,15 +29,25 @@ func normalizeValue(value reflect.Value, fieldName string) error {
 			}
 		}
 	case reflect.Struct:
-		for field, fieldValue := range value.Fields() {
-			if !field.IsExported() {
-				continue
-			}
-			if err := normalizeValue(fieldValue, getJSONName(field)); err != nil {
-				return err
-			}
-		}
+		return normalizeStruct(value)
 	default:
+	}
+	return nil
+}
+
+func normalizeStruct(value reflect.Value) error {
+	// Go decodes a time with the offset +24:00 but refuses to encode it.
+	if instant, isTime := reflect.TypeAssert[time.Time](value); isTime {
+		value.Set(reflect.ValueOf(instant.UTC()))
+		return nil
+	}
+	for field, fieldValue := range value.Fields() {
+		if !field.IsExported() {
+			continue
+		}
+		if err := normalizeValue(fieldValue, getJSONName(field)); err != nil {
+			return err
+		}
 	}
 	return nil
 }
