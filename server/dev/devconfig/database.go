@@ -2,14 +2,14 @@ package devconfig
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net/url"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"zanat/server/internal/postgres"
 )
 
 // EmptyTemplate is the template of a database with no schema.
@@ -27,44 +27,57 @@ func ReplaceDatabaseName(databaseURL, name string) (string, error) {
 
 // CreateDatabase creates the database of databaseURL as a copy of templateName, unless it exists.
 func CreateDatabase(ctx context.Context, databaseURL, templateName string) error {
-	return UseMaintenanceConnection(ctx, databaseURL, func(connection *pgx.Conn, quotedName string) error {
-		quotedTemplate := pgx.Identifier{templateName}.Sanitize()
-		_, err := connection.Exec(ctx, "CREATE DATABASE "+quotedName+" ENCODING 'UTF8' TEMPLATE "+quotedTemplate)
-		if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.DuplicateDatabase {
-			return nil
-		}
-		if err != nil {
+	return runMaintenance(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		_, err := connection.Exec(ctx, "CREATE DATABASE "+quoteName(name)+" ENCODING 'UTF8' TEMPLATE "+quoteName(templateName))
+		if err != nil && !postgres.HasErrorCode(err, pgerrcode.DuplicateDatabase) {
 			return explainConnectionError(err)
 		}
 		return nil
 	})
 }
 
-// DropDatabase drops the database of databaseURL and ends its connections.
+// DropDatabase drops the database of databaseURL and ends the role's connections to it. It avoids
+// WITH (FORCE), which fails for a role without superuser rights while autovacuum is connected.
 func DropDatabase(ctx context.Context, databaseURL string) error {
-	return UseMaintenanceConnection(ctx, databaseURL, func(connection *pgx.Conn, quotedName string) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quotedName+" WITH (FORCE)")
+	const terminateStatement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
+	return runMaintenance(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		if _, err := connection.Exec(ctx, terminateStatement, name); err != nil {
+			return err
+		}
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quoteName(name))
 		return err
 	})
 }
 
-// UseMaintenanceConnection calls operation with a connection to the "postgres" database on the
-// server of databaseURL, and with the quoted name of the database in databaseURL.
-func UseMaintenanceConnection(ctx context.Context, databaseURL string, operation func(*pgx.Conn, string) error) error {
+// OpenMaintenanceConnection connects to the "postgres" database on the server of databaseURL. It
+// also returns the name of the database in databaseURL.
+func OpenMaintenanceConnection(ctx context.Context, databaseURL string) (*pgx.Conn, string, error) {
 	// Unlike pgx.ParseConfig, this does not pass parameters such as pool_max_conns on to PostgreSQL.
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
-		return explainConnectionError(err)
+		return nil, "", explainConnectionError(err)
 	}
-	connectionConfig := poolConfig.ConnConfig
-	quotedName := pgx.Identifier{connectionConfig.Database}.Sanitize()
-	connectionConfig.Database = "postgres"
-	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
+	name := poolConfig.ConnConfig.Database
+
+	poolConfig.ConnConfig.Database = "postgres"
+	connection, err := pgx.ConnectConfig(ctx, poolConfig.ConnConfig)
 	if err != nil {
-		return explainConnectionError(err)
+		return nil, "", explainConnectionError(err)
+	}
+	return connection, name, nil
+}
+
+func runMaintenance(ctx context.Context, databaseURL string, operation func(connection *pgx.Conn, name string) error) error {
+	connection, name, err := OpenMaintenanceConnection(ctx, databaseURL)
+	if err != nil {
+		return err
 	}
 	defer connection.Close(ctx)
-	return operation(connection, quotedName)
+	return operation(connection, name)
+}
+
+func quoteName(name string) string {
+	return pgx.Identifier{name}.Sanitize()
 }
 
 func explainConnectionError(err error) error {

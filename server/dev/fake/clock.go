@@ -6,19 +6,24 @@ import (
 	"time"
 )
 
-// Clock is real time plus an adjustable offset. Its zero value shows real time.
+// Clock is a base time plus an adjustable offset. The base of its zero value is real time.
 type Clock struct {
-	offset     atomic.Int64
-	frozenTime atomic.Pointer[time.Time]
+	startTime time.Time
+	offset    atomic.Int64
+	step      atomic.Int64
+}
+
+// NewSteppingClock returns a Clock that ignores real time. It starts at startTime, and each call of
+// Now advances it by one microsecond, so that stored times keep the order of their events.
+func NewSteppingClock(startTime time.Time) *Clock {
+	clock := &Clock{startTime: startTime}
+	clock.step.Store(int64(time.Microsecond))
+	return clock
 }
 
 // Now implements clock.Clock.
 func (c *Clock) Now() time.Time {
-	baseTime := time.Now()
-	if frozenTime := c.frozenTime.Load(); frozenTime != nil {
-		baseTime = *frozenTime
-	}
-	return baseTime.Add(time.Duration(c.offset.Load()))
+	return c.getBaseTime().Add(time.Duration(c.offset.Add(c.step.Load())))
 }
 
 // Advance moves the clock by duration.
@@ -28,10 +33,17 @@ func (c *Clock) Advance(duration time.Duration) {
 
 // Set moves the clock to instant.
 func (c *Clock) Set(instant time.Time) {
-	c.Advance(instant.Sub(c.Now()))
+	c.offset.Store(int64(instant.Sub(c.getBaseTime())))
 }
 
-// Freeze stops the clock from following real time. Advance and Set still move it.
+// Freeze stops the steps of a stepping clock. Advance and Set still move it.
 func (c *Clock) Freeze() {
-	c.frozenTime.Store(new(time.Now().Truncate(time.Microsecond)))
+	c.step.Store(0)
+}
+
+func (c *Clock) getBaseTime() time.Time {
+	if c.startTime.IsZero() {
+		return time.Now()
+	}
+	return c.startTime
 }

@@ -45,6 +45,6 @@ type InterviewFixture struct {
 func StartWithInterview(t testing.TB) InterviewFixture {
 	t.Helper()
 	fixture := StartWithApplication(t)
-	interview := fixture.Employer.ScheduleInterview(t, fixture.Application.ID, time.Now().Add(3*clock.Day))
+	interview := fixture.Employer.ScheduleInterview(t, fixture.Application.ID, StartTime.Add(3*clock.Day))
 	return InterviewFixture{ApplicationFixture: fixture, Interview: interview}
 }

@@ -3,12 +3,9 @@ package servertest
 import (
 	"fmt"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/oapi-codegen/runtime/types"
-	"github.com/stretchr/testify/require"
 
 	"zanat/server/internal/api"
 )
@@ -48,7 +45,7 @@ func StartWithPersonalData(t testing.TB) PersonalDataFixture {
 	f.Employer.ReportMessage(t, f.SeekerMessage.ID)
 	server.RunTasks(t)
 	// This notification stays in the queue.
-	f.Interview = f.Employer.ScheduleInterview(t, f.Application.ID, time.Now().AddDate(0, 0, 3))
+	f.Interview = f.Employer.ScheduleInterview(t, f.Application.ID, StartTime.AddDate(0, 0, 3))
 	f.EmployerValues = append(f.EmployerValues, f.Interview.Location)
 	return f
 }
@@ -81,7 +78,7 @@ func (f *PersonalDataFixture) createSeekerData(t testing.TB) {
 	experience := api.Experience{
 		Title:      "Arkëtare",
 		Employer:   "Market Ylli",
-		StartMonth: types.Date{Time: time.Now().AddDate(-1, 0, 0)},
+		StartMonth: types.Date{Time: StartTime.AddDate(-1, 0, 0)},
 	}
 	profile := BuildProfile()
 	profile.PhotoKey, profile.Skills, profile.Experiences = &f.CvPhotoKey, []string{"Latte art"}, []api.Experience{experience}
@@ -98,24 +95,4 @@ func (f *PersonalDataFixture) createSeekerData(t testing.TB) {
 		f.Seeker.Phone, profile.FullName, profile.Skills[0], experience.Title, experience.Employer, f.CvPhotoKey,
 		f.Application.Note, f.Alert.Query, fmt.Sprint(*f.Alert.Lat), f.DeviceToken.String(),
 	}
-}
-
-// DumpDatabase returns the rows of every table as text, by table name.
-func (s *Server) DumpDatabase(t testing.TB) map[string]string {
-	t.Helper()
-	connection, err := pgx.Connect(t.Context(), s.Settings.Database.URL)
-	require.NoError(t, err)
-	defer connection.Close(t.Context())
-	var tableNames []string
-	const tableQuery = "SELECT array_agg(tablename::text) FROM pg_tables WHERE schemaname = 'public'"
-	require.NoError(t, connection.QueryRow(t.Context(), tableQuery).Scan(&tableNames))
-
-	dump := map[string]string{}
-	for _, tableName := range tableNames {
-		const rowQuery = `SELECT coalesce(string_agg(item::text, E'\n' ORDER BY item::text), '') FROM %q AS item`
-		var content string
-		require.NoError(t, connection.QueryRow(t.Context(), fmt.Sprintf(rowQuery, tableName)).Scan(&content))
-		dump[tableName] = content
-	}
-	return dump
 }

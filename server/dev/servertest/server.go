@@ -7,16 +7,22 @@ import (
 	"net/url"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/apiclient"
 	"zanat/server/dev/devconfig"
 	"zanat/server/dev/fake"
+	"zanat/server/dev/faults"
 	"zanat/server/internal/app"
 	"zanat/server/internal/auth"
+	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
 )
+
+// StartTime is where each server's clock starts, so no test depends on the date or the machine's speed.
+var StartTime = time.Date(2030, time.January, 15, 12, 0, 0, 0, clock.AlbaniaZone)
 
 // Server is a running server with its fakes. Scheduled tasks run only through RunTasks.
 type Server struct {
@@ -41,15 +47,29 @@ func Start(t testing.TB) *Server {
 // StartWithEnvironment is Start with some environment variables overridden.
 func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
+	acquireServerSlot(t)
+	return startOnDatabase(t, CreateMigratedDatabase(t), overrides)
+}
+
+// StartWithDatabaseProxy starts a server that reaches its database through the returned proxy.
+func StartWithDatabaseProxy(t testing.TB) (*Server, *faults.DatabaseProxy) {
+	t.Helper()
+	acquireServerSlot(t)
+	proxy := faults.StartDatabaseProxy(t, CreateMigratedDatabase(t))
+	return startOnDatabase(t, proxy.URL, nil), proxy
+}
+
+func startOnDatabase(t testing.TB, databaseURL string, overrides map[string]string) *Server {
+	t.Helper()
 	environment := devconfig.GetEnvironment()
-	environment["DATABASE_URL"] = CreateMigratedDatabase(t)
+	environment["DATABASE_URL"] = limitPoolSize(t, databaseURL)
 	environment["MEDIA_BUCKET_URL"] = (&url.URL{Scheme: "file", Path: t.TempDir()}).String()
 	maps.Copy(environment, overrides)
 	settings, err := config.Load[config.Server](environment)
 	require.NoError(t, err)
 
 	prototype := Server{
-		Clock:     &fake.Clock{},
+		Clock:     fake.NewSteppingClock(StartTime),
 		Sms:       &fake.SmsSender{},
 		Mailer:    &fake.Mailer{},
 		Push:      &fake.PushGateway{},

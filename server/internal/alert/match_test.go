@@ -140,8 +140,7 @@ func TestReopenedJobDoesNotNotifyAgain(t *testing.T) {
 func TestAlertCompiledByEarlierReleaseMatchesByCurrentRules(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	_, err := f.server.OpenDatabase(t).Pool.Exec(t.Context(), "UPDATE alerts SET text_query = 'barista'")
-	require.NoError(t, err)
+	f.server.ExecuteSQL(t, "UPDATE alerts SET text_query = 'barista'")
 
 	f.employer.PublishJob(t, api.JobInput{Title: "Banakiere"})
 

@@ -44,8 +44,7 @@ func TestDebugLogsHoldNoPersonalData(t *testing.T) {
 	server.Anonymous.Send(t, "POST /auth/code", api.CodeRequest{Phone: seeker.Phone}).
 		RequireProblem(t, api.ErrorCodeSmsUnavailable)
 	// PostgreSQL reports the whole row with a constraint violation.
-	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), "ALTER TABLE seeker_profiles ADD CHECK (false) NOT VALID")
-	require.NoError(t, err)
+	server.ExecuteSQL(t, "ALTER TABLE seeker_profiles ADD CHECK (false) NOT VALID")
 	seeker.Send(t, "PUT /me/profile", servertest.BuildProfile()).RequireProblem(t, api.ErrorCodeInternalError)
 
 	content, err := os.ReadFile(logPath)

@@ -6,7 +6,6 @@ import (
 	"net/http"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
@@ -62,7 +61,7 @@ func createPropertyFixture(t *testing.T, server *servertest.Server) propertyFixt
 		"cursor":          {buildCursor("0000-01-01T00:00:00Z"), buildCursor("9999-12-31T23:59:59Z")},
 		"device_token":    {deviceToken},
 		"file":            {string(testmedia.BuildJPEG(64, 48))},
-		"interview_id":    {employer.ScheduleInterview(t, application.ID, time.Now().Add(clock.Day)).ID},
+		"interview_id":    {employer.ScheduleInterview(t, application.ID, servertest.StartTime.Add(clock.Day)).ID},
 		"job_id":          {job.ID, draft.ID},
 		"key":             photoKeys,
 		"logo_key":        photoKeys,

@@ -17,6 +17,7 @@ import (
 	"github.com/samber/lo"
 
 	"zanat/server/dev/apiclient"
+	"zanat/server/dev/servertest"
 )
 
 const (
@@ -167,9 +168,9 @@ func (g *requestGenerator) generateString(schema *openapi3.Schema) string {
 	case "uuid":
 		return uuid.NewString()
 	case "date":
-		return time.Now().AddDate(0, -g.random.IntN(240), 0).Format(time.DateOnly)
+		return servertest.StartTime.AddDate(0, -g.random.IntN(240), 0).Format(time.DateOnly)
 	case "date-time":
-		return time.Now().AddDate(0, 0, g.random.IntN(400)).Format(time.RFC3339)
+		return servertest.StartTime.AddDate(0, 0, g.random.IntN(400)).Format(time.RFC3339)
 	default:
 		length := g.generateNumber(float64(schema.MinLength), float64(lo.FromPtrOr(schema.MaxLength, defaultMaxLength)))
 		return string(lo.Times(int(length), func(int) rune { return lo.SampleBy(textCharacters, g.random.IntN) }))

@@ -23,7 +23,7 @@ func TestJobAnnouncesApplicantsOnceInThirtyMinutes(t *testing.T) {
 	fixture.Server.RunTasks(t)
 
 	createApplications(t, fixture.Server, fixture.Job.ID, 2)
-	fixture.Server.Clock.Advance(28 * time.Minute)
+	fixture.Server.Clock.Advance(30*time.Minute - time.Second)
 
 	require.Equal(t, []int{1}, listAnnouncedCounts(t, fixture))
 }

@@ -122,7 +122,7 @@ func TestInvitationInPastIsRefused(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithApplication(t)
 
-	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(-time.Minute))
+	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(-time.Minute))
 
 	response.RequireProblem(t, api.ErrorCodeInterviewInPast)
 }
@@ -131,7 +131,7 @@ func TestInvitationBeyondOneYearIsRefused(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithApplication(t)
 
-	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(366*clock.Day))
+	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(366*clock.Day))
 
 	response.RequireInvalidField(t, "starts_at")
 }
@@ -141,7 +141,7 @@ func TestRejectedApplicantCannotBeInvited(t *testing.T) {
 	fixture := servertest.StartWithApplication(t)
 	fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageRejected)
 
-	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day))
+	response := fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day))
 
 	response.RequireProblem(t, api.ErrorCodeInvalidStageChange)
 }
@@ -151,7 +151,7 @@ func TestRefusedInvitationKeepsStage(t *testing.T) {
 	fixture := servertest.StartWithApplication(t)
 	fixture.Seeker.SendBlock(t, fixture.Employer.ID).RequireSuccess(t)
 
-	fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day)).
+	fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day)).
 		RequireProblem(t, api.ErrorCodeUserBlocked)
 
 	require.Equal(t, api.StageApplied, fixture.Employer.GetApplication(t, fixture.Application.ID).Stage)
@@ -166,7 +166,7 @@ func TestContactRestrictionRefusesInvitationAndAnswer(t *testing.T) {
 
 			restrictContact(t, fixture)
 
-			fixture.Employer.SendInvitation(t, fixture.Application.ID, time.Now().Add(clock.Day)).RequireProblem(t, expectedCode)
+			fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day)).RequireProblem(t, expectedCode)
 			fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed).
 				RequireProblem(t, expectedCode)
 		})

@@ -47,7 +47,7 @@ func TestResendIsAcknowledgedAfterConversationWasClosed(t *testing.T) {
 	fixture := servertest.StartWithChat(t)
 	frame := apiclient.BuildMessageFrame(fixture.Job.ID, fixture.Seeker.ID, greeting)
 	expected := fixture.Seeker.Socket.SendMessage(t, frame).Message
-	executeSQL(t, fixture, "UPDATE conversations SET closed_at = now()")
+	fixture.Server.ExecuteSQL(t, "UPDATE conversations SET closed_at = now()")
 
 	actual := fixture.Seeker.Socket.SendMessage(t, frame).Message
 
@@ -149,10 +149,4 @@ func sendMessages(t *testing.T, sender servertest.ChatUser, messageCount int) {
 
 func getSequenceNumbers(messages []api.Message) []int {
 	return lo.Map(messages, func(message api.Message, _ int) int { return message.SequenceNumber })
-}
-
-func executeSQL(t *testing.T, fixture servertest.ChatFixture, statement string) {
-	t.Helper()
-	_, err := fixture.Server.OpenDatabase(t).Pool.Exec(t.Context(), statement)
-	require.NoError(t, err)
 }

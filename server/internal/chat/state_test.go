@@ -62,7 +62,7 @@ func TestClosedConversationRefusesMessages(t *testing.T) {
 	t.Parallel()
 	fixture := startWithMessage(t)
 
-	executeSQL(t, fixture, "UPDATE conversations SET closed_at = now()")
+	fixture.Server.ExecuteSQL(t, "UPDATE conversations SET closed_at = now()")
 
 	require.Equal(t, api.ConversationStateClosed, waitForUpdate(t, fixture.Seeker).State)
 	require.Equal(t, api.ErrorCodeConversationClosed, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
@@ -72,7 +72,7 @@ func TestHiddenMessageIsServedWithoutBody(t *testing.T) {
 	t.Parallel()
 	fixture := startWithMessage(t)
 
-	executeSQL(t, fixture, "UPDATE messages SET hidden_at = now()")
+	fixture.Server.ExecuteSQL(t, "UPDATE messages SET hidden_at = now()")
 
 	for _, actual := range []api.Message{fixture.Employer.ListMessages(t, "")[0], *fixture.Employer.GetConversation(t).LastMessage} {
 		require.True(t, actual.IsHidden)
@@ -84,7 +84,7 @@ func TestHidingMessageIncrementsRevision(t *testing.T) {
 	t.Parallel()
 	fixture := startWithMessage(t)
 
-	executeSQL(t, fixture, "UPDATE messages SET hidden_at = now()")
+	fixture.Server.ExecuteSQL(t, "UPDATE messages SET hidden_at = now()")
 
 	require.Equal(t, 1, waitForUpdate(t, fixture.Employer).Revision)
 }
@@ -93,7 +93,7 @@ func TestHiddenJobHasNoTitle(t *testing.T) {
 	t.Parallel()
 	fixture := startWithMessage(t)
 
-	executeSQL(t, fixture, "UPDATE jobs SET state = 'hidden', hidden_reason = 'scam'")
+	fixture.Server.ExecuteSQL(t, "UPDATE jobs SET state = 'hidden', hidden_reason = 'scam'")
 
 	require.Nil(t, waitForUpdate(t, fixture.Seeker).JobTitle)
 }

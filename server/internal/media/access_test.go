@@ -91,7 +91,7 @@ func TestHiddenJobMediaIsOnlyForOwner(t *testing.T) {
 	t.Parallel()
 	fixture := startWithJobPhoto(t)
 
-	executeSQL(t, fixture.server, "UPDATE jobs SET state = 'hidden' WHERE id = $1", fixture.job.ID)
+	fixture.server.ExecuteSQL(t, "UPDATE jobs SET state = 'hidden' WHERE id = $1", fixture.job.ID)
 
 	fixture.employer.DownloadMedia(t, fixture.key).RequireSuccess(t)
 	fixture.server.CreateSeeker(t).DownloadMedia(t, fixture.key).RequireProblem(t, api.ErrorCodeNotFound)

@@ -58,15 +58,9 @@ func downloadWithHeader(t *testing.T, user servertest.User, key, headerName, hea
 	return servertest.Response{Status: response.StatusCode, Header: response.Header, Body: body}
 }
 
-func executeSQL(t *testing.T, server *servertest.Server, statement string, arguments ...any) {
-	t.Helper()
-	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), statement, arguments...)
-	require.NoError(t, err)
-}
-
 func markAccountDeleted(t *testing.T, server *servertest.Server, user servertest.User) {
 	t.Helper()
-	executeSQL(t, server, "UPDATE users SET deleted_at = $2, phone = NULL WHERE id = $1", user.ID, server.Clock.Now())
+	server.ExecuteSQL(t, "UPDATE users SET deleted_at = $2, phone = NULL WHERE id = $1", user.ID, server.Clock.Now())
 }
 
 // saveNewCvPhoto sets a new photo on the seeker's CV and returns its key.

@@ -9,7 +9,6 @@ import (
 
 	"zanat/server/dev/servertest"
 	"zanat/server/internal/api"
-	"zanat/server/internal/clock"
 )
 
 func buildMonth(year int, month time.Month) types.Date {
@@ -87,7 +86,7 @@ func TestRepeatedSkillIsStoredOnce(t *testing.T) {
 func TestInvalidProfileIsRefusedWithItsField(t *testing.T) {
 	t.Parallel()
 	user := servertest.Start(t).CreateUser(t)
-	currentYear := time.Now().In(clock.AlbaniaZone).Year()
+	currentYear := servertest.StartTime.Year()
 	invalidateByField := map[string]func(*api.SeekerProfile){
 		"full_name":                  func(p *api.SeekerProfile) { p.FullName = "   " },
 		"city_id":                    func(p *api.SeekerProfile) { p.CityID = 0 },

@@ -126,9 +126,8 @@ func TestHidingMessageRemovesItsPush(t *testing.T) {
 	t.Parallel()
 	fixture := startWithQueuedPush(t)
 
-	_, err := fixture.Server.OpenDatabase(t).Pool.Exec(t.Context(), "UPDATE messages SET hidden_at = now()")
+	fixture.Server.ExecuteSQL(t, "UPDATE messages SET hidden_at = now()")
 
-	require.NoError(t, err)
 	require.Empty(t, fixture.listQueue(t))
 }
 

@@ -19,11 +19,10 @@ import (
 func createDriverJobs(t *testing.T, server *servertest.Server, jobCount int) {
 	t.Helper()
 	server.CreateEmployer(t).PublishJob(t, api.JobInput{Title: "Shofer"})
-	_, err := server.OpenDatabase(t).Pool.Exec(t.Context(), `
+	server.ExecuteSQL(t, `
 		INSERT INTO jobs
 		SELECT copy.* FROM jobs, generate_series(2, $1) AS number, jsonb_populate_record(jobs, jsonb_build_object(
 			'id', gen_random_uuid(), 'published_at', jobs.published_at - number / 7 * interval '1 minute')) AS copy`, jobCount)
-	require.NoError(t, err)
 }
 
 func TestFilters(t *testing.T) {
