@@ -65,18 +65,8 @@ func runServer(ctx context.Context, settings devSettings) error {
 		if err := seed.Run(context.WithoutCancel(ctx), settings.Server); err != nil {
 			return err
 		}
-		slog.InfoContext(
-			ctx,
-			"test logins",
-			"seeker",
-			seed.SeekerPhone,
-			"employer",
-			seed.EmployerPhone,
-			"moderator",
-			seed.ModeratorPhone,
-			"code",
-			seed.TestLoginCode,
-		)
+		slog.InfoContext(ctx, "test logins", "seeker", seed.SeekerPhone, "employer", seed.EmployerPhone,
+			"moderator", seed.ModeratorPhone, "code", seed.TestLoginCode)
 	}
 
 	control := controlServer{clock: &fake.Clock{}, sms: &fake.SmsSender{Logger: slog.Default()}, push: &fake.PushGateway{}}

@@ -30,7 +30,7 @@ SELECT pg_advisory_xact_lock(hashtext('sms_sends'));
 -- name: ListSendTimesByNetwork :many
 SELECT sent_at FROM sms_sends WHERE network_hash = @network_hash AND sent_at > @since ORDER BY sent_at DESC;
 
--- name: CountSmsSends :one
+-- name: CountRecentSmsSends :one
 SELECT count(*)::int FROM sms_sends WHERE sent_at >= @since;
 
 -- name: CreateSmsSend :one

@@ -10,7 +10,7 @@ SET last_sequence_number = conversations.last_sequence_number + 1,
     last_message_at = greatest(conversations.last_message_at, excluded.last_message_at)
 RETURNING *;
 
--- name: CountCreatedConversations :one
+-- name: CountRecentConversations :one
 SELECT count(*)::int FROM conversations WHERE creator_id = @creator_id AND created_at >= @since;
 
 -- name: ListSeekerConversations :many

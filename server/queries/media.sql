@@ -8,7 +8,7 @@ FOR KEY SHARE;
 -- name: GetUploadByClientID :one
 SELECT * FROM uploads WHERE owner_id = @owner_id AND client_id = @client_id;
 
--- name: CountUploadsSince :one
+-- name: CountRecentUploads :one
 SELECT count(*)::int FROM uploads WHERE owner_id = @owner_id AND created_at >= @since;
 
 -- name: CreateUpload :exec

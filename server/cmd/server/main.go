@@ -54,7 +54,7 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 	case "serve":
 		return runServer(ctx, environment)
 	case "migrate":
-		return useDatabase(ctx, environment, func(database *postgres.Database) error { return database.Migrate(ctx) })
+		return runDatabaseCommand(ctx, environment, func(database *postgres.Database) error { return database.Migrate(ctx) })
 	case "moderator":
 		return runModeratorCommand(ctx, arguments[1:], environment)
 	default:
@@ -83,7 +83,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	return server.Run(ctx)
 }
 
-func useDatabase(ctx context.Context, environment map[string]string, operation func(*postgres.Database) error) error {
+func runDatabaseCommand(ctx context.Context, environment map[string]string, operation func(*postgres.Database) error) error {
 	settings, err := config.Load[config.Database](environment)
 	if err != nil {
 		return err

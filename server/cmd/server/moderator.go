@@ -10,11 +10,11 @@ import (
 func runModeratorCommand(ctx context.Context, arguments []string, environment map[string]string) error {
 	switch {
 	case len(arguments) == 3 && arguments[0] == "add":
-		return useDatabase(ctx, environment, func(database *postgres.Database) error {
+		return runDatabaseCommand(ctx, environment, func(database *postgres.Database) error {
 			return moderation.AddModerator(ctx, database.Queries, arguments[1], arguments[2])
 		})
 	case len(arguments) == 2 && arguments[0] == "remove":
-		return useDatabase(ctx, environment, func(database *postgres.Database) error {
+		return runDatabaseCommand(ctx, environment, func(database *postgres.Database) error {
 			return moderation.RemoveModerator(ctx, database.Queries, arguments[1])
 		})
 	default:

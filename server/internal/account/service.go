@@ -26,8 +26,7 @@ func NewService(database *postgres.Database, clock clock.Clock) *Service {
 
 // GetCurrentUser returns the caller's account.
 func (s *Service) GetCurrentUser(
-	ctx context.Context,
-	_ api.GetCurrentUserRequestObject,
+	ctx context.Context, _ api.GetCurrentUserRequestObject,
 ) (api.GetCurrentUserResponseObject, error) {
 	user, err := s.database.GetUser(ctx, session.GetUserID(ctx))
 	if err != nil {

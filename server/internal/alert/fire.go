@@ -28,8 +28,7 @@ func fireDueAlerts(ctx context.Context, queries *db.Queries, now time.Time) (int
 	}
 	matchesByAlertID := lo.GroupBy(matches, func(match alertMatch) uuid.UUID { return match.AlertID })
 
-	dayStart, _ := clock.GetDayBounds(now)
-	firings := db.RecordAlertFiringsParams{AlertIDs: lo.Keys(matchesByAlertID), DayStart: dayStart, Now: now}
+	firings := db.RecordAlertFiringsParams{AlertIDs: lo.Keys(matchesByAlertID), DayStart: clock.GetDayStart(now), Now: now}
 	if err := queries.RecordAlertFirings(ctx, firings); err != nil {
 		return 0, err
 	}

@@ -26,8 +26,7 @@ func (s *Service) ProcessAlerts(ctx context.Context) error {
 // runExclusiveBatches runs one batch at a time across all replicas. The daily limit and the single
 // notification per user and job both rely on each batch seeing the result of the previous one.
 func (s *Service) runExclusiveBatches(
-	ctx context.Context,
-	processBatch func(context.Context, *db.Queries, time.Time) (rowCount int, err error),
+	ctx context.Context, processBatch func(context.Context, *db.Queries, time.Time) (rowCount int, err error),
 ) error {
 	return s.database.RunInBatches(ctx, func(queries *db.Queries) (int, error) {
 		if err := queries.LockAlertProcessing(ctx); err != nil {
@@ -42,9 +41,9 @@ func matchQueuedJobs(ctx context.Context, queries *db.Queries, now time.Time) (i
 	if err != nil {
 		return 0, err
 	}
-	dayStart, _ := clock.GetDayBounds(now)
+	dayStart, dueTimes := clock.GetDayStart(now), listDueTimes(now)
 	for _, jobID := range jobIDs {
-		params := db.CreateAlertMatchesParams{JobID: jobID, Now: now, DayStart: dayStart, DueTimes: listDueTimes(now)}
+		params := db.CreateAlertMatchesParams{JobID: jobID, Now: now, DayStart: dayStart, DueTimes: dueTimes}
 		if err := queries.CreateAlertMatches(ctx, params); err != nil {
 			return 0, fmt.Errorf("job %s: %w", jobID, err)
 		}

@@ -9,6 +9,9 @@ import (
 	"zanat/server/internal/api"
 )
 
+// ErrNotFound reports a missing resource, and equally one that the caller may not know of.
+var ErrNotFound = &Error{Code: api.ErrorCodeNotFound, Detail: "the resource does not exist"}
+
 // Error is a failure whose code and detail are safe to send to the client.
 type Error struct {
 	Code        api.ErrorCode

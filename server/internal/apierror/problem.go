@@ -74,7 +74,7 @@ func classifyError(err error) *Error {
 		return apiError
 	case errors.Is(err, pgx.ErrNoRows):
 		// Ownership is a SQL predicate, so another user's row is indistinguishable from a missing one.
-		return &Error{Code: api.ErrorCodeNotFound, Detail: "the resource does not exist"}
+		return ErrNotFound
 	case isTransient(err):
 		return &Error{Code: api.ErrorCodeServiceUnavailable, Detail: "the server is temporarily unavailable"}
 	default:

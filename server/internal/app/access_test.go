@@ -97,8 +97,8 @@ func listAccessCases(f servertest.PersonalDataFixture, pushID uuid.UUID) map[str
 	}
 }
 
-// checkTakesID reports whether an operation has a path parameter, or an id among its other inputs.
-func checkTakesID(path string, operation *openapi3.Operation) bool {
+// hasIDInput reports whether an operation has a path parameter, or an id among its other inputs.
+func hasIDInput(path string, operation *openapi3.Operation) bool {
 	var schemas []*openapi3.SchemaRef
 	for _, parameter := range operation.Parameters {
 		schemas = append(schemas, parameter.Value.Schema)
@@ -135,7 +135,7 @@ func TestEveryOperationWithIDHasAccessCase(t *testing.T) {
 	var expected []string
 	for path, pathItem := range servertest.LoadContract().Paths.Map() {
 		for _, operation := range pathItem.Operations() {
-			if checkTakesID(path, operation) {
+			if hasIDInput(path, operation) {
 				expected = append(expected, operation.OperationID)
 			}
 		}

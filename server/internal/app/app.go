@@ -52,52 +52,18 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	if err := database.Migrate(ctx); err != nil {
-		database.Close()
-		return nil, err
-	}
 	bucket, err := media.OpenBucket(ctx, settings.Media.BucketURL)
 	if err != nil {
 		database.Close()
 		return nil, err
 	}
 
-	services := newServices(database, bucket, settings, dependencies)
-	if err := services.RefreshAlertQueries(ctx); err != nil {
-		bucket.Close()
-		database.Close()
+	app := &App{settings: settings, database: database, bucket: bucket}
+	if err := app.startServices(ctx, dependencies); err != nil {
+		app.closeStorage()
 		return nil, err
 	}
-	hub, err := realtime.StartHub(ctx, realtime.Options{
-		ConnectionConfig: database.Pool.Config().ConnConfig,
-		Authenticator:    services.authService,
-		Chat:             services.chatService,
-	})
-	if err != nil {
-		bucket.Close()
-		database.Close()
-		return nil, err
-	}
-	metricsRegistry := metrics.NewRegistry(database, dependencies.Clock, hub.CountSockets)
-	handler := httpserver.NewRouter(httpserver.Options{
-		Operations:     services,
-		Authenticator:  services.authService,
-		SocketHandler:  hub,
-		ServeMedia:     services.ServeMedia,
-		MountPages:     func(router chi.Router) { mountPages(router, services, database, dependencies.Clock, settings.Website) },
-		CheckReadiness: database.Pool.Ping,
-		RecordRequest:  metricsRegistry.RecordRequest,
-		TrustedProxies: settings.TrustedProxies,
-	})
-	return &App{
-		Handler:        handler,
-		MetricsHandler: metricsRegistry.Handler,
-		settings:       settings,
-		database:       database,
-		bucket:         bucket,
-		hub:            hub,
-		tasks:          listTasks(services),
-	}, nil
+	return app, nil
 }
 
 // Run serves requests and runs the scheduled tasks until ctx is done, then drains both.
@@ -116,6 +82,47 @@ func (a *App) Run(ctx context.Context) error {
 // Close closes the sockets and releases the bucket and the database connections.
 func (a *App) Close() {
 	a.hub.Close()
+	a.closeStorage()
+}
+
+func (a *App) startServices(ctx context.Context, dependencies Dependencies) (err error) {
+	if err := a.database.Migrate(ctx); err != nil {
+		return err
+	}
+	services := newServices(a.database, a.bucket, a.settings, dependencies)
+	if err := services.RefreshAlertQueries(ctx); err != nil {
+		return err
+	}
+	a.hub, err = realtime.StartHub(ctx, realtime.Options{
+		ConnectionConfig: a.database.Pool.Config().ConnConfig,
+		Authenticator:    services.authService,
+		Chat:             services.chatService,
+	})
+	if err != nil {
+		return err
+	}
+
+	a.tasks = listTasks(services)
+	a.setHandlers(services, dependencies.Clock)
+	return nil
+}
+
+func (a *App) setHandlers(services services, clock clock.Clock) {
+	metricsRegistry := metrics.NewRegistry(a.database, clock, a.hub.CountSockets)
+	a.MetricsHandler = metricsRegistry.Handler
+	a.Handler = httpserver.NewRouter(httpserver.Options{
+		Operations:     services,
+		Authenticator:  services.authService,
+		SocketHandler:  a.hub,
+		ServeMedia:     services.ServeMedia,
+		MountPages:     func(router chi.Router) { mountPages(router, services, a.database, clock, a.settings.Website) },
+		CheckReadiness: a.database.Pool.Ping,
+		RecordRequest:  metricsRegistry.RecordRequest,
+		TrustedProxies: a.settings.TrustedProxies,
+	})
+}
+
+func (a *App) closeStorage() {
 	a.bucket.Close()
 	a.database.Close()
 }

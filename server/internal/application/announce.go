@@ -30,19 +30,17 @@ func (s *Service) AnnounceNewApplicants(ctx context.Context) error {
 }
 
 func announceJobApplicants(
-	ctx context.Context,
-	queries *db.Queries,
-	claimedJob db.ClaimJobsWithUnannouncedApplicationsRow,
-	now time.Time,
+	ctx context.Context, queries *db.Queries, claimedJob db.ClaimJobsWithUnannouncedApplicationsRow, now time.Time,
 ) error {
 	newApplicantCount, err := queries.MarkApplicationsAnnounced(ctx, claimedJob.ID)
 	if err != nil || newApplicantCount == 0 {
 		return err
 	}
-	if err := queries.RecordApplicantAnnouncement(
-		ctx,
-		db.RecordApplicantAnnouncementParams{ID: claimedJob.ID, Now: now},
-	); err != nil {
+	err = queries.RecordApplicantAnnouncement(ctx, db.RecordApplicantAnnouncementParams{
+		ID:  claimedJob.ID,
+		Now: now,
+	})
+	if err != nil {
 		return err
 	}
 	return notification.Enqueue(ctx, queries, now, notification.Notification{

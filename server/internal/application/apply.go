@@ -17,6 +17,7 @@ import (
 	"zanat/server/internal/job"
 	"zanat/server/internal/notification"
 	"zanat/server/internal/profile"
+	"zanat/server/internal/ratelimit"
 	"zanat/server/internal/session"
 )
 
@@ -36,10 +37,10 @@ func (s *Service) CreateApplication(
 		if err != nil {
 			return err
 		}
-		row, err = queries.GetApplicationByJobAndSeeker(
-			ctx,
-			db.GetApplicationByJobAndSeekerParams{JobID: lockedJob.ID, SeekerID: seekerID},
-		)
+		row, err = queries.GetApplicationByJobAndSeeker(ctx, db.GetApplicationByJobAndSeekerParams{
+			JobID:    lockedJob.ID,
+			SeekerID: seekerID,
+		})
 		if !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
@@ -63,23 +64,14 @@ func (s *Service) CreateApplication(
 }
 
 func checkDailyLimit(ctx context.Context, queries *db.Queries, seekerID uuid.UUID, now time.Time) error {
-	dayStart, dayEnd := clock.GetDayBounds(now)
-	applicationCount, err := queries.CountRecentApplications(
-		ctx,
-		db.CountRecentApplicationsParams{SeekerID: seekerID, Since: dayStart},
-	)
+	applicationCount, err := queries.CountRecentApplications(ctx, db.CountRecentApplicationsParams{
+		SeekerID: seekerID,
+		Since:    clock.GetDayStart(now),
+	})
 	if err != nil {
 		return err
 	}
-	if applicationCount >= maxDailyApplicationCount {
-		return apierror.NewRetryable(
-			api.ErrorCodeRateLimited,
-			dayEnd.Sub(now),
-			"the limit is %d applications a day",
-			maxDailyApplicationCount,
-		)
-	}
-	return nil
+	return ratelimit.CheckDailyCount(applicationCount, maxDailyApplicationCount, "applications", now)
 }
 
 func storeApplication(

@@ -22,11 +22,7 @@ func createApplications(t *testing.T, server *servertest.Server, jobID uuid.UUID
 }
 
 func sendBulkChange(
-	t *testing.T,
-	employer servertest.User,
-	jobID uuid.UUID,
-	ids []uuid.UUID,
-	stage api.Stage,
+	t *testing.T, employer servertest.User, jobID uuid.UUID, ids []uuid.UUID, stage api.Stage,
 ) servertest.Response {
 	t.Helper()
 	route := fmt.Sprintf("PUT /jobs/%s/applications/stage", jobID)

@@ -11,6 +11,7 @@ import (
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
+	"zanat/server/internal/ratelimit"
 )
 
 const (
@@ -62,12 +63,11 @@ func checkNumberLimits(ctx context.Context, queries *db.Queries, phone string, n
 		return err
 	}
 	delay := max(
-		computeWindowDelay(sendTimes, 1, resendInterval, now),
-		computeWindowDelay(sendTimes, maxHourlySendsPerNumber, time.Hour, now),
+		ratelimit.ComputeWindowDelay(sendTimes, 1, resendInterval, now),
+		ratelimit.ComputeWindowDelay(sendTimes, maxHourlySendsPerNumber, time.Hour, now),
 	)
-	dayStart, dayEnd := clock.GetDayBounds(now)
-	if len(sendTimes) >= maxDailySendsPerNumber && !sendTimes[maxDailySendsPerNumber-1].Before(dayStart) {
-		delay = max(delay, dayEnd.Sub(now))
+	if len(sendTimes) >= maxDailySendsPerNumber && !sendTimes[maxDailySendsPerNumber-1].Before(clock.GetDayStart(now)) {
+		delay = max(delay, clock.GetDayEnd(now).Sub(now))
 	}
 	if delay > 0 {
 		return apierror.NewRetryable(api.ErrorCodeRateLimited, delay, "too many codes were sent to this number")
@@ -83,15 +83,14 @@ func (s *Service) checkNetworkLimit(ctx context.Context, queries *db.Queries, ne
 	if err != nil {
 		return err
 	}
-	if delay := computeWindowDelay(sendTimes, s.settings.SmsHourlyLimitPerIP, time.Hour, now); delay > 0 {
+	if delay := ratelimit.ComputeWindowDelay(sendTimes, s.settings.SmsHourlyLimitPerIP, time.Hour, now); delay > 0 {
 		return apierror.NewRetryable(api.ErrorCodeRateLimited, delay, "too many codes were requested from this IP address")
 	}
 	return nil
 }
 
 func (s *Service) checkDailyBudget(ctx context.Context, queries *db.Queries, now time.Time) error {
-	dayStart, _ := clock.GetDayBounds(now)
-	sendCount, err := queries.CountSmsSends(ctx, dayStart)
+	sendCount, err := queries.CountRecentSmsSends(ctx, clock.GetDayStart(now))
 	if err != nil {
 		return err
 	}
@@ -99,13 +98,4 @@ func (s *Service) checkDailyBudget(ctx context.Context, queries *db.Queries, now
 		return apierror.New(api.ErrorCodeSmsUnavailable, "the daily SMS budget is exhausted")
 	}
 	return nil
-}
-
-// computeWindowDelay returns the time until a sliding window holds fewer than limit of sendTimes,
-// which are sorted latest first.
-func computeWindowDelay(sendTimes []time.Time, limit int, window time.Duration, now time.Time) time.Duration {
-	if len(sendTimes) < limit {
-		return 0
-	}
-	return max(0, sendTimes[limit-1].Add(window).Sub(now))
 }

@@ -96,10 +96,6 @@ func checkLockout(signInCode db.SignInCode, now time.Time) error {
 }
 
 func newLockoutError(retryAfter time.Duration) error {
-	return apierror.NewRetryable(
-		api.ErrorCodeSignInLocked,
-		retryAfter,
-		"this number is locked after %d incorrect codes",
-		maxFailureCount,
-	)
+	return apierror.NewRetryable(api.ErrorCodeSignInLocked, retryAfter,
+		"this number is locked after %d incorrect codes", maxFailureCount)
 }

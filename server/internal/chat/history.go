@@ -16,8 +16,7 @@ const messagePageSize = 50
 
 // ListMessages returns one page of a conversation of the caller.
 func (s *Service) ListMessages(
-	ctx context.Context,
-	request api.ListMessagesRequestObject,
+	ctx context.Context, request api.ListMessagesRequestObject,
 ) (api.ListMessagesResponseObject, error) {
 	conversation, err := s.getOwnConversation(ctx, request.ConversationID)
 	if err != nil {
@@ -37,12 +36,12 @@ func (s *Service) ListMessages(
 }
 
 // getPageEnd returns the last sequence number of a page. The numbers have no gaps, so a page is a range.
-func getPageEnd(parameters api.ListMessagesParams, lastSequenceNumber int) int {
+func getPageEnd(params api.ListMessagesParams, lastSequenceNumber int) int {
 	switch {
-	case parameters.After != nil:
-		return *parameters.After + messagePageSize
-	case parameters.Before != nil:
-		return min(*parameters.Before-1, lastSequenceNumber)
+	case params.After != nil:
+		return *params.After + messagePageSize
+	case params.Before != nil:
+		return min(*params.Before-1, lastSequenceNumber)
 	default:
 		return lastSequenceNumber
 	}

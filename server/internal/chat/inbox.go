@@ -34,16 +34,16 @@ func (s *Service) ListConversations(
 }
 
 func (s *Service) listInboxRows(ctx context.Context, role api.Role, cursor pagination.Key) ([]db.Conversation, error) {
-	parameters := db.ListSeekerConversationsParams{
+	params := db.ListSeekerConversationsParams{
 		UserID:     session.GetUserID(ctx),
 		CursorTime: cursor.Time,
 		CursorID:   cursor.ID,
 		RowLimit:   pagination.RowLimit,
 	}
 	if role == api.RoleEmployer {
-		return s.database.ListEmployerConversations(ctx, db.ListEmployerConversationsParams(parameters))
+		return s.database.ListEmployerConversations(ctx, db.ListEmployerConversationsParams(params))
 	}
-	return s.database.ListSeekerConversations(ctx, parameters)
+	return s.database.ListSeekerConversations(ctx, params)
 }
 
 // GetConversation returns a conversation of the caller. For one without messages, it fails with the
@@ -69,8 +69,7 @@ func (s *Service) GetConversation(
 
 // GetUnreadCounts counts the conversations with unread messages in each of the caller's inboxes.
 func (s *Service) GetUnreadCounts(
-	ctx context.Context,
-	_ api.GetUnreadCountsRequestObject,
+	ctx context.Context, _ api.GetUnreadCountsRequestObject,
 ) (api.GetUnreadCountsResponseObject, error) {
 	counts, err := s.database.CountUnreadConversations(ctx, session.GetUserID(ctx))
 	if err != nil {

@@ -23,7 +23,7 @@ func AppendInvitation(
 	if err := checkMessageLimit(ctx, queries, now); err != nil {
 		return db.Message{}, err
 	}
-	return AppendMessage(ctx, queries, NewMessage{
+	return appendMessage(ctx, queries, messageInput{
 		ID:       uuid.New(),
 		Job:      lockedJob,
 		SeekerID: seekerID,
@@ -38,14 +38,14 @@ func BuildInterview(row db.Interview, message db.Message) api.Interview {
 	return api.Interview{
 		ID:       row.ID,
 		StartsAt: row.StartsAt,
-		Location: BuildMessage(message).Body,
+		Location: buildMessage(message).Body,
 		Status:   api.InterviewStatus(row.Status),
 	}
 }
 
 // loadMessages converts rows, and adds the interview to each invitation that is not hidden.
 func loadMessages(ctx context.Context, queries *db.Queries, rows []db.Message) ([]api.Message, error) {
-	messages := lo.Map(rows, func(row db.Message, _ int) api.Message { return BuildMessage(row) })
+	messages := lo.Map(rows, func(row db.Message, _ int) api.Message { return buildMessage(row) })
 	interviewIDs := lo.FilterMap(rows, func(row db.Message, _ int) (uuid.UUID, bool) {
 		return row.ID, row.Kind == db.MessageKindInterview && row.HiddenAt == nil
 	})

@@ -12,8 +12,8 @@ import (
 	"zanat/server/internal/session"
 )
 
-// BuildMessage converts a messages row to what a participant may read.
-func BuildMessage(row db.Message) api.Message {
+// buildMessage converts a messages row to what a participant may read.
+func buildMessage(row db.Message) api.Message {
 	message := api.Message{
 		ID:             row.ID,
 		ConversationID: row.ConversationID,

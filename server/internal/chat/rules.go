@@ -8,15 +8,9 @@ import (
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
-	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
 	"zanat/server/internal/job"
 	"zanat/server/internal/session"
-)
-
-const (
-	maxMessageCountPerMinute  = 60
-	maxDailyConversationCount = 30
 )
 
 // checkCanSend applies every rule for a message from the caller about lockedJob and seekerID.
@@ -65,7 +59,7 @@ func checkCanStart(ctx context.Context, queries *db.Queries, conversationJob db.
 	case application.WithdrawnAt != nil:
 		return apierror.New(api.ErrorCodeApplicationWithdrawn, "application %s is withdrawn", application.ID)
 	case conversationJob.State == db.JobStateHidden:
-		return apierror.New(api.ErrorCodeJobUnavailable, "a moderator hid the job")
+		return job.ErrUnavailable
 	default:
 		return nil
 	}
@@ -76,44 +70,8 @@ func checkIsOpen(state api.ConversationState) error {
 	case api.ConversationStateOpen:
 		return nil
 	case api.ConversationStateBlockedByCaller, api.ConversationStateBlockedByCounterpart:
-		return apierror.New(api.ErrorCodeUserBlocked, "a block exists between the seeker and the employer")
+		return job.ErrUserBlocked
 	default:
 		return apierror.New(api.ErrorCodeConversationClosed, "the conversation's state is %s", state)
 	}
-}
-
-func checkConversationLimit(ctx context.Context, queries *db.Queries, now time.Time) error {
-	dayStart, dayEnd := clock.GetDayBounds(now)
-	conversationCount, err := queries.CountCreatedConversations(ctx, db.CountCreatedConversationsParams{
-		CreatorID: session.GetUserID(ctx),
-		Since:     dayStart,
-	})
-	if err != nil || conversationCount < maxDailyConversationCount {
-		return err
-	}
-	retryAfter := dayEnd.Sub(now)
-	return apierror.NewRetryable(
-		api.ErrorCodeRateLimited,
-		retryAfter,
-		"the limit is %d new conversations a day",
-		maxDailyConversationCount,
-	)
-}
-
-func checkMessageLimit(ctx context.Context, queries *db.Queries, now time.Time) error {
-	windowStart := now.Add(-time.Minute)
-	sendTimes, err := queries.ListRecentMessageTimes(ctx, db.ListRecentMessageTimesParams{
-		SenderID: session.GetUserID(ctx),
-		Since:    windowStart,
-	})
-	if err != nil || len(sendTimes) < maxMessageCountPerMinute {
-		return err
-	}
-	retryAfter := sendTimes[maxMessageCountPerMinute-1].Sub(windowStart)
-	return apierror.NewRetryable(
-		api.ErrorCodeRateLimited,
-		retryAfter,
-		"the limit is %d messages a minute",
-		maxMessageCountPerMinute,
-	)
 }

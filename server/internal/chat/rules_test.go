@@ -115,7 +115,6 @@ func TestSixtyFirstMessageInMinuteIsRateLimited(t *testing.T) {
 func TestDailyConversationLimit(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithChat(t)
-	fixture.Server.Clock.Freeze()
 	lastChat := startConversations(t, fixture, 30)
 
 	t.Run("refuses the thirty-first conversation", func(t *testing.T) {
@@ -125,8 +124,7 @@ func TestDailyConversationLimit(t *testing.T) {
 		require.Empty(t, lastChat.TryMessage(t, greeting).Problem)
 	})
 	t.Run("ends at midnight", func(t *testing.T) {
-		_, dayEnd := clock.GetDayBounds(fixture.Server.Clock.Now())
-		fixture.Server.Clock.Set(dayEnd)
+		fixture.Server.Clock.Set(clock.GetDayEnd(servertest.StartTime))
 		require.Empty(t, fixture.Seeker.TryMessage(t, greeting).Problem)
 	})
 }

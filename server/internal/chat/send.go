@@ -20,8 +20,8 @@ import (
 
 const maxPreviewLength = 140
 
-// NewMessage is a message for the conversation of Job and SeekerID.
-type NewMessage struct {
+// messageInput is a message for the conversation of Job and SeekerID.
+type messageInput struct {
 	ID uuid.UUID
 	// Job must be locked by the caller's transaction.
 	Job      db.LockJobRow
@@ -34,7 +34,7 @@ type NewMessage struct {
 // SendMessage implements realtime.Chat. A repeated frame returns the stored message and notifies no one.
 func (s *Service) SendMessage(ctx context.Context, frame api.MessageSendFrame) (api.Message, error) {
 	now := s.clock.Now()
-	message := NewMessage{
+	message := messageInput{
 		ID:       frame.ID,
 		SeekerID: frame.SeekerID,
 		SenderID: session.GetUserID(ctx),
@@ -60,7 +60,7 @@ func (s *Service) SendMessage(ctx context.Context, frame api.MessageSendFrame) (
 		if err := checkCanSend(ctx, queries, message.Job, message.SeekerID, now); err != nil {
 			return err
 		}
-		if row, err = AppendMessage(ctx, queries, message, now); err != nil {
+		if row, err = appendMessage(ctx, queries, message, now); err != nil {
 			return err
 		}
 		return notifyRecipient(ctx, queries, message, now)
@@ -68,13 +68,13 @@ func (s *Service) SendMessage(ctx context.Context, frame api.MessageSendFrame) (
 	if err != nil {
 		return api.Message{}, fmt.Errorf("send message %s: %w", frame.ID, err)
 	}
-	return BuildMessage(row), nil
+	return buildMessage(row), nil
 }
 
-// AppendMessage stores message in the caller's transaction, starts its conversation if necessary, and
+// appendMessage stores message in the caller's transaction, starts its conversation if necessary, and
 // reports it to the sockets of both participants. Authorizing it (see LoadWritableConversation) and
 // queueing a notification are left to the caller.
-func AppendMessage(ctx context.Context, queries *db.Queries, message NewMessage, now time.Time) (db.Message, error) {
+func appendMessage(ctx context.Context, queries *db.Queries, message messageInput, now time.Time) (db.Message, error) {
 	if message.SenderID == message.Job.EmployerID {
 		answer := db.MarkApplicationAnsweredParams{JobID: message.Job.ID, SeekerID: message.SeekerID, Now: now}
 		if err := queries.MarkApplicationAnswered(ctx, answer); err != nil {
@@ -112,7 +112,7 @@ func AppendMessage(ctx context.Context, queries *db.Queries, message NewMessage,
 	return row, realtime.Publish(ctx, queries, signal)
 }
 
-func notifyRecipient(ctx context.Context, queries *db.Queries, message NewMessage, now time.Time) error {
+func notifyRecipient(ctx context.Context, queries *db.Queries, message messageInput, now time.Time) error {
 	recipientID, role, senderName := message.SeekerID, api.RoleSeeker, &message.Job.CompanyName
 	if message.SenderID == message.SeekerID {
 		seekerName, err := queries.GetSeekerName(ctx, message.SeekerID)

@@ -24,7 +24,7 @@ func waitForUpdate(t *testing.T, user servertest.ChatUser) api.Conversation {
 
 func blockEmployer(t *testing.T, fixture servertest.ChatFixture) {
 	t.Helper()
-	fixture.Seeker.Send(t, fmt.Sprintf("PUT /me/blocks/%s", fixture.Employer.ID), nil).RequireSuccess(t)
+	fixture.Seeker.SendBlock(t, fixture.Employer.ID).RequireSuccess(t)
 }
 
 func TestBlockStopsMessagesInBothDirections(t *testing.T) {
@@ -58,13 +58,21 @@ func TestUnblockingReopensConversation(t *testing.T) {
 	require.Equal(t, api.ConversationStateOpen, waitForUpdate(t, fixture.Employer).State)
 }
 
-func TestClosedConversationRefusesMessages(t *testing.T) {
+func TestClosingConversationIsReportedToParticipant(t *testing.T) {
 	t.Parallel()
 	fixture := startWithMessage(t)
 
 	fixture.Server.ExecuteSQL(t, "UPDATE conversations SET closed_at = now()")
 
 	require.Equal(t, api.ConversationStateClosed, waitForUpdate(t, fixture.Seeker).State)
+}
+
+func TestClosedConversationRefusesMessages(t *testing.T) {
+	t.Parallel()
+	fixture := startWithMessage(t)
+
+	fixture.Server.ExecuteSQL(t, "UPDATE conversations SET closed_at = now()")
+
 	require.Equal(t, api.ErrorCodeConversationClosed, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
 }
 

@@ -8,7 +8,7 @@ import (
 	"github.com/samber/lo"
 )
 
-// Day is 24 hours. Use GetDayBounds for a calendar day.
+// Day is 24 hours. Use GetDayStart and GetDayEnd for a calendar day.
 const Day = 24 * time.Hour
 
 // AlbaniaZone is the time zone of every calendar day and clock time in the product.
@@ -27,9 +27,13 @@ func (System) Now() time.Time {
 	return time.Now()
 }
 
-// GetDayBounds returns the midnights in Albania that start and end the day containing instant.
-func GetDayBounds(instant time.Time) (start, end time.Time) {
+// GetDayStart returns the midnight in Albania that starts the day containing instant.
+func GetDayStart(instant time.Time) time.Time {
 	year, month, day := instant.In(AlbaniaZone).Date()
-	start = time.Date(year, month, day, 0, 0, 0, 0, AlbaniaZone)
-	return start, start.AddDate(0, 0, 1)
+	return time.Date(year, month, day, 0, 0, 0, 0, AlbaniaZone)
+}
+
+// GetDayEnd returns the midnight in Albania that ends the day containing instant.
+func GetDayEnd(instant time.Time) time.Time {
+	return GetDayStart(instant).AddDate(0, 0, 1)
 }

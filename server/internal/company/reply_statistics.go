@@ -50,8 +50,7 @@ func (s *Service) RefreshReplyBadges(ctx context.Context) error {
 
 // computeReplyStatistics omits the companies that have too few due applications.
 func (s *Service) computeReplyStatistics(
-	ctx context.Context,
-	companyIDs []uuid.UUID,
+	ctx context.Context, companyIDs []uuid.UUID,
 ) (map[uuid.UUID]*api.ReplyStatistics, error) {
 	now := s.clock.Now()
 	rows, err := s.database.ListReplyCounts(ctx, db.ListReplyCountsParams{

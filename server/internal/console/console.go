@@ -8,6 +8,7 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
 	"zanat/server/internal/auth"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/config"
@@ -65,7 +66,7 @@ func MountRoutes(router chi.Router, options Options) {
 		private.Get("/console/media/{key}", site.Handle(c.serveMedia))
 		private.Post("/console/actions/{action}/{id}", site.Handle(c.submitAction))
 		private.Post("/console/sign-out", site.Handle(c.submitSignOut))
-		private.Get("/console/*", site.Handle(func(http.ResponseWriter, *http.Request) error { return webpage.ErrNotFound }))
+		private.Get("/console/*", site.Handle(func(http.ResponseWriter, *http.Request) error { return apierror.ErrNotFound }))
 	})
 }
 

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"strings"
 
+	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
 	"zanat/server/internal/session"
 )
 
@@ -20,8 +22,7 @@ func authenticate(authenticator session.Authenticator) func(http.Handler) http.H
 				next.ServeHTTP(writer, request)
 				return
 			}
-			token := strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
-			callerSession, err := authenticator.AuthenticateToken(request.Context(), token)
+			callerSession, err := authenticator.AuthenticateToken(request.Context(), getBearerToken(request))
 			if err != nil {
 				writeError(writer, request, err)
 				return
@@ -29,4 +30,22 @@ func authenticate(authenticator session.Authenticator) func(http.Handler) http.H
 			next.ServeHTTP(writer, request.WithContext(session.NewContext(request.Context(), callerSession)))
 		})
 	}
+}
+
+// authenticateOptionally treats a caller without a valid token as anonymous, so public media still loads.
+func authenticateOptionally(authenticator session.Authenticator) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			callerSession, err := authenticator.AuthenticateToken(request.Context(), getBearerToken(request))
+			if err != nil && apierror.BuildProblem(err).Code != api.ErrorCodeUnauthenticated {
+				writeError(writer, request, err)
+				return
+			}
+			next.ServeHTTP(writer, request.WithContext(session.NewContext(request.Context(), callerSession)))
+		})
+	}
+}
+
+func getBearerToken(request *http.Request) string {
+	return strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
 }

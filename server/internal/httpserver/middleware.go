@@ -16,8 +16,6 @@ import (
 	"zanat/server/internal/validation"
 )
 
-const requestTimeout = 15 * time.Second
-
 // getRoute returns the method and the route pattern. Unlike the request line, it holds no personal
 // data, and a client cannot choose its text.
 func getRoute(request *http.Request) string {
@@ -56,26 +54,6 @@ func recoverPanics(next http.Handler) http.Handler {
 				writeError(writer, request, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
 			}
 		}()
-		next.ServeHTTP(writer, request)
-	})
-}
-
-func limitRequest(next http.Handler) http.Handler {
-	uploadHandler := limitUpload(next)
-	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		if getRoute(request) == uploadRoute {
-			uploadHandler.ServeHTTP(writer, request)
-			return
-		}
-		body, err := bufferBody(writer, request)
-		if err != nil {
-			writeError(writer, request, err)
-			return
-		}
-		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
-		defer cancel()
-		request = request.WithContext(ctx)
-		request.Body = body
 		next.ServeHTTP(writer, request)
 	})
 }

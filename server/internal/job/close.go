@@ -36,12 +36,8 @@ func EnforceOpenings(ctx context.Context, queries *db.Queries, job db.LockJobRow
 		return err
 	}
 	if hiredCount > job.Openings {
-		return apierror.New(
-			api.ErrorCodeOpeningsFilled,
-			"the hire count (%d) would exceed openings (%d)",
-			hiredCount,
-			job.Openings,
-		)
+		return apierror.New(api.ErrorCodeOpeningsFilled,
+			"the hire count (%d) would exceed openings (%d)", hiredCount, job.Openings)
 	}
 	if hiredCount == job.Openings && job.State == db.JobStateOpen {
 		return Close(ctx, queries, job, db.CloseReasonFilled, now)

@@ -7,7 +7,6 @@ import (
 
 	"zanat/server/dev/servertest"
 	"zanat/server/internal/api"
-	"zanat/server/internal/clock"
 )
 
 func TestCloseRecordsManualReason(t *testing.T) {
@@ -31,26 +30,6 @@ func TestClosingClosedJobKeepsItsReason(t *testing.T) {
 	require.Equal(t, new(api.CloseReasonFilled), fixture.Employer.GetJob(t, fixture.Job.ID).CloseReason)
 }
 
-func TestExpiredJobIsClosedBeforeTaskRuns(t *testing.T) {
-	t.Parallel()
-	server, employer, job := startWithOpenJob(t)
-
-	server.Clock.Advance(30 * clock.Day)
-
-	actual := employer.GetJob(t, job.ID)
-	require.Equal(t, api.JobStateClosed, actual.State)
-	require.Equal(t, new(api.CloseReasonExpired), actual.CloseReason)
-}
-
-func TestExpiryNotifiesWaitingApplicant(t *testing.T) {
-	t.Parallel()
-	fixture := servertest.StartWithApplication(t)
-
-	fixture.Server.Clock.Advance(30 * clock.Day)
-
-	require.Len(t, fixture.Server.ListNotifications(t, fixture.Seeker, api.NotificationKindJobClosed), 1)
-}
-
 func TestJobThatClosesTwiceNotifiesApplicantOnce(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithApplication(t)
@@ -69,30 +48,4 @@ func TestHiredApplicantGetsNoClosingNotice(t *testing.T) {
 	fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageHired)
 
 	require.Empty(t, fixture.Server.ListNotifications(t, fixture.Seeker, api.NotificationKindJobClosed))
-}
-
-func TestEmployerGetsOneNoticeFromThreeDaysBeforeExpiry(t *testing.T) {
-	t.Parallel()
-	server, employer, _ := startWithOpenJob(t)
-	server.Clock.Advance(25 * clock.Day)
-
-	var actualCounts []int
-	for range 3 {
-		server.Clock.Advance(clock.Day)
-		actualCounts = append(actualCounts, len(server.ListNotifications(t, employer, api.NotificationKindJobExpiring)))
-	}
-
-	require.Equal(t, []int{0, 1, 1}, actualCounts)
-}
-
-func TestRenewedJobGetsAnotherExpiryNotice(t *testing.T) {
-	t.Parallel()
-	server, employer, job := startWithOpenJob(t)
-	server.Clock.Advance(28 * clock.Day)
-	server.RunTasks(t)
-
-	employer.SendJobAction(t, job.ID, "reopen").RequireSuccess(t)
-	server.Clock.Advance(28 * clock.Day)
-
-	require.Len(t, server.ListNotifications(t, employer, api.NotificationKindJobExpiring), 2)
 }

@@ -15,11 +15,11 @@ import (
 func CheckOpenToSeeker(ctx context.Context, queries *db.Queries, job db.LockJobRow, seekerID uuid.UUID) error {
 	switch {
 	case job.EmployerID == seekerID:
-		return apierror.New(api.ErrorCodeOwnJob, "the job belongs to the caller")
+		return ErrOwnJob
 	case job.PublishedAt == nil:
 		return pgx.ErrNoRows
 	case job.State == db.JobStateHidden:
-		return newUnavailableError()
+		return ErrUnavailable
 	case job.State == db.JobStateClosed:
 		return apierror.New(api.ErrorCodeJobClosed, "the job is closed")
 	}
@@ -29,7 +29,7 @@ func CheckOpenToSeeker(ctx context.Context, queries *db.Queries, job db.LockJobR
 		return err
 	}
 	if isBlocked {
-		return apierror.New(api.ErrorCodeUserBlocked, "a block exists between the seeker and the employer")
+		return ErrUserBlocked
 	}
 	return nil
 }

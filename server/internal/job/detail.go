@@ -23,8 +23,7 @@ func (s *Service) GetJob(ctx context.Context, request api.GetJobRequestObject) (
 
 // RecordJobView counts an opened job in the caller's ranking and in the job's views.
 func (s *Service) RecordJobView(
-	ctx context.Context,
-	request api.RecordJobViewRequestObject,
+	ctx context.Context, request api.RecordJobViewRequestObject,
 ) (api.RecordJobViewResponseObject, error) {
 	job, err := s.getReadableJob(ctx, request.JobID)
 	if err != nil {
@@ -54,7 +53,7 @@ func (s *Service) getReadableJob(ctx context.Context, jobID uuid.UUID) (db.GetJo
 		return db.GetJobRow{}, err
 	}
 	if job.State == db.JobStateHidden && job.EmployerID != userID {
-		return db.GetJobRow{}, newUnavailableError()
+		return db.GetJobRow{}, ErrUnavailable
 	}
 	return job, nil
 }

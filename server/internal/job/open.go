@@ -48,12 +48,8 @@ func (s *Service) ReopenJob(ctx context.Context, request api.ReopenJobRequestObj
 			return err
 		}
 		if hiredCount >= job.Openings {
-			return apierror.New(
-				api.ErrorCodeOpeningsFilled,
-				"openings (%d) must exceed the hire count (%d)",
-				job.Openings,
-				hiredCount,
-			)
+			return apierror.New(api.ErrorCodeOpeningsFilled,
+				"openings (%d) must exceed the hire count (%d)", job.Openings, hiredCount)
 		}
 		return startOpenPeriod(ctx, queries, job, now)
 	})

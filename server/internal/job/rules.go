@@ -86,11 +86,3 @@ func resolveCloseReason(state db.JobState, storedReason *db.CloseReason) *api.Cl
 	}
 	return new(api.CloseReason(lo.FromPtrOr(storedReason, db.CloseReasonExpired)))
 }
-
-func newStateError(action string, state db.JobState) error {
-	return apierror.New(api.ErrorCodeInvalidJobState, "cannot %s a job in state %s", action, state)
-}
-
-func newUnavailableError() error {
-	return apierror.New(api.ErrorCodeJobUnavailable, "the job is no longer available")
-}

@@ -7,7 +7,6 @@ import (
 	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
-	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
 	"zanat/server/internal/pagination"
 	"zanat/server/internal/session"
@@ -21,13 +20,15 @@ func (s *Service) AddSavedJob(ctx context.Context, request api.AddSavedJobReques
 	}
 	userID, now := session.GetUserID(ctx), s.clock.Now()
 	if job.EmployerID == userID {
-		return nil, apierror.New(api.ErrorCodeOwnJob, "the job belongs to the caller")
+		return nil, ErrOwnJob
 	}
 	err = s.database.RunInTransaction(ctx, func(queries *db.Queries) error {
-		if err := queries.CreateSavedJob(
-			ctx,
-			db.CreateSavedJobParams{UserID: userID, JobID: request.JobID, SavedAt: now},
-		); err != nil {
+		err := queries.CreateSavedJob(ctx, db.CreateSavedJobParams{
+			UserID:  userID,
+			JobID:   request.JobID,
+			SavedAt: now,
+		})
+		if err != nil {
 			return err
 		}
 		return queries.RecordInteraction(ctx, db.RecordInteractionParams{
@@ -45,8 +46,7 @@ func (s *Service) AddSavedJob(ctx context.Context, request api.AddSavedJobReques
 
 // RemoveSavedJob removes a job from the caller's saved list, if it is there.
 func (s *Service) RemoveSavedJob(
-	ctx context.Context,
-	request api.RemoveSavedJobRequestObject,
+	ctx context.Context, request api.RemoveSavedJobRequestObject,
 ) (api.RemoveSavedJobResponseObject, error) {
 	err := s.database.DeleteSavedJob(ctx, db.DeleteSavedJobParams{UserID: session.GetUserID(ctx), JobID: request.JobID})
 	if err != nil {
@@ -57,8 +57,7 @@ func (s *Service) RemoveSavedJob(
 
 // ListSavedJobs returns the caller's saved jobs in any state, most recently saved first.
 func (s *Service) ListSavedJobs(
-	ctx context.Context,
-	request api.ListSavedJobsRequestObject,
+	ctx context.Context, request api.ListSavedJobsRequestObject,
 ) (api.ListSavedJobsResponseObject, error) {
 	cursor, err := pagination.DecodeCursor(request.Params.Cursor, pagination.FirstKey)
 	if err != nil {

@@ -24,8 +24,6 @@ const (
 	moderatorCacheControl = "no-store"
 )
 
-var errMediaNotFound = apierror.New(api.ErrorCodeNotFound, "the resource does not exist")
-
 // ServeMedia writes the upload with key, in the variant that the query names, if the caller may read it.
 // It writes nothing when it returns an error.
 func (s *Service) ServeMedia(writer http.ResponseWriter, request *http.Request, key string) error {
@@ -43,7 +41,7 @@ func (s *Service) ServeMedia(writer http.ResponseWriter, request *http.Request, 
 	case access.HasPrivateAccess:
 		return s.serveObject(writer, request, objectName, privateCacheControl)
 	default:
-		return errMediaNotFound
+		return apierror.ErrNotFound
 	}
 }
 
@@ -58,7 +56,7 @@ func (s *Service) ServeMediaToModerator(writer http.ResponseWriter, request *htt
 		return fmt.Errorf("check upload: %w", err)
 	}
 	if !exists {
-		return errMediaNotFound
+		return apierror.ErrNotFound
 	}
 	return s.serveObject(writer, request, objectName, moderatorCacheControl)
 }
@@ -66,7 +64,7 @@ func (s *Service) ServeMediaToModerator(writer http.ResponseWriter, request *htt
 func resolveObjectName(request *http.Request, key string) (string, error) {
 	variant := cmp.Or(api.MediaVariant(request.URL.Query().Get("variant")), api.MediaVariantFull)
 	if !keyPattern.MatchString(key) || !slices.Contains(listVariants(key), variant) {
-		return "", errMediaNotFound
+		return "", apierror.ErrNotFound
 	}
 	return getObjectName(key, variant), nil
 }
@@ -74,7 +72,7 @@ func resolveObjectName(request *http.Request, key string) (string, error) {
 func (s *Service) serveObject(writer http.ResponseWriter, request *http.Request, objectName, cacheControl string) error {
 	reader, err := s.bucket.NewReader(request.Context(), objectName, nil)
 	if gcerrors.Code(err) == gcerrors.NotFound {
-		return errMediaNotFound
+		return apierror.ErrNotFound
 	}
 	if err != nil {
 		return fmt.Errorf("open bucket object: %w", err)

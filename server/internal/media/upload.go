@@ -15,6 +15,7 @@ import (
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
+	"zanat/server/internal/ratelimit"
 	"zanat/server/internal/session"
 )
 
@@ -69,18 +70,14 @@ func (s *Service) getOrCreateUpload(ctx context.Context, form uploadForm, direct
 
 func (s *Service) checkDailyLimit(ctx context.Context) error {
 	now := s.clock.Now()
-	dayStart, dayEnd := clock.GetDayBounds(now)
-	uploadCount, err := s.database.CountUploadsSince(
-		ctx,
-		db.CountUploadsSinceParams{OwnerID: session.GetUserID(ctx), Since: dayStart},
-	)
+	uploadCount, err := s.database.CountRecentUploads(ctx, db.CountRecentUploadsParams{
+		OwnerID: session.GetUserID(ctx),
+		Since:   clock.GetDayStart(now),
+	})
 	if err != nil {
 		return err
 	}
-	if uploadCount >= maxDailyUploadCount {
-		return apierror.NewRetryable(api.ErrorCodeRateLimited, dayEnd.Sub(now), "at most %d uploads a day", maxDailyUploadCount)
-	}
-	return nil
+	return ratelimit.CheckDailyCount(uploadCount, maxDailyUploadCount, "uploads", now)
 }
 
 // createVariants checks the input file and writes every variant of its kind into directory.

@@ -68,10 +68,11 @@ func applyAction(ctx context.Context, queries *db.Queries, decision Decision, no
 	case db.ModeratorActionRestoreMessage:
 		return queries.RestoreMessage(ctx, id)
 	case db.ModeratorActionDismissMessageReports:
-		return queries.ResolveReports(
-			ctx,
-			db.ResolveReportsParams{TargetKind: db.ReportTargetKindMessage, TargetID: id, Now: now},
-		)
+		return queries.ResolveReports(ctx, db.ResolveReportsParams{
+			TargetKind: db.ReportTargetKindMessage,
+			TargetID:   id,
+			Now:        now,
+		})
 	case db.ModeratorActionCloseConversation:
 		return queries.CloseReportedOrBlockedConversation(ctx, db.CloseReportedOrBlockedConversationParams{ID: id, Now: now})
 	case db.ModeratorActionSuspendAccount:

@@ -50,10 +50,10 @@ func (s *Service) SendReportDigest(ctx context.Context) error {
 		return err
 	}
 	now := s.clock.Now()
-	claimCount, err := s.database.ClaimReportDigest(
-		ctx,
-		db.ClaimReportDigestParams{Now: now, SentBy: now.Add(-minDigestInterval)},
-	)
+	claimCount, err := s.database.ClaimReportDigest(ctx, db.ClaimReportDigestParams{
+		Now:    now,
+		SentBy: now.Add(-minDigestInterval),
+	})
 	if err != nil || claimCount == 0 {
 		return err
 	}

@@ -13,6 +13,8 @@ import (
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
+	"zanat/server/internal/job"
+	"zanat/server/internal/ratelimit"
 	"zanat/server/internal/session"
 )
 
@@ -66,12 +68,14 @@ func (s *Service) DeleteOldReports(ctx context.Context) error {
 }
 
 func checkDailyLimit(ctx context.Context, queries *db.Queries, reporterID uuid.UUID, now time.Time) error {
-	dayStart, dayEnd := clock.GetDayBounds(now)
-	reportCount, err := queries.CountRecentReports(ctx, db.CountRecentReportsParams{ReporterID: reporterID, Since: dayStart})
-	if err != nil || reportCount < maxDailyReportCount {
+	reportCount, err := queries.CountRecentReports(ctx, db.CountRecentReportsParams{
+		ReporterID: reporterID,
+		Since:      clock.GetDayStart(now),
+	})
+	if err != nil {
 		return err
 	}
-	return apierror.NewRetryable(api.ErrorCodeRateLimited, dayEnd.Sub(now), "the limit is %d reports a day", maxDailyReportCount)
+	return ratelimit.CheckDailyCount(reportCount, maxDailyReportCount, "reports", now)
 }
 
 func storeReport(ctx context.Context, queries *db.Queries, input api.ReportInput, now time.Time) (err error) {
@@ -106,29 +110,29 @@ func storeReport(ctx context.Context, queries *db.Queries, input api.ReportInput
 }
 
 func copyJob(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) (contentCopy, error) {
-	job, err := queries.GetPublishedJob(ctx, db.GetPublishedJobParams{ID: jobID, Now: now})
+	row, err := queries.GetPublishedJob(ctx, db.GetPublishedJobParams{ID: jobID, Now: now})
 	switch {
 	case err != nil:
 		return contentCopy{}, err
-	case job.EmployerID == session.GetUserID(ctx):
-		return contentCopy{}, apierror.New(api.ErrorCodeOwnJob, "the job belongs to the caller")
-	case job.State == db.JobStateHidden:
-		return contentCopy{}, apierror.New(api.ErrorCodeJobUnavailable, "the job is already hidden")
+	case row.EmployerID == session.GetUserID(ctx):
+		return contentCopy{}, job.ErrOwnJob
+	case row.State == db.JobStateHidden:
+		return contentCopy{}, job.ErrUnavailable
 	}
 	return contentCopy{
-		authorID:   job.EmployerID,
-		authorName: job.CompanyName,
-		title:      job.Title,
-		body:       strings.Join(lo.Compact([]string{job.Area, job.Description, job.Requirements}), "\n\n"),
-		payMin:     job.PayMin,
-		payMax:     job.PayMax,
+		authorID:   row.EmployerID,
+		authorName: row.CompanyName,
+		title:      row.Title,
+		body:       strings.Join(lo.Compact([]string{row.Area, row.Description, row.Requirements}), "\n\n"),
+		payMin:     row.PayMin,
+		payMax:     row.PayMax,
 	}, nil
 }
 
 func copyMessage(ctx context.Context, queries *db.Queries, messageID uuid.UUID) (contentCopy, error) {
-	message, err := queries.GetReceivedMessage(
-		ctx,
-		db.GetReceivedMessageParams{ID: messageID, RecipientID: session.GetUserID(ctx)},
-	)
+	message, err := queries.GetReceivedMessage(ctx, db.GetReceivedMessageParams{
+		ID:          messageID,
+		RecipientID: session.GetUserID(ctx),
+	})
 	return contentCopy{authorID: message.SenderID, authorName: message.SenderName, body: message.Body}, err
 }

@@ -27,10 +27,10 @@ const (
 // claimed until its retry time.
 func (s *Service) DeliverNotifications(ctx context.Context) error {
 	for {
-		rows, err := s.database.ClaimNotifications(
-			ctx,
-			db.ClaimNotificationsParams{Now: s.clock.Now(), RowLimit: deliveryBatchSize},
-		)
+		rows, err := s.database.ClaimNotifications(ctx, db.ClaimNotificationsParams{
+			Now:      s.clock.Now(),
+			RowLimit: deliveryBatchSize,
+		})
 		if err != nil || len(rows) == 0 {
 			return err
 		}

@@ -31,8 +31,7 @@ func NewService(database *postgres.Database, clock clock.Clock, gateway push.Gat
 
 // RegisterDevice binds a device token to the caller's session.
 func (s *Service) RegisterDevice(
-	ctx context.Context,
-	request api.RegisterDeviceRequestObject,
+	ctx context.Context, request api.RegisterDeviceRequestObject,
 ) (api.RegisterDeviceResponseObject, error) {
 	if err := s.gateway.Register(ctx, request.DeviceToken, session.FromContext(ctx)); err != nil {
 		return nil, fmt.Errorf("register device: %w", err)

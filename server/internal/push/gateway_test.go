@@ -71,13 +71,19 @@ func TestAcknowledgementRemovesPushFromThatDeviceOnly(t *testing.T) {
 	require.Contains(t, otherSession.ListQueuedPushes(t, otherToken).Items, push)
 }
 
-func TestAnotherUserCannotReadOrEmptyQueue(t *testing.T) {
+func TestAnotherUserCannotReadQueue(t *testing.T) {
+	t.Parallel()
+	fixture := startWithQueuedPush(t)
+
+	require.Empty(t, fixture.Seeker.ListQueuedPushes(t, fixture.deviceToken).Items)
+}
+
+func TestAnotherUserCannotAcknowledgePush(t *testing.T) {
 	t.Parallel()
 	fixture := startWithQueuedPush(t)
 
 	fixture.acknowledgePush(t, fixture.Seeker.User, fixture.listQueue(t)[0])
 
-	require.Empty(t, fixture.Seeker.ListQueuedPushes(t, fixture.deviceToken).Items)
 	require.Len(t, fixture.listQueue(t), 1)
 }
 

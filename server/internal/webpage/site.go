@@ -29,9 +29,6 @@ import (
 const policyFormat = "default-src 'none'; style-src 'sha256-%s'; img-src 'self'; media-src 'self'; font-src 'self'; " +
 	"form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 
-// ErrNotFound makes Handle respond with the 404 page.
-var ErrNotFound = apierror.New(api.ErrorCodeNotFound, "the page does not exist")
-
 //go:embed icons static styles templates texts
 var sharedFiles embed.FS
 
@@ -123,11 +120,11 @@ func (s *Site) Render(writer http.ResponseWriter, request *http.Request, status 
 	return nil
 }
 
-// ParsePathID returns the route's {id}, or ErrNotFound if it is not a UUID.
+// ParsePathID returns the route's {id}, or apierror.ErrNotFound if it is not a UUID.
 func ParsePathID(request *http.Request) (uuid.UUID, error) {
 	id, err := uuid.Parse(chi.URLParam(request, "id"))
 	if err != nil {
-		return uuid.Nil, ErrNotFound
+		return uuid.Nil, apierror.ErrNotFound
 	}
 	return id, nil
 }

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"zanat/server/internal/api"
+	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
 	"zanat/server/internal/webpage"
 )
@@ -37,7 +38,7 @@ func (w website) showJob(writer http.ResponseWriter, request *http.Request) erro
 		return fmt.Errorf("get job %s: %w", jobID, err)
 	}
 	if job.State == db.JobStateHidden {
-		return webpage.ErrNotFound
+		return apierror.ErrNotFound
 	}
 	return w.site.Render(writer, request, http.StatusOK, "job", jobPage{
 		GetPublishedJobRow: job,

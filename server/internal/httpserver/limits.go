@@ -4,16 +4,11 @@ import (
 	"context"
 	"io"
 	"net/http"
-	"strings"
 	"time"
-
-	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/media"
-	"zanat/server/internal/session"
 )
 
 const (
@@ -22,37 +17,28 @@ const (
 	// The allowance above the file is for the multipart headers and the other fields.
 	maxUploadBodyBytes = media.MaxFileBytes + 64<<10
 	uploadIdleTimeout  = time.Minute
+	requestTimeout     = 15 * time.Second
 )
 
-// MediaHandler writes the media with key, or returns an error before it writes anything.
-type MediaHandler func(writer http.ResponseWriter, request *http.Request, key string) error
-
-// mountDownloads adds the one operation that is not generated: a range response needs the *http.Request,
-// which a strict handler does not receive.
-func mountDownloads(router chi.Router, authenticator session.Authenticator, serveMedia MediaHandler) {
-	downloadMedia := func(writer http.ResponseWriter, request *http.Request) {
-		if err := serveMedia(writer, request, chi.URLParam(request, "key")); err != nil {
-			writeError(writer, request, err)
+// limitRequest bounds the duration and the body size of a request.
+func limitRequest(next http.Handler) http.Handler {
+	uploadHandler := limitUpload(next)
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if getRoute(request) == uploadRoute {
+			uploadHandler.ServeHTTP(writer, request)
+			return
 		}
-	}
-	router = router.With(limitTransfer, authenticateOptionally(authenticator), middleware.SetHeader("Cache-Control", "no-store"))
-	router.Get("/media/{key}", downloadMedia)
-	router.Head("/media/{key}", downloadMedia)
-}
-
-// authenticateOptionally treats a caller without a valid token as anonymous, so public media still loads.
-func authenticateOptionally(authenticator session.Authenticator) func(http.Handler) http.Handler {
-	return func(next http.Handler) http.Handler {
-		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-			token := strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
-			callerSession, err := authenticator.AuthenticateToken(request.Context(), token)
-			if err != nil && apierror.BuildProblem(err).Code != api.ErrorCodeUnauthenticated {
-				writeError(writer, request, err)
-				return
-			}
-			next.ServeHTTP(writer, request.WithContext(session.NewContext(request.Context(), callerSession)))
-		})
-	}
+		body, err := bufferBody(writer, request)
+		if err != nil {
+			writeError(writer, request, err)
+			return
+		}
+		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
+		defer cancel()
+		request = request.WithContext(ctx)
+		request.Body = body
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // limitPageRequest is limitRequest, except that the console's media downloads get limitTransfer.
