@@ -75,7 +75,8 @@ func (p *DatabaseProxy) DropConnections() {
 }
 
 func (p *DatabaseProxy) forwardConnection(client net.Conn) {
-	upstream, err := net.Dial(pgconn.NetworkAddress(p.upstream.Host, p.upstream.Port))
+	network, address := pgconn.NetworkAddress(p.upstream.Host, p.upstream.Port)
+	upstream, err := net.Dial(network, address)
 	if err != nil {
 		return
 	}

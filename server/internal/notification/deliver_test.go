@@ -45,13 +45,16 @@ func TestTextFollowsRecipientsLocale(t *testing.T) {
 		api.LocaleSq: "Hotel Vala të përzgjodhi për “Recepsionist/e”.",
 		api.LocaleEn: "Hotel Vala shortlisted you for “Recepsionist/e”.",
 	} {
-		fixture := servertest.StartWithApplication(t)
-		fixture.Seeker.Send(t, "PATCH /me", api.UserUpdate{Locale: &locale}).RequireSuccess(t)
+		t.Run(string(locale), func(t *testing.T) {
+			t.Parallel()
+			fixture := servertest.StartWithApplication(t)
+			fixture.Seeker.Send(t, "PATCH /me", api.UserUpdate{Locale: &locale}).RequireSuccess(t)
 
-		fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageShortlisted)
-		fixture.Server.RunTasks(t)
+			fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageShortlisted)
+			fixture.Server.RunTasks(t)
 
-		require.Equal(t, expected, fixture.Server.Push.ListPushes(fixture.Seeker.ID)[0].Body)
+			require.Equal(t, expected, fixture.Server.Push.ListPushes(fixture.Seeker.ID)[0].Body)
+		})
 	}
 }
 
