@@ -4,6 +4,7 @@ import { expect, test as baseTest, type TestUser } from '../../harness';
 import { createContextOptions, observeAppErrors } from '../../harness/app';
 import { startServerProcess } from '../../harness/serverProcess';
 import { Network } from './Network';
+import { isAppWarning } from './pageChecks';
 import { Tour } from './Tour';
 import { createTranslator, type Translator } from './translations';
 import { VARIANTS, type Variant } from './variants';
@@ -60,7 +61,7 @@ export const test = baseTest.extend<TestFixtures, VariantOptions>({
       });
       observeAppErrors(context, (text) => logEntries.push(text));
       context.on('console', (message) => {
-        if (message.type() === 'warning' && message.args().length > 0) {
+        if (isAppWarning(message)) {
           logEntries.push(message.text());
         }
       });

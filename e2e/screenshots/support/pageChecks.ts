@@ -1,7 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { ConsoleMessage, Page } from '@playwright/test';
 
 const STABLE_FRAME_COUNT = 6;
+
+/** Logged by a file of @gorhom/bottom-sheet that only a browser loads. */
+const BOTTOM_SHEET_WARNING = 'could not find scrollable ref!';
+
+/** The browser's own warnings have no arguments. */
+export function isAppWarning(message: ConsoleMessage): boolean {
+  const isScriptWarning = message.type() === 'warning' && message.args().length > 0;
+  return isScriptWarning && message.text() !== BOTTOM_SHEET_WARNING;
+}
 
 /** Resolves once the document has stayed unchanged for several animation frames. */
 export async function waitForStableDocument(page: Page): Promise<void> {

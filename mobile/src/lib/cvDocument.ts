@@ -70,7 +70,7 @@ function renderHeader(
         <h1>${escapeHtml(profile.full_name)}</h1>
         <p class="headline">${escapeHtml(headline)}</p>
       </div>
-      ${photoDataUri ? `<img alt="" src="${escapeHtml(photoDataUri)}">` : ''}
+      ${photoDataUri ? `<img accessibilityLabel="" src="${escapeHtml(photoDataUri)}">` : ''}
     </header>`;
 }
 

@@ -33,11 +33,14 @@ func (s *seeder) createApplications(ctx context.Context) {
 		},
 		kitchenJobTitle: {rejected, interview, shortlisted, shortlisted, applied, applied},
 		driverJobTitle:  {rejected, rejected, hired},
+
+		// These replies give the company of the first feed card its reply badge.
+		"Kamarier për verandën": {rejected, interview, shortlisted, shortlisted},
 	}
 	for index, job := range s.jobs {
-		stages, isTestCompanyJob := stagesByTitle[job.Title]
+		stages, hasListedStages := stagesByTitle[job.Title]
 		// Runs of 5 adjacent jobs mostly share a company, which then has enough replies for statistics.
-		if !isTestCompanyJob && index/5%3 == 0 && job.ageHours > 4*replyDelayHours {
+		if !hasListedStages && index/5%3 == 0 && job.ageHours > 4*replyDelayHours {
 			stages = []api.Stage{rejected, interview, shortlisted}
 		}
 		s.createApplicants(ctx, job, stages)

@@ -29,7 +29,7 @@ export function RoleCard({ role, isSelected, onPress }: RoleCardProps): React.JS
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Image source={IMAGES_BY_ROLE[role]} alt="" style={styles.image} />
+      <Image source={IMAGES_BY_ROLE[role]} accessibilityLabel="" style={styles.image} />
       <View style={styles.caption}>
         <View style={styles.texts}>
           <Text variant="heading">{t(`auth.role.${role}.title`)}</Text>

@@ -26,6 +26,7 @@ export function MediaImage({ contentFit, fallback, ...sourceOptions }: MediaImag
   return (
     <Image
       source={source}
+      accessibilityLabel=""
       recyclingKey={source.uri}
       contentFit={contentFit}
       transition={FADE_DURATION_MS}

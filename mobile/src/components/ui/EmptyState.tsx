@@ -38,7 +38,7 @@ export function EmptyState({
     <View style={styles.container}>
       <Image
         source={ILLUSTRATIONS[illustration]}
-        alt=""
+        accessibilityLabel=""
         contentFit="contain"
         style={styles.illustration}
       />

@@ -49,7 +49,7 @@ export function PhoneSignInScreen(): React.JSX.Element {
       >
         <Image
           source={require('../../../assets/sign-in.webp')}
-          alt=""
+          accessibilityLabel=""
           contentPosition="bottom"
           style={styles.illustration}
         />
