@@ -1,20 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './harness/chromium';
-import type { VariantOptions } from './screenshots/support/fixtures';
-import { VARIANTS } from './screenshots/support/variants';
 
-export default defineConfig<object, VariantOptions>({
+export default defineConfig({
   globalSetup: './harness/globalSetup.ts',
-  projects: [
-    { name: 'cases', testDir: './cases' },
-    ...VARIANTS.map((variant) => ({
-      name: `screenshots-${variant.name}`,
-      testDir: './screenshots',
-      timeout: 300_000,
-      use: { variant, deviceScaleFactor: 2 },
-    })),
-  ],
+  testDir: './cases',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

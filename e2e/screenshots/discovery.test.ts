@@ -1,9 +1,9 @@
-import { createSeeker, SEEDED_PHONES, signInUser } from '../harness';
+import { createSeeker } from '../harness';
 import { IN_TIRANA, test } from './support/fixtures';
-import { findSeededJobId, HOTEL_NAME, JOB_TITLES } from './support/seedData';
+import { findJobId, HOTEL_NAME, JOB_TITLES } from './support/seedData';
 
-test('search and filters', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker));
+test('search and filters', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker);
   await tour.openUrl('/');
   await tour.captureScreen('feed-without-location');
   await tour.tapItem(t('location.title'));
@@ -37,9 +37,9 @@ test('search and filters', async ({ server, startTour, t }) => {
   await tour.captureScreen('search-results');
 });
 
-test('a job, its company and its safety actions', async ({ server, startTour, t }) => {
+test('a job, its company and its safety actions', async ({ server, logins, startTour, t }) => {
   const tour = await startTour(await createSeeker(server), IN_TIRANA);
-  await tour.openUrl(`/j/${await findSeededJobId(server, JOB_TITLES.withGallery)}`);
+  await tour.openUrl(`/j/${await findJobId(logins.employer, JOB_TITLES.withGallery)}`);
   await tour.waitForText(t('job.requirements'));
   await tour.captureScreen('job');
   await tour.tapButton(t('media.open.photo', { number: 1 }));

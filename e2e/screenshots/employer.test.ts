@@ -1,9 +1,8 @@
-import { SEEDED_PHONES, signInUser } from '../harness';
 import { test } from './support/fixtures';
 import { JOB_TITLES } from './support/seedData';
 
-test('an employer’s jobs and company', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.employer));
+test('an employer’s jobs and company', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.employer);
   await tour.openUrl('/');
   await tour.captureScreen('employer-jobs');
   await tour.tapItem(t('employerJobs.actionsFor', { title: JOB_TITLES.withGallery }));
@@ -21,6 +20,7 @@ test('an employer’s jobs and company', async ({ server, startTour, t }) => {
   await tour.openTab(t('chat.inbox.title'));
   await tour.captureScreen('employer-inbox');
   await tour.tapItem('Elira Hoxha');
+  await tour.waitForText(t('interview.status.pending'));
   await tour.captureScreen('employer-chat');
   await tour.goBack();
 
@@ -37,8 +37,8 @@ test('an employer’s jobs and company', async ({ server, startTour, t }) => {
   await tour.captureScreen('delete-account-open-jobs');
 });
 
-test('applicants', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.employer));
+test('applicants', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.employer);
   await tour.openUrl('/');
   await tour.tapControl('button', new RegExp(t('employerJobs.tiles.applied')));
   await tour.captureScreen('received-applications');

@@ -36,8 +36,8 @@ test('the job form', async ({ server, startTour, t }) => {
   await tour.fillField(t('jobForm.payMin'), '600000');
   await tour.fillField(t('jobForm.payMax'), '800000');
   await tour.tapControl('switch', t('jobForm.negotiable'));
-  await tour.tapControl('checkbox', t('terms.benefit.meals'));
   await tour.fillField(t('jobForm.description'), 'Shërbim në verandë, gjashtë ditë në javë.');
+  await tour.tapControl('checkbox', t('terms.benefit.meals'));
   await tour.captureScreen('job-form-description');
   await tour.tapButton(t('location.point.choose'));
   await tour.page.getByLabel(t('location.map.label'), { exact: true }).click();

@@ -1,21 +1,16 @@
-import {
-  applyConsoleAction,
-  createSeeker,
-  getSmsCode,
-  openConsole,
-  SEEDED_PHONES,
-} from '../harness';
+import { applyConsoleAction, createSeeker, generatePhoneNumber } from '../harness';
 import { test } from './support/fixtures';
 import { publishTourJob } from './support/steps';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1 };
 const FULL_PAGE = { fullPage: true };
 
-test('a hidden job', async ({ server, openPage, startTour, t }) => {
+test('a hidden job', async ({ server, logins, openPage, startTour, t }) => {
   const { employer, job } = await publishTourJob(server, 'Shofer jashtë vendit');
-  const consolePage = await openConsole(openPage, server);
-  await consolePage.getByRole('heading', { name: 'Reports', exact: true }).waitFor();
-  await consolePage.goto(`/console/jobs/${job.id}`);
+  const consolePage = await openPage({
+    ...logins.moderator,
+    baseURL: `${server.apiUrl}/console/jobs/${job.id}`,
+  });
   await applyConsoleAction(consolePage, 'Hide job', 'Scam');
 
   const seekerTour = await startTour(await createSeeker(server));
@@ -33,15 +28,17 @@ test('a hidden job', async ({ server, openPage, startTour, t }) => {
 });
 
 // The console is in English only, and its usual screen is a desktop's.
-test('the console', async ({ server, startTour, variant }) => {
-  const tour = await startTour(undefined, variant.hasLongestText ? {} : DESKTOP);
+test('the console', async ({ server, logins, startTour, variant }) => {
+  const device = variant.hasLongestText ? {} : DESKTOP;
+  const signInTour = await startTour(undefined, device);
+  await signInTour.openUrl(`${server.apiUrl}/console`);
+  await signInTour.captureScreen('console-sign-in');
+  await signInTour.fillField('Phone number', generatePhoneNumber());
+  await signInTour.tapButton('Send me a code');
+  await signInTour.captureScreen('console-code');
+
+  const tour = await startTour(undefined, { ...device, ...logins.moderator });
   await tour.openUrl(`${server.apiUrl}/console`);
-  await tour.captureScreen('console-sign-in');
-  await tour.page.getByLabel('Phone number').fill(SEEDED_PHONES.moderator);
-  await tour.tapButton('Send me a code');
-  await tour.captureScreen('console-code');
-  await tour.fillField('Code from the SMS', await getSmsCode(server, SEEDED_PHONES.moderator));
-  await tour.tapButton('Sign in');
   await tour.captureScreen('console-reports', FULL_PAGE);
 
   await tour.tapItem('Paketues në Gjermani', 'link');

@@ -1,11 +1,10 @@
-import { SEEDED_PHONES, signInUser } from '../harness';
 import { IN_TIRANA, test } from './support/fixtures';
 import { HOTEL_NAME, JOB_TITLES } from './support/seedData';
 
 const FIRST_FEED_JOB_TITLE = 'Barist/e për pasditen';
 
-test('a seeker’s screens while loading and after an error', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker));
+test('a seeker’s screens while loading and after an error', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker);
   await tour.captureLoadingAndError('feed', () => tour.openUrl('/'));
   await tour.captureLoadingAndError('applications', () => tour.openTab(t('tabs.myJobs')));
   await tour.captureLoadingAndError('saved', () => tour.openTab(t('myJobs.segments.saved')));
@@ -21,8 +20,8 @@ test('a seeker’s screens while loading and after an error', async ({ server, s
   await tour.captureLoadingAndError('company', () => tour.tapItem('Kafe Era'));
 });
 
-test('an employer’s screens while loading and after an error', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.employer));
+test('an employer’s screens while loading and after an error', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.employer);
   await tour.captureLoadingAndError('employer-jobs', () => tour.openUrl('/'));
   await tour.captureLoadingAndError('own-company', () => tour.openTab(t('tabs.company')));
   await tour.captureLoadingAndError('job-form', () => tour.openTab(t('tabs.post')));
@@ -33,12 +32,13 @@ test('an employer’s screens while loading and after an error', async ({ server
   await tour.captureLoadingAndError('board', () => tour.tapItem(JOB_TITLES.withGallery));
 });
 
-test('a seeker’s screens offline', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker), IN_TIRANA);
+test('a seeker’s screens offline', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker, IN_TIRANA);
   await tour.openUrl('/');
   await tour.openTab(t('tabs.myJobs'));
   await tour.openTab(t('chat.inbox.title'));
   await tour.tapItem(HOTEL_NAME);
+  await tour.waitForText(t('interview.answer.confirmed'));
 
   await tour.network.setMode('offline');
   await tour.fillField(t('chat.placeholder'), 'A duhet të sjell ndonjë dokument?');

@@ -1,4 +1,4 @@
-import { applyToJob, createSeeker, createUser, readData } from '../harness';
+import { applyToJob, createSeeker, createUser, readData, signInUser } from '../harness';
 import { test } from './support/fixtures';
 import { signInWithNewNumber } from './support/steps';
 
@@ -8,7 +8,7 @@ const APPLICANT_NAME = 'Mira Kodra';
 test('an employer goes from a new number to a hire', async ({ server, startTour, t }) => {
   const tour = await startTour();
   await tour.openUrl('/');
-  await signInWithNewNumber(tour, t, server);
+  const phone = await signInWithNewNumber(tour, t, server);
   await tour.tapItem(t('auth.role.employer.title'), 'radio');
   await tour.tapButton(t('common.continue'));
   await tour.captureScreen('company-setup');
@@ -37,8 +37,8 @@ test('an employer goes from a new number to a hire', async ({ server, startTour,
   await tour.captureScreen('job-published');
 
   const seeker = await createSeeker(server, { full_name: APPLICANT_NAME });
-  const params = { query: { query: JOB_TITLE } };
-  const { items } = await readData(seeker.api.GET('/jobs', { params }));
+  const employer = await signInUser(server, phone);
+  const { items } = await readData(employer.api.GET('/me/jobs'));
   await Promise.all(items.map((job) => applyToJob(seeker, job.id)));
   await tour.openUrl('/');
   await tour.tapItem(JOB_TITLE);

@@ -1,9 +1,17 @@
 import { createUser, readData, setNotificationPermission } from '../harness';
 import { test } from './support/fixtures';
 import { publishTourJob, signInWithNewNumber } from './support/steps';
+import type { Variant } from './support/variants';
 
-test('a seeker goes from a new number to a hire', async ({ server, startTour, t }) => {
-  const { employer, job } = await publishTourJob(server, 'Korrier në qendër');
+/** The variants share a server, and each must find its own job in the feed. */
+const JOB_TITLE_BY_VARIANT: Record<Variant['name'], string> = {
+  'sq-light': 'Korrier në qendër',
+  'en-dark': 'Courier in the centre',
+  'sq-small': 'Korrier në periferi',
+};
+
+test('a seeker goes from a new number to a hire', async ({ server, startTour, t, variant }) => {
+  const { employer, job } = await publishTourJob(server, JOB_TITLE_BY_VARIANT[variant.name]);
   const tour = await startTour();
   await tour.openUrl('/');
   await setNotificationPermission(tour.page, 'requestable');

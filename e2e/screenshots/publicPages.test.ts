@@ -4,16 +4,16 @@ import en from '../../server/internal/webpage/texts/en.json';
 import sq from '../../server/internal/webpage/texts/sq.json';
 import { createSeeker, getSmsCode } from '../harness';
 import { test } from './support/fixtures';
-import { findSeededJobId, JOB_TITLES } from './support/seedData';
+import { findJobId, JOB_TITLES } from './support/seedData';
 
 const FULL_PAGE = { fullPage: true };
 
-test('the public pages', async ({ server, startTour, variant }) => {
+test('the public pages', async ({ server, logins, startTour, variant }) => {
   const texts = { en, sq }[variant.locale];
   const { phone } = (await createSeeker(server)).session.user;
   const tour = await startTour(undefined, { baseURL: server.apiUrl });
 
-  await tour.openUrl(`/j/${await findSeededJobId(server, JOB_TITLES.withGallery)}`);
+  await tour.openUrl(`/j/${await findJobId(logins.employer, JOB_TITLES.withGallery)}`);
   await tour.captureScreen('web-job', FULL_PAGE);
   await tour.openUrl(`/j/${randomUUID()}`);
   await tour.captureScreen('web-job-unavailable');

@@ -1,9 +1,9 @@
-import { SEEDED_PHONES, setNotificationPermission, signInUser } from '../harness';
+import { setNotificationPermission } from '../harness';
 import { IN_TIRANA, test } from './support/fixtures';
 import { HOTEL_NAME, JOB_TITLES } from './support/seedData';
 
-test('applications, saved jobs, alerts and chats', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker), IN_TIRANA);
+test('applications, saved jobs, alerts and chats', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker, IN_TIRANA);
   await tour.openUrl('/');
   await tour.captureScreen('feed');
 
@@ -40,9 +40,11 @@ test('applications, saved jobs, alerts and chats', async ({ server, startTour, t
   await tour.openTab(t('chat.inbox.title'));
   await tour.captureScreen('inbox');
   await tour.tapItem(t('terms.deletedUser'));
+  await tour.waitForText(t('safety.neverPay'));
   await tour.captureScreen('chat-deleted-user');
   await tour.goBack();
   await tour.tapItem(HOTEL_NAME);
+  await tour.waitForText(t('interview.answer.confirmed'));
   await tour.captureScreen('chat');
   await tour.tapButton(t('common.moreOptions'));
   await tour.captureScreen('chat-menu');
@@ -50,8 +52,8 @@ test('applications, saved jobs, alerts and chats', async ({ server, startTour, t
   await tour.captureSheet('chat-message-picker');
 });
 
-test('the CV and its editors', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker));
+test('the CV and its editors', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker);
   await tour.openUrl('/');
   await tour.openTab(t('tabs.profile'));
   await tour.captureScreen('profile');

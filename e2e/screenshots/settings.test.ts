@@ -1,8 +1,7 @@
-import { SEEDED_PHONES, signInUser } from '../harness';
 import { IN_TIRANA, test } from './support/fixtures';
 
-test('settings', async ({ server, startTour, t }) => {
-  const tour = await startTour(await signInUser(server, SEEDED_PHONES.seeker), IN_TIRANA);
+test('settings', async ({ logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker, IN_TIRANA);
   await tour.openUrl('/');
   await tour.openTab(t('tabs.profile'));
   await tour.tapButton(t('settings.title'));

@@ -34,6 +34,10 @@ export class Network {
     this.page.on('response', (response) => this.activeRequests.delete(response.request()));
     this.page.on('requestfailed', (request) => this.activeRequests.delete(request));
     await this.page.route(`${apiUrl}/**`, (route) => this.handleRoute(route));
+    // A phone reads these files from the app's bundle, so they load offline too.
+    await this.page.route('**/assets/**/*.webp', async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
   }
 
   /** The requests held so far are handled in the new mode. */

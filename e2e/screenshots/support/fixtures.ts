@@ -2,14 +2,15 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 
 import { expect, test as baseTest, type TestUser } from '../../harness';
 import { createContextOptions, observeAppErrors } from '../../harness/app';
-import { startServerProcess } from '../../harness/serverProcess';
 import { Network } from './Network';
 import { isAppWarning } from './pageChecks';
+import { readTestLogins, type TestLogins } from './seededServer';
 import { Tour } from './Tour';
 import { createTranslator, type Translator } from './translations';
 import { VARIANTS, type Variant } from './variants';
 
 interface TestFixtures {
+  logins: TestLogins;
   /** The app's translations in the variant's language. */
   t: Translator;
   /** Creates a blank page for `user`. The test fails if it throws or logs a warning or an error. */
@@ -31,17 +32,12 @@ async function setSafeAreaInsets(page: Page, insets: Variant['safeAreaInsets']):
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-export const test = baseTest.extend<TestFixtures, VariantOptions>({
-  variant: [VARIANTS[0], { option: true, scope: 'worker' }],
+export const test = baseTest.extend<TestFixtures & VariantOptions>({
+  variant: [VARIANTS[0], { option: true }],
 
-  server: [
-    async ({}, use) => {
-      const server = await startServerProcess({ isSeeded: true });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  server: [({}, use) => use(readTestLogins().seeker.server), { scope: 'worker' }],
+
+  logins: ({}, use) => use(readTestLogins()),
 
   t: ({ variant }, use) => use(createTranslator(variant.locale)),
 

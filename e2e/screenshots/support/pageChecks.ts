@@ -6,6 +6,9 @@ const STABLE_FRAME_COUNT = 6;
 /** Logged by a file of @gorhom/bottom-sheet that only a browser loads. */
 const BOTTOM_SHEET_WARNING = 'could not find scrollable ref!';
 
+/** React Native's autofill hint for a birth year, which HTML calls `bday-year`. */
+const NATIVE_AUTOFILL_FINDING = /^autocomplete-valid: .*"birthdate-year"/;
+
 /** The browser's own warnings have no arguments. */
 export function isAppWarning(message: ConsoleMessage): boolean {
   const isScriptWarning = message.type() === 'warning' && message.args().length > 0;
@@ -33,5 +36,6 @@ export async function listAccessibilityFindings(page: Page): Promise<string[]> {
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))
+    .filter((finding) => !NATIVE_AUTOFILL_FINDING.test(finding));
 }

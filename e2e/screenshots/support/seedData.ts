@@ -1,4 +1,4 @@
-import { readData, SEEDED_PHONES, signInUser, type ServerProcess } from '../../harness';
+import { readData, type TestUser } from '../../harness';
 
 /** The employer test login's company and jobs. */
 export const HOTEL_NAME = 'Hotel Vala';
@@ -7,12 +7,11 @@ export const JOB_TITLES = {
   draft: 'Barist për pishinën',
 };
 
-export async function findSeededJobId(server: ServerProcess, title: string): Promise<string> {
-  const employer = await signInUser(server, SEEDED_PHONES.employer);
+export async function findJobId(employer: TestUser, title: string): Promise<string> {
   const { items } = await readData(employer.api.GET('/me/jobs'));
   const job = items.find((item) => item.title === title);
   if (!job) {
-    throw new Error(`the employer test login has no job with the title "${title}"`);
+    throw new Error(`the employer has no job with the title "${title}"`);
   }
   return job.id;
 }

@@ -18,15 +18,17 @@ export async function requestCode(tour: Tour, t: Translator, phone: string): Pro
   await tour.waitForText(t('auth.code.title'));
 }
 
+/** Returns the generated phone number. */
 export async function signInWithNewNumber(
   tour: Tour,
   t: Translator,
   server: ServerProcess,
-): Promise<void> {
+): Promise<string> {
   const phone = generatePhoneNumber();
   await requestCode(tour, t, phone);
   await tour.fillField(t('auth.code.label'), await getSmsCode(server, phone));
   await tour.waitForText(t('auth.role.title'));
+  return phone;
 }
 
 /** Publishes a job that a tour may change. Its trade and city keep it low in the seeded feed. */

@@ -2,7 +2,7 @@ import type { Locale } from '../../../mobile/src/api/schema';
 
 export interface Variant {
   /** Names the Playwright project and the output directory. */
-  name: string;
+  name: 'sq-light' | 'en-dark' | 'sq-small';
   locale: Locale;
   colorScheme: 'light' | 'dark';
   viewport: { width: number; height: number };
