@@ -36,7 +36,7 @@ export function BoardHeader({
         <>
           {onSelectPress && <TextLink label={t('applicants.select')} onPress={onSelectPress} />}
           <HeaderIconButton
-            icon="ellipsis-vertical"
+            icon="ellipsis-horizontal"
             label={t('common.moreOptions')}
             onPress={() => onMenuPress(job)}
           />

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Application, JobCard } from '../../api/schema';
 import { useSession } from '../../context/SessionContext';
-import { IconButton } from '../ui';
+import { Button, IconButton } from '../ui';
 
 interface MessageEmployerButtonProps {
   job: JobCard;
-  variant: 'plain' | 'secondary';
+  /** `labeled` shows a word beside the icon. */
+  variant: 'plain' | 'secondary' | 'labeled';
 }
 
 export function MessageEmployerButton({
@@ -19,16 +20,30 @@ export function MessageEmployerButton({
   const seekerId = useSession().user.id;
   const { name, logo_key: imageKey } = job.company;
   const heading = { name, imageKey, jobTitle: job.title, isCompany: true };
+  const label = t('chat.messageRecipient', { name });
 
+  function openChat(): void {
+    navigation.navigate('Chat', { jobId: job.id, seekerId, heading }, { pop: true });
+  }
+
+  if (variant === 'labeled') {
+    return (
+      <Button
+        icon="chatbubble-outline"
+        label={t('chat.message')}
+        accessibilityLabel={label}
+        variant="secondary"
+        onPress={openChat}
+      />
+    );
+  }
   return (
     <IconButton
       icon="chatbubble-outline"
-      label={t('chat.messageRecipient', { name })}
+      label={label}
       variant={variant}
       size={variant === 'plain' ? 'small' : 'regular'}
-      onPress={() =>
-        navigation.navigate('Chat', { jobId: job.id, seekerId, heading }, { pop: true })
-      }
+      onPress={openChat}
     />
   );
 }

@@ -33,8 +33,10 @@ export function CompanyOverview({ company, action }: CompanyOverviewProps): Reac
           {joinDetails([
             getTradeName(company.trade_id, locale),
             getCityName(company.city_id, locale),
-            t('company.joined', { month: formatMonth(company.created_at, t) }),
           ])}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('company.joined', { month: formatMonth(company.created_at, t) })}
         </Text>
       </View>
       {action}

@@ -52,7 +52,7 @@ export function EmployerJobCard(props: EmployerJobCardProps): React.JSX.Element 
           </View>
         </Touchable>
         <IconButton
-          icon="ellipsis-vertical"
+          icon="ellipsis-horizontal"
           color="textMuted"
           label={t('employerJobs.actionsFor', { title })}
           onPress={onMenuPress}

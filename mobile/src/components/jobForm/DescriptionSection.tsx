@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_JOB_TEXT_LENGTH, MAX_OPENINGS, MIN_DESCRIPTION_LENGTH } from '../../lib/jobFormSchema';
 import type { JobFormValues } from '../../lib/jobFormValues';
-import { FormTextField } from '../ui';
+import { listBenefitOptions } from '../../lib/jobOptions';
+import { ChipField, FormTextField, MultiSelectChips } from '../ui';
 import { OpeningsStepper } from './OpeningsStepper';
 
-/** The description, the requirements and the number of openings. */
+/** The description, the requirements, the benefits and the number of openings. */
 export function DescriptionSection(): React.JSX.Element {
   const { t } = useTranslation();
   const { control } = useFormContext<JobFormValues>();
@@ -28,6 +29,15 @@ export function DescriptionSection(): React.JSX.Element {
         label={t('jobForm.requirements')}
         placeholder={t('jobForm.requirementsPlaceholder')}
         multiline
+      />
+      <Controller
+        control={control}
+        name="benefits"
+        render={({ field: { value, onChange } }) => (
+          <ChipField label={t('jobForm.benefits')}>
+            <MultiSelectChips options={listBenefitOptions(t)} values={value} onChange={onChange} />
+          </ChipField>
+        )}
       />
       <Controller
         control={control}

@@ -3,50 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { JobFormValues } from '../../lib/jobFormValues';
-import { listBenefitOptions } from '../../lib/jobOptions';
 import { formatInteger } from '../../lib/numberFormat';
 import { parsePay } from '../../lib/pay';
 import { SPACING } from '../../theme';
-import { ChipField, Field, MultiSelectChips, SwitchRow, Text, TextField } from '../ui';
+import { Field, SwitchRow, Text, TextField } from '../ui';
 
 /** The pay rules span several fields, so a change to one revalidates both amounts. */
 const PAY_RULES = { deps: ['payMin', 'payMax'] satisfies (keyof JobFormValues)[] };
 
-/** The pay range, whether it is negotiable, and the benefits. */
+/** The pay range and whether it is negotiable. */
 export function PaySection(): React.JSX.Element {
   const { t } = useTranslation();
   const { control } = useFormContext<JobFormValues>();
   const { errors } = useFormState({ control });
 
   return (
-    <>
-      <View style={styles.pay}>
-        <Field label={t('jobForm.pay')} error={errors.payMin?.message ?? errors.payMax?.message}>
-          <View style={styles.range}>
-            <PayAmountField name="payMin" />
-            <Text aria-hidden>–</Text>
-            <PayAmountField name="payMax" />
-          </View>
-        </Field>
-        <Controller
-          control={control}
-          name="isNegotiable"
-          rules={PAY_RULES}
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow label={t('jobForm.negotiable')} value={value} onChange={onChange} />
-          )}
-        />
-      </View>
+    <View style={styles.pay}>
+      <Field label={t('jobForm.pay')} error={errors.payMin?.message ?? errors.payMax?.message}>
+        <View style={styles.range}>
+          <PayAmountField name="payMin" />
+          <Text aria-hidden>–</Text>
+          <PayAmountField name="payMax" />
+        </View>
+      </Field>
       <Controller
         control={control}
-        name="benefits"
+        name="isNegotiable"
+        rules={PAY_RULES}
         render={({ field: { value, onChange } }) => (
-          <ChipField label={t('jobForm.benefits')}>
-            <MultiSelectChips options={listBenefitOptions(t)} values={value} onChange={onChange} />
-          </ChipField>
+          <SwitchRow label={t('jobForm.negotiable')} value={value} onChange={onChange} />
         )}
       />
-    </>
+    </View>
   );
 }
 

@@ -81,6 +81,6 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
 // The two fields stack on a screen that is too narrow for both.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.lg },
-  trade: { flexGrow: 2, flexBasis: 200 },
-  city: { flexGrow: 1, flexBasis: 125 },
+  trade: { flexGrow: 1, flexBasis: 226 },
+  city: { flexGrow: 1, flexBasis: 118 },
 });

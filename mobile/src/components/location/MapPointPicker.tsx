@@ -37,6 +37,7 @@ export function MapPointPicker({
 
   return (
     <Modal
+      aria-label={t('location.point.title')}
       visible={isFocused}
       animationType={isMotionReduced ? 'none' : 'slide'}
       statusBarTranslucent
@@ -50,7 +51,7 @@ export function MapPointPicker({
           navigationIcon="close"
           onNavigationPress={onClose}
         />
-        <View aria-label={t('location.map.label')} style={styles.map}>
+        <View role="group" aria-label={t('location.map.label')} style={styles.map}>
           <PinMap
             centre={initialPin ?? city}
             spanKm={initialPin ? STREET_SPAN_KM : CITY_SPAN_KM}

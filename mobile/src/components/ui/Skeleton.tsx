@@ -60,6 +60,7 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps): React.JS
   return (
     <Animated.View
       accessible
+      focusable
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.group, style, pulseStyle]}

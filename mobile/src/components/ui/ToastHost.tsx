@@ -19,8 +19,8 @@ const ICON_BY_TONE: Record<ToastTone, IconName> = {
 };
 
 /**
- * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. It is under
- * the header, clear of the keyboard, the tab bar and a screen's main button.
+ * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. It is over
+ * the header, clear of the keyboard, the tab bar, a screen's filters and its main button.
  */
 export function ToastHost(): React.JSX.Element {
   const toast = useToastStore((state) => state.toast);
@@ -37,7 +37,7 @@ export function ToastHost(): React.JSX.Element {
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: insets.top + HEIGHT.control }]}>
+    <View style={[styles.host, { top: insets.top }]}>
       {toast && (
         <Animated.View
           accessible

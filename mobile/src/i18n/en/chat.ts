@@ -17,6 +17,7 @@ export const chat = {
       },
     },
   },
+  message: 'Message',
   messageRecipient: 'Message {{name}}',
   unnamedSeeker: 'Job seeker',
   hiddenJob: 'Job no longer available',

@@ -19,6 +19,7 @@ export const chat: typeof en = {
       },
     },
   },
+  message: 'Mesazh',
   messageRecipient: 'Dërgo mesazh: {{name}}',
   unnamedSeeker: 'Punëkërkues',
   hiddenJob: 'Puna nuk është më e disponueshme',
@@ -28,7 +29,7 @@ export const chat: typeof en = {
   noConnection: 'Nuk ka lidhje',
   emptyTitle: 'Nis bisedën',
   empty: {
-    seeker: 'Pyet për orarin, pagën ose datën e fillimit. Mos paguaj kurrë për të marrë një punë.',
+    seeker: 'Pyet për orarin, pagën ose datën e fillimit. Mos paguaj kurrë për një punë.',
     employer: 'Prezantohu ose propozo një orar për të folur.',
   },
   olderFailed: 'Nuk i ngarkuam dot mesazhet e mëparshme.',

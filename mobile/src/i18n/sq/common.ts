@@ -27,7 +27,7 @@ export const common: typeof en = {
   offlineSince: 'Nuk ka lidhje. Përditësuar {{time}}.',
   lastUpdated: 'Përditësuar {{time}}',
   unavailable: 'Nuk është më e disponueshme',
-  loadFailed: 'Nuk e ngarkuam dot',
+  loadFailed: 'Nuk i ngarkuam dot të dhënat',
   loadMoreFailed: 'Nuk ngarkuam dot më shumë.',
   crash: {
     title: 'Diçka shkoi keq',

@@ -17,7 +17,7 @@ export const job: typeof en = {
   description: 'Përshkrimi',
   requirements: 'Kërkesat',
   openUntil: 'E hapur deri më {{date}}',
-  safetyNote: 'Aplikimi është falas. Mos paguaj kurrë për të marrë një punë.',
+  safetyNote: 'Aplikimi është falas. Mos paguaj kurrë për një punë.',
   closedTitle: 'Kjo punë është mbyllur',
   closedMessage: 'Nuk pranon më aplikime.',
   browseOpenJobs: 'Shiko punë të tjera',

@@ -7,11 +7,11 @@ export const myJobs: typeof en = {
   applications: {
     loadFailed: 'Nuk i ngarkuam dot aplikimet e tua',
     emptyTitle: 'Ende asnjë aplikim',
-    emptyMessage: 'Apliko me CV-në tënde dhe ndiq çdo hap këtu.',
+    emptyMessage: 'Apliko dhe ndiq çdo hap këtu.',
   },
   saved: {
     loadFailed: 'Nuk i ngarkuam dot punët e ruajtura',
     emptyTitle: 'Ende asnjë punë e ruajtur',
-    emptyMessage: 'Ruaj punët që të pëlqejnë dhe do t’i gjesh këtu.',
+    emptyMessage: 'Punët që ruan do t’i gjesh këtu.',
   },
 };

@@ -55,7 +55,7 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
   if (queuedJob) {
     return (
       <ResultScreen
-        tone="warning"
+        tone="info"
         icon="time-outline"
         title={formatWaitingLabel(queuedJob, t)}
         message={describeRateLimit(queuedJob, t) ?? t('jobForm.published.waitingMessage')}

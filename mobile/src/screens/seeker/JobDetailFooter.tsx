@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
 import { TONE_BY_STATUS } from '../../components/application/ApplicationStatusBadge';
@@ -15,10 +15,15 @@ import { useProfile } from '../../data/profile';
 import { useToggleSavedJob } from '../../data/savedJobs';
 import { formatWaitingLabel } from '../../lib/outboxFormat';
 
+/** A narrower window, at a font scale of 1, has no room for the label of the message button. */
+const MIN_LABELED_FOOTER_WIDTH = 360;
+
 export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element {
   const { t } = useTranslation();
   const { user, activeRole } = useSession();
   const toggleSavedJob = useToggleSavedJob();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabel = width / fontScale >= MIN_LABELED_FOOTER_WIDTH;
   const isOwnJob = job.employer_id === user.id;
   const ownJobMessage = t(job.state === 'hidden' ? 'job.ownHiddenJob' : 'job.ownJob');
 
@@ -38,7 +43,9 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
       {(job.state === 'open' || job.is_saved) && (
         <SaveJobButton job={job} onToggle={toggleSavedJob} variant="secondary" />
       )}
-      {job.state === 'open' && <MessageEmployerButton job={job} variant="secondary" />}
+      {job.state === 'open' && (
+        <MessageEmployerButton job={job} variant={hasRoomForLabel ? 'labeled' : 'secondary'} />
+      )}
       <ApplyAction job={job} />
     </ScreenFooter>
   );
