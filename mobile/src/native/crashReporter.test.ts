@@ -11,10 +11,6 @@ jest.mock('@sentry/react-native', () => ({
 const DSN = 'https://key@sentry.zanat.test/1';
 const PERSONAL_TEXT = 'Elira Hoxha';
 
-beforeEach(() => {
-  jest.mocked(init).mockClear();
-});
-
 describe('createCrashReporter', () => {
   it.each([undefined, ''])('does not start Sentry when the DSN is %p', (dsn) => {
     createCrashReporter(dsn);

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { i18n } from '../i18n';
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
@@ -10,20 +11,29 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { pushId: 'launch' } } } },
   }),
-  getNotificationChannelAsync: async () => null,
+  getNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
 const requestPermissions = Notifications.requestPermissionsAsync as jest.Mock;
+const getChannel = Notifications.getNotificationChannelAsync as jest.Mock;
 
-it('reports and clears the tap that launched the app', () => {
+beforeEach(() => getChannel.mockResolvedValue(null));
+afterEach(() => i18n.off('languageChanged'));
+
+it('reports the tap that launched the app', () => {
   const listener = jest.fn();
 
   createNotifier().subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledWith({ pushId: 'launch' });
+});
+
+it('clears the tap that launched the app', () => {
+  createNotifier().subscribeToTaps(jest.fn());
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
@@ -47,4 +57,15 @@ it.each([
   requestPermissions.mockResolvedValueOnce(status);
 
   expect(await createNotifier().requestPermission()).toBe(expected);
+});
+
+it('renames an existing channel when the language changes, on Android only', async () => {
+  getChannel.mockResolvedValue({ id: 'updates' });
+  createNotifier();
+
+  await i18n.changeLanguage('sq');
+
+  const { calls } = jest.mocked(Notifications.setNotificationChannelAsync).mock;
+  const expected = Platform.OS === 'android' ? [i18n.t('notifications.channelName')] : [];
+  expect(calls.map(([, channel]) => channel.name)).toEqual(expected);
 });

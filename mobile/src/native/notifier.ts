@@ -18,6 +18,7 @@ export function createNotifier(): Notifier {
       shouldSetBadge: false,
     }),
   });
+  i18n.on('languageChanged', () => void renameChannel());
 
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
@@ -59,9 +60,20 @@ function subscribeToTaps(listener: (data: NotificationData) => void): () => void
 
 async function createChannelIfMissing(): Promise<void> {
   if (Platform.OS === 'android' && !(await Notifications.getNotificationChannelAsync(CHANNEL_ID))) {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('notifications.channelName'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await saveChannel();
   }
+}
+
+/** Also corrects a channel that the background task created, which runs in English. */
+async function renameChannel(): Promise<void> {
+  if (Platform.OS === 'android' && (await Notifications.getNotificationChannelAsync(CHANNEL_ID))) {
+    await saveChannel();
+  }
+}
+
+async function saveChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('notifications.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }

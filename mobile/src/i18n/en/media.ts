@@ -14,6 +14,7 @@ export const media = {
     uploaded: 'uploaded',
     failed: 'upload failed',
   },
+  dailyLimitReached: 'You’ve reached today’s limit of photos and videos. Try again tomorrow.',
   uploading: {
     title: 'Uploading photos and video',
     publishMessage: 'Your job goes live as soon as they’re uploaded. You can keep using Zanat.',

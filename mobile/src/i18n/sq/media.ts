@@ -16,6 +16,7 @@ export const media: typeof en = {
     uploaded: 'u ngarkua',
     failed: 'ngarkimi dështoi',
   },
+  dailyLimitReached: 'Ke arritur kufirin ditor të fotove dhe videove. Provo përsëri nesër.',
   uploading: {
     title: 'Po ngarkohen fotot dhe videoja',
     publishMessage:

@@ -181,6 +181,18 @@ describe('uploading', () => {
     expect(await screen.findByRole('button', { name: 'Video, uploaded' })).toBeOnTheScreen();
   });
 
+  it('names the daily limit of uploads', async () => {
+    jest
+      .mocked(dependencies.uploadFile)
+      .mockResolvedValueOnce(
+        buildUploadProblem(429, 'rate_limited', { retry_after_seconds: 3600 }),
+      );
+
+    await pickAssets([VIDEO]);
+
+    expect(await screen.findByText(/today’s limit of photos and videos/)).toBeOnTheScreen();
+  });
+
   it('uploads files picked offline when the connection returns', async () => {
     setOnline(apiServer, false);
     await pickAssets([buildPhoto('bar'), VIDEO]);

@@ -13,6 +13,7 @@ import { ActionSheet, Field, Text, type SheetAction } from '../../components/ui'
 import { useUploads } from '../../data/uploads';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { useSheet } from '../../hooks/useSheet';
+import { getUploadErrorMessage } from '../../lib/errorMessage';
 import type { JobFormValues } from '../../lib/jobFormValues';
 import {
   countFreeSlots,
@@ -92,7 +93,7 @@ export function JobMediaField(): React.JSX.Element {
         label={t('media.title')}
         labelAction={<PhotoCounter photoCount={filterKeysByKind(keys, 'photo').length} />}
         hint={uploads.isWaitingForConnection ? t('common.waitingForConnection') : undefined}
-        error={failedState && t(`errors.${failedState.code}`)}
+        error={failedState && getUploadErrorMessage(failedState.code, t)}
       >
         <MediaTileGrid>
           {maxCount > 0 && <AddMediaTile isBusy={picker.isPicking} onPress={sourceSheet.open} />}

@@ -14,6 +14,7 @@ import { ActionSheet, FieldError } from '../../components/ui';
 import { useUploads } from '../../data/uploads';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { useSheet } from '../../hooks/useSheet';
+import { getUploadErrorMessage } from '../../lib/errorMessage';
 import { SPACING } from '../../theme';
 import { listSourceActions, listUploadActions } from './mediaActions';
 
@@ -80,7 +81,7 @@ export function PhotoField<Values extends FieldValues, Output>({
           ) : null
         }
       />
-      {state.status === 'failed' && <FieldError message={t(`errors.${state.code}`)} />}
+      {state.status === 'failed' && <FieldError message={getUploadErrorMessage(state.code, t)} />}
       {picker.failure && (
         <PickFailureBanner failure={picker.failure} onDismiss={picker.dismissFailure} />
       )}
