@@ -3,7 +3,7 @@ import type { ErrorCode, paths, Problem } from '../../src/api/schema';
 type Method = 'get' | 'put' | 'post' | 'patch' | 'delete';
 
 /** An operation of openapi.yaml, such as `GET /jobs/{job_id}`. */
-export type Route = {
+type Route = {
   [Path in keyof paths]: {
     [Name in Method]: paths[Path][Name] extends object ? `${Uppercase<Name>} ${Path}` : never;
   }[Method];
@@ -23,7 +23,7 @@ type RequestBody<R extends Route> =
     ? Body
     : undefined;
 
-export interface RecordedRequest<Body = unknown> {
+interface RecordedRequest<Body = unknown> {
   method: string;
   path: string;
   query: URLSearchParams;

@@ -8,7 +8,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** The typed API. Every method rejects with an `ApiError` unless the status is 2xx. */
 export type ApiClient = Client<paths>;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   apiUrl: string;
   token?: string;
   /** Aborts the requests in flight and fails all later ones. */

@@ -4,7 +4,7 @@ import { EMPTY_HISTORY, type MessageHistory } from '../lib/messageHistory';
 import type { Database } from './database';
 import { messageHistories } from './tables';
 
-export const MAX_STORED_MESSAGES = 50;
+const MAX_STORED_MESSAGES = 50;
 
 /** One user's last messages in each chat. A chat is one row, so its cursor and messages agree. */
 export class MessageStorage {

@@ -4,7 +4,7 @@ import { useDependencies } from '../context/DependenciesContext';
 import { showErrorToast } from '../stores/toastStore';
 import { useLocale } from './useLocale';
 
-export type LegalPage = 'privacy' | 'terms';
+type LegalPage = 'privacy' | 'terms';
 
 /** Returns a function that opens a legal page in the browser, in the app's language. */
 export function useOpenLegalPage(): (page: LegalPage) => void {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { SheetVisibilityProps } from '../components/ui';
 
-export interface SheetController {
+interface SheetController {
   open: () => void;
   close: () => void;
   /** Spread onto the sheet component. */

@@ -5,7 +5,7 @@ import { createTextSchema } from './textSchema';
 
 export const MAX_NOTE_LENGTH = 500;
 
-export interface ApplicationFormValues {
+interface ApplicationFormValues {
   note: string;
 }
 

@@ -13,7 +13,7 @@ import { getTradeName } from './trades';
 /** Keeps a file name under 255 bytes, at up to 4 bytes a code point. */
 const MAX_FILE_STEM_LENGTH = 60;
 
-export interface CvDocumentContent {
+interface CvDocumentContent {
   profile: SeekerProfile;
   /** In E.164. */
   phone: string;

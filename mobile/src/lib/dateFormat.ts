@@ -18,7 +18,7 @@ export function getMonthName(month: number, t: TFunction): string {
 }
 
 /** "Jan", for a `month` from 1 to 12. */
-export function getShortMonthName(month: number, t: TFunction): string {
+function getShortMonthName(month: number, t: TFunction): string {
   return t('format.shortMonthNames', { returnObjects: true })[month - 1] ?? '';
 }
 

@@ -6,14 +6,9 @@ import type { ParseResult } from './parseResult';
 import { normalizeText } from './text';
 
 export const MIN_PAY_ALL = 10_000;
-export const MAX_PAY_ALL = 2_000_000;
+const MAX_PAY_ALL = 2_000_000;
 
 export type PayRange = Pick<JobCard, 'pay_min' | 'pay_max'>;
-
-/** "60,000 ALL". */
-export function formatPayAmount(amount: number, t: TFunction): string {
-  return `${formatInteger(amount, t)} ${t('format.currency')}`;
-}
 
 /** "60,000+ ALL". */
 export function formatMinimumPay(amount: number, t: TFunction): string {
@@ -66,7 +61,7 @@ const MULTIPLIER_BY_WORD = new Map([
 ]);
 
 /** Each cause has a message under `validation.pay`. */
-export type PayFailureCause =
+type PayFailureCause =
   | 'empty'
   | 'foreignCurrency'
   | 'oldLek'

@@ -11,7 +11,7 @@ const FOREIGN_PREFIX = /^(\+|00)(?!355)\d{3}/;
 const ALBANIAN_PREFIX = /^((\+|00)?355)?0?/;
 
 /** Each cause has a message under `validation.phone`. */
-export type PhoneFailureCause =
+type PhoneFailureCause =
   'empty' | 'invalidCharacters' | 'foreign' | 'notMobile' | 'tooShort' | 'tooLong';
 
 /** Converts a typed or pasted Albanian mobile number to E.164. */

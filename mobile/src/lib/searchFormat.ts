@@ -7,7 +7,7 @@ import { formatMinimumPay } from './pay';
 import { joinDetails } from './text';
 import { getTradeName } from './trades';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The change that removes this value from the filter. */
   removal: Partial<SearchFilter>;

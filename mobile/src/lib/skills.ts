@@ -8,7 +8,7 @@ const MAX_SKILL_COUNT = 30;
 const MAX_SKILL_LENGTH = 40;
 const MAX_SUGGESTION_COUNT = 12;
 
-export interface SkillsFormValues {
+interface SkillsFormValues {
   skills: string[];
   /** Typed text that is not a tag yet. Commas separate several skills. */
   draft: string;

@@ -13,7 +13,7 @@ const TRANSITION_HOUR_UTC = 1;
 /** A Date, epoch milliseconds or an ISO 8601 string. */
 export type Instant = Date | number | string;
 
-export interface LocalDateTime {
+interface LocalDateTime {
   year: number;
   /** 1 to 12. */
   month: number;

@@ -7,7 +7,7 @@ import type { PermissionState, Notifier } from '../dependencies';
 import { useIsForeground } from '../hooks/useIsForeground';
 
 /** What the user has just done. It selects the explanation. */
-export type PromptReason = 'alert' | 'application' | 'post';
+type PromptReason = 'alert' | 'application' | 'post';
 
 /** `reason` outlives `isOpen`, so that the sheet keeps its text while it closes. */
 export const usePromptStore = create<{ isOpen: boolean; reason: PromptReason }>(() => ({

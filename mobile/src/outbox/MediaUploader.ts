@@ -17,7 +17,7 @@ export type UploadState =
   | { status: 'uploaded'; key: string }
   | { status: 'failed'; code: ApiErrorCode };
 
-export type UploadStates = Partial<Record<string, UploadState>>;
+type UploadStates = Partial<Record<string, UploadState>>;
 
 interface Upload {
   serverKey: Promise<string>;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Dependencies } from '../dependencies';
 import { loadSessionStore, type SessionStore } from '../stores/sessionStore';
 
-export type SessionLoadState =
+type SessionLoadState =
   | { status: 'loading' }
   | { status: 'failed'; retry: () => void }
   | { status: 'loaded'; store: SessionStore };

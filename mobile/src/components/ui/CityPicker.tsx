@@ -42,7 +42,7 @@ export function CityField({
 }
 
 /** Selecting a city closes the sheet. */
-export function CityPickerSheet({
+function CityPickerSheet({
   value,
   onChange,
   ...visibilityProps

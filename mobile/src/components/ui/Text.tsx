@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useColors } from '../../hooks/useColors';
 import { getForegroundColor, MAX_FONT_SCALE, TYPOGRAPHY, type ForegroundName } from '../../theme';
 
-export type TextVariant = keyof typeof TYPOGRAPHY;
+type TextVariant = keyof typeof TYPOGRAPHY;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,6 +1,5 @@
 export const company = {
   title: 'Company',
-  loadFailed: 'We couldn’t load the company',
   joined: 'Joined {{month}}',
   replyRate: 'Reply rate',
   replyTime: 'Reply time',

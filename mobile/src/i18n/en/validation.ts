@@ -1,7 +1,6 @@
 export const validation = {
   required: 'Fill this in.',
   tooLong: 'Use at most {{maxLength}} characters.',
-  tooShort: 'Use at least {{minLength}} characters.',
   phone: {
     empty: 'Enter your phone number.',
     invalidCharacters: 'Use digits only, like 69 123 4567.',

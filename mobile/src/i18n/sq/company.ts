@@ -2,7 +2,6 @@ import type { company as en } from '../en/company';
 
 export const company: typeof en = {
   title: 'Biznesi',
-  loadFailed: 'Nuk e ngarkuam dot biznesin',
   joined: 'Në Zanat që në {{month}}',
   replyRate: 'Përgjigje',
   replyTime: 'Pritje',

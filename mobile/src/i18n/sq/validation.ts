@@ -3,7 +3,6 @@ import type { validation as en } from '../en/validation';
 export const validation: typeof en = {
   required: 'Plotëso këtë fushë.',
   tooLong: 'Shkruaj deri në {{maxLength}} karaktere.',
-  tooShort: 'Shkruaj të paktën {{minLength}} karaktere.',
   phone: {
     empty: 'Shkruaj numrin e telefonit.',
     invalidCharacters: 'Përdor vetëm shifra, si 69 123 4567.',
