@@ -39,9 +39,9 @@ func CreateDatabase(ctx context.Context, databaseURL, templateName string) error
 // DropDatabase drops the database of databaseURL and ends the role's connections to it. It avoids
 // WITH (FORCE), which fails for a role without superuser rights while autovacuum is connected.
 func DropDatabase(ctx context.Context, databaseURL string) error {
-	const terminateStatement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
+	const terminateQuery = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
 	return runMaintenance(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
-		if _, err := connection.Exec(ctx, terminateStatement, name); err != nil {
+		if _, err := connection.Exec(ctx, terminateQuery, name); err != nil {
 			return err
 		}
 		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quoteName(name))

@@ -56,7 +56,7 @@ func Run(ctx context.Context, settings config.Server) error {
 		return err
 	}
 	defer server.Close()
-	if hasUsers, err := checkHasUsers(ctx, settings.Database.URL); err != nil || hasUsers {
+	if isSeeded, err := hasUsers(ctx, settings.Database.URL); err != nil || isSeeded {
 		return err
 	}
 	listener := httptest.NewServer(server.Handler)
@@ -83,14 +83,14 @@ func Run(ctx context.Context, settings config.Server) error {
 	return server.RunTasks(ctx)
 }
 
-func checkHasUsers(ctx context.Context, databaseURL string) (hasUsers bool, err error) {
+func hasUsers(ctx context.Context, databaseURL string) (exists bool, err error) {
 	database, err := postgres.Open(ctx, databaseURL)
 	if err != nil {
 		return false, err
 	}
 	defer database.Close()
-	err = database.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM users)").Scan(&hasUsers)
-	return hasUsers, err
+	err = database.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM users)").Scan(&exists)
+	return exists, err
 }
 
 // setAge dates the following requests ageHours before now.

@@ -46,13 +46,15 @@ func acquireServerSlot(t testing.TB) {
 	}
 }
 
-// limitPoolSize replaces the default pool size of databaseURL, which is the number of cores.
-func limitPoolSize(t testing.TB, databaseURL string) string {
+// addPoolParameters replaces the default pool size of databaseURL, which is the number of cores. It
+// also spares each commit the wait for the disk.
+func addPoolParameters(t testing.TB, databaseURL string) string {
 	t.Helper()
 	parsedURL, err := url.Parse(databaseURL)
 	require.NoError(t, err)
 	query := parsedURL.Query()
 	query.Set("pool_max_conns", strconv.Itoa(maxPoolConnections))
+	query.Set("synchronous_commit", "off")
 	parsedURL.RawQuery = query.Encode()
 	return parsedURL.String()
 }

@@ -62,7 +62,7 @@ func StartWithDatabaseProxy(t testing.TB) (*Server, *faults.DatabaseProxy) {
 func startOnDatabase(t testing.TB, databaseURL string, overrides map[string]string) *Server {
 	t.Helper()
 	environment := devconfig.GetEnvironment()
-	environment["DATABASE_URL"] = limitPoolSize(t, databaseURL)
+	environment["DATABASE_URL"] = addPoolParameters(t, databaseURL)
 	environment["MEDIA_BUCKET_URL"] = (&url.URL{Scheme: "file", Path: t.TempDir()}).String()
 	maps.Copy(environment, overrides)
 	settings, err := config.Load[config.Server](environment)

@@ -101,7 +101,8 @@ func TestContactRestrictionRefusesInvitationAndAnswer(t *testing.T) {
 
 			restrictContact(t, fixture)
 
-			fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day)).RequireProblem(t, expectedCode)
+			fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day)).
+				RequireProblem(t, expectedCode)
 			fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed).
 				RequireProblem(t, expectedCode)
 		})

@@ -47,7 +47,10 @@ func NewService(
 // DeleteExpiredSignInData deletes the codes, send records and sessions that no rule reads any more.
 func (s *Service) DeleteExpiredSignInData(ctx context.Context) error {
 	now := s.clock.Now()
-	return s.database.DeleteExpiredSignInData(ctx, db.DeleteExpiredSignInDataParams{Now: now, Cutoff: now.Add(-signInDataRetention)})
+	return s.database.DeleteExpiredSignInData(ctx, db.DeleteExpiredSignInDataParams{
+		Now:    now,
+		Cutoff: now.Add(-signInDataRetention),
+	})
 }
 
 // computeHash is keyed, because codes and IP addresses are few enough to recover from a plain hash.

@@ -37,7 +37,8 @@ func checkMessageLimit(ctx context.Context, queries *db.Queries, now time.Time) 
 		return err
 	}
 	if delay := ratelimit.ComputeWindowDelay(sendTimes, maxMessageCountPerMinute, time.Minute, now); delay > 0 {
-		return apierror.NewRetryable(api.ErrorCodeRateLimited, delay, "the limit is %d messages a minute", maxMessageCountPerMinute)
+		return apierror.NewRetryable(api.ErrorCodeRateLimited, delay,
+			"the limit is %d messages a minute", maxMessageCountPerMinute)
 	}
 	return nil
 }

@@ -15,7 +15,7 @@ var publicRoutes = map[string]bool{
 	"POST /auth/verify": true,
 }
 
-func authenticate(authenticator session.Authenticator) func(http.Handler) http.Handler {
+func requireSession(authenticator session.Authenticator) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 			if publicRoutes[getRoute(request)] {
@@ -32,8 +32,8 @@ func authenticate(authenticator session.Authenticator) func(http.Handler) http.H
 	}
 }
 
-// authenticateOptionally treats a caller without a valid token as anonymous, so public media still loads.
-func authenticateOptionally(authenticator session.Authenticator) func(http.Handler) http.Handler {
+// resolveOptionalSession treats a caller without a valid token as anonymous, so public media still loads.
+func resolveOptionalSession(authenticator session.Authenticator) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 			callerSession, err := authenticator.AuthenticateToken(request.Context(), getBearerToken(request))

@@ -20,7 +20,7 @@ func mountDownloads(router chi.Router, authenticator session.Authenticator, serv
 			writeError(writer, request, err)
 		}
 	}
-	router = router.With(limitTransfer, authenticateOptionally(authenticator), middleware.SetHeader("Cache-Control", "no-store"))
+	router = router.With(limitTransfer, resolveOptionalSession(authenticator), middleware.SetHeader("Cache-Control", "no-store"))
 	router.Get("/media/{key}", downloadMedia)
 	router.Head("/media/{key}", downloadMedia)
 }

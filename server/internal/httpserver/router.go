@@ -51,7 +51,7 @@ func NewRouter(options Options) http.Handler {
 	router.Method(http.MethodGet, "/ws", options.SocketHandler)
 	router.With(limitPageRequest).Group(options.MountPages)
 	router.Group(func(apiRouter chi.Router) {
-		apiRouter.Use(limitRequest, authenticate(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))
+		apiRouter.Use(limitRequest, requireSession(options.Authenticator), middleware.SetHeader("Cache-Control", "no-store"))
 		mountOperations(apiRouter, options.Operations)
 	})
 	return router

@@ -15,7 +15,8 @@ func CheckDailyCount(count, limit int, itemName string, now time.Time) error {
 	if count < limit {
 		return nil
 	}
-	return apierror.NewRetryable(api.ErrorCodeRateLimited, clock.GetDayEnd(now).Sub(now), "the limit is %d %s a day", limit, itemName)
+	retryAfter := clock.GetDayEnd(now).Sub(now)
+	return apierror.NewRetryable(api.ErrorCodeRateLimited, retryAfter, "the limit is %d %s a day", limit, itemName)
 }
 
 // ComputeWindowDelay returns the time until a sliding window holds fewer than limit of eventTimes,
