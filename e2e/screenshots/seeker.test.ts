@@ -45,6 +45,7 @@ test('applications, saved jobs, alerts and chats', async ({ logins, startTour, t
   await tour.goBack();
   await tour.tapItem(HOTEL_NAME);
   await tour.waitForText(t('interview.answer.confirmed'));
+  await tour.page.getByPlaceholder(t('chat.placeholder')).waitFor();
   await tour.captureScreen('chat');
   await tour.tapButton(t('common.moreOptions'));
   await tour.captureScreen('chat-menu');

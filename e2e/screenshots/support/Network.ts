@@ -67,8 +67,8 @@ function isDataRequest(request: Request): boolean {
 }
 
 async function respondWithLongestText(route: Route): Promise<void> {
-  // Playwright cannot read the body of a file upload, so it cannot repeat that request.
-  if (route.request().url().endsWith('/media')) {
+  // Media requests carry files instead of JSON.
+  if (route.request().url().includes('/media')) {
     await route.continue();
     return;
   }

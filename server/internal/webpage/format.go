@@ -24,7 +24,7 @@ var (
 		"restaurant", "cafe", "retail", "delivery", "hotel", "beauty", "construction", "warehouse", "call-centre", "office",
 	}
 	coverNumbers   = []int{1, 2, 3}
-	monogramTones  = []string{"accent", "info", "success", "warning", "danger"}
+	monogramTones  = []string{"accent", "info", "warning", "danger", "success"}
 	initialPattern = regexp.MustCompile(`[\p{L}\p{N}]`)
 )
 

@@ -66,6 +66,7 @@ function CvHighlights({ cv }: { cv: CvSnapshot }): React.JSX.Element {
     <>
       <IconText
         icon="briefcase-outline"
+        numberOfLines={2}
         color="text"
         text={
           latestExperience ? formatExperienceSummary(latestExperience, t) : t('applicants.firstJob')

@@ -28,7 +28,9 @@ export function CvIdentity({ cv, size = 'regular' }: CvIdentityProps): React.JSX
     <View style={styles.row}>
       <SeekerAvatar name={cv.full_name} photoKey={cv.photo_key} size={avatarSize} />
       <View style={styles.texts}>
-        <Text variant={nameVariant}>{cv.full_name}</Text>
+        <Text variant={nameVariant} numberOfLines={2}>
+          {cv.full_name}
+        </Text>
         <Text variant={detailVariant} color="textMuted">
           {formatAgeAndCity(cv, locale, t)}
         </Text>

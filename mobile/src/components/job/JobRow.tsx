@@ -84,7 +84,7 @@ function JobRowStatus({ job }: { job: JobCard }): React.JSX.Element {
 
   if (job.state !== 'closed' && !job.application && !closingNotice) {
     return (
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
         {joinDetails([t(`terms.jobType.${job.type}`), formatJobAge(job, t)])}
       </Text>
     );

@@ -25,7 +25,7 @@ export function LocationChip({
   const sheet = useSheet();
   const { permission, position, isLocating, requestPosition } = useDeviceLocation();
   const cityId = position ? findNearestCity(position)?.id : profileCityId;
-  const label = cityId ? getCityName(cityId, locale) : t('location.title');
+  const label = cityId ? getCityName(cityId, locale) : t('location.nearMe');
   const fallbackOrigin = profileCityId ? 'profile' : 'none';
   const locateLabel = t(position ? 'location.update' : 'location.useMyLocation');
 
@@ -45,7 +45,7 @@ export function LocationChip({
       <Chip
         icon={position ? 'navigate' : 'location'}
         label={label}
-        accessibilityLabel={cityId ? t('location.current', { city: label }) : label}
+        accessibilityLabel={cityId ? t('location.current', { city: label }) : t('location.title')}
         isSelected={position !== null}
         onPress={sheet.open}
       />
@@ -72,6 +72,6 @@ export function LocationChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '45%' },
+  chip: { maxWidth: '40%' },
   buttons: { gap: SPACING.sm, marginTop: SPACING.xs },
 });

@@ -30,6 +30,7 @@ export function MediaPager({
       data={items}
       horizontal
       pagingEnabled
+      focusable
       showsHorizontalScrollIndicator={false}
       initialScrollIndex={initialIndex}
       initialNumToRender={1}

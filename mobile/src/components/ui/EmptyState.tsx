@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ImageRequireSource } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ImageRequireSource } from 'react-native';
 
 import { getErrorMessage } from '../../lib/errorMessage';
 import { SPACING } from '../../theme';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 type IllustrationName =
   'noAlerts' | 'noApplications' | 'noMessages' | 'noResults' | 'noSavedJobs' | 'offline';
+
+/** In a lower window the illustration shrinks, so that the action shows without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 const ILLUSTRATIONS: Record<IllustrationName, ImageRequireSource> = {
   noAlerts: require('../../../assets/states/no-alerts.webp'),
@@ -34,13 +37,14 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): React.JSX.Element {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Image
         source={ILLUSTRATIONS[illustration]}
         accessibilityLabel=""
         contentFit="contain"
-        style={styles.illustration}
+        style={[styles.illustration, isCompact && styles.compactIllustration]}
       />
       <Text role="heading" variant="heading" isCentered>
         {title}
@@ -84,5 +88,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xl,
   },
   illustration: { width: 220, height: 165, marginBottom: SPACING.xs },
+  compactContainer: { paddingTop: SPACING.lg },
+  compactIllustration: { width: 140, height: 105 },
   button: { marginTop: SPACING.md },
 });

@@ -7,6 +7,7 @@ import { Text } from './Text';
 interface IconTextProps {
   icon: IconName;
   text: string;
+  numberOfLines?: number;
   variant?: 'caption' | 'label';
   color?: ForegroundName;
 }
@@ -15,13 +16,16 @@ interface IconTextProps {
 export function IconText({
   icon,
   text,
+  numberOfLines,
   variant = 'caption',
   color = 'textMuted',
 }: IconTextProps): React.JSX.Element {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
-      <Text variant={variant} color={color} style={styles.text}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={color} />
+      </View>
+      <Text variant={variant} color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -29,6 +33,7 @@ export function IconText({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  icon: { paddingTop: 1 },
   text: { flexShrink: 1 },
 });

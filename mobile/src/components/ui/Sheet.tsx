@@ -59,7 +59,7 @@ export function SheetLayout({
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <View style={styles.titleRow}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {action && <TextLink {...action} />}
@@ -84,7 +84,8 @@ export function SheetLayout({
 const useStyles = createStylesHook((colors) => ({
   header: {
     position: 'absolute',
-    top: 0,
+    // The overlap hides scrolled content when the sheet rests on a fractional pixel.
+    top: -1,
     left: 0,
     right: 0,
     zIndex: 1,

@@ -21,7 +21,7 @@ export const errors: Record<ApiErrorCode, string> = {
   invalid_job_state: 'This job has changed, so that’s no longer possible.',
   invalid_stage_change: 'The applicant can’t be moved to that stage.',
   job_closed: 'This job is closed.',
-  job_unavailable: 'This job is no longer available.',
+  job_unavailable: 'This job was removed from Zanat.',
   malformed_request: 'We couldn’t read what was sent. Check it and try again.',
   method_not_allowed: 'Update Zanat to do this.',
   no_connection: 'Check your connection and try again.',

@@ -13,7 +13,7 @@ export const jobForm = {
   trade: 'Trade',
   tradeSuggested: 'Picked from the title',
   city: 'City',
-  type: 'Type',
+  type: 'Job type',
   pay: 'Monthly pay, in new lek',
   payMin: 'Minimum pay',
   payMax: 'Maximum pay',

@@ -1,5 +1,6 @@
 export const location = {
   title: 'Location',
+  nearMe: 'Near me',
   current: 'Location: {{city}}',
   sheetTitle: 'Jobs near you',
   origin: {

@@ -32,7 +32,7 @@ export const profile = {
     empty: 'Choose your trades and pay, and the jobs that fit come first.',
     trades: 'What work are you looking for?',
     moreTrades: '+{{hiddenCount}} more',
-    types: 'Type of work',
+    types: 'Job type',
     minimumPay: 'Minimum monthly pay, in new lek',
     minimumPayHint: 'Optional. Employers don’t see it.',
   },

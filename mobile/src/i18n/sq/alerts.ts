@@ -18,7 +18,7 @@ export const alerts: typeof en = {
   deleteTitle: 'Të fshihet ky njoftim?',
   deleteMessage: 'Nuk do të lajmërohesh më për punët e reja te “{{title}}”.',
   deleted: 'Njoftimi u fshi',
-  loadFailed: 'Nuk i ngarkuam dot njoftimet e tua',
+  loadFailed: 'Nuk i ngarkuam dot njoftimet',
   emptyTitle: 'Ende asnjë njoftim',
   emptyMessage: 'Na thuaj çfarë pune kërkon dhe të lajmërojmë kur të publikohet.',
   missing: 'Ky njoftim është fshirë',

@@ -31,7 +31,7 @@ export const applicants: typeof en = {
   },
   moveTo: {
     shortlisted: 'Përzgjidh',
-    interview: 'Kalo në intervistë',
+    interview: 'Intervisto',
     hired: 'Punëso',
     rejected: 'Refuzo',
   },

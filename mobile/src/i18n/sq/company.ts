@@ -5,7 +5,7 @@ export const company: typeof en = {
   joined: 'Në Zanat që në {{month}}',
   replyRate: 'Përgjigje',
   replyTime: 'Pritje',
-  hiredHere: 'Të punësuar',
+  hiredHere: 'Punësime',
   openJobs: 'Punë të hapura',
   noOpenJobs: 'Për momentin nuk ka punë të hapura',
   editProfile: 'Ndrysho profilin',

@@ -21,7 +21,7 @@ export const errors: typeof en = {
   invalid_job_state: 'Kjo punë ka ndryshuar, ndaj ky veprim nuk është më i mundur.',
   invalid_stage_change: 'Kandidati nuk mund të kalojë në atë fazë.',
   job_closed: 'Kjo punë është mbyllur.',
-  job_unavailable: 'Kjo punë nuk është më e disponueshme.',
+  job_unavailable: 'Kjo punë është hequr nga Zanat.',
   malformed_request: 'Nuk i lexuam dot të dhënat. Kontrolloji dhe provo përsëri.',
   method_not_allowed: 'Përditëso Zanat për ta bërë këtë.',
   no_connection: 'Kontrollo lidhjen dhe provo përsëri.',

@@ -6,7 +6,7 @@ export const interview: typeof en = {
   schedule: 'Cakto orën',
   reschedule: 'Ndrysho orën',
   status: {
-    pending: 'Në pritje të përgjigjes',
+    pending: 'Pret përgjigje',
     unanswered: 'Pa përgjigje',
     confirmed: 'Konfirmuar',
     declined: 'Nuk u pranua',

@@ -29,7 +29,7 @@ export const jobForm: typeof en = {
   requirements: 'Kërkesat (jo të detyrueshme)',
   requirementsPlaceholder: 'Përvoja, gjuhët, patenta. Nga një në çdo rresht.',
   area: 'Zona ose rruga (jo e detyrueshme)',
-  areaPlaceholder: 'Në cilën pjesë të qytetit është puna',
+  areaPlaceholder: 'Për shembull, Qendër',
   openings: 'Vende pune',
   decreaseOpenings: 'Një vend më pak',
   increaseOpenings: 'Një vend më shumë',

@@ -2,6 +2,7 @@ import type { location as en } from '../en/location';
 
 export const location: typeof en = {
   title: 'Vendndodhja',
+  nearMe: 'Afër meje',
   current: 'Vendndodhja: {{city}}',
   sheetTitle: 'Punë afër teje',
   origin: {

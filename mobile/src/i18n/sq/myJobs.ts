@@ -5,7 +5,7 @@ export const myJobs: typeof en = {
   segments: { applications: 'Aplikimet', saved: 'Të ruajtura', alerts: 'Njoftimet' },
   browseJobs: 'Shiko punët',
   applications: {
-    loadFailed: 'Nuk i ngarkuam dot aplikimet e tua',
+    loadFailed: 'Nuk i ngarkuam dot aplikimet',
     emptyTitle: 'Ende asnjë aplikim',
     emptyMessage: 'Apliko dhe ndiq çdo hap këtu.',
   },

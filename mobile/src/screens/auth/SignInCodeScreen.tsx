@@ -108,7 +108,14 @@ export function SignInCodeScreen({
             remainingSeconds={lockSeconds}
           />
         )}
-        {verifyCode.isPending && <Spinner color="accent" label={t('auth.code.checking')} />}
+        {verifyCode.isPending && (
+          <View style={styles.progress}>
+            <Spinner color="accent" label={t('auth.code.checking')} />
+            <Text aria-hidden variant="caption" color="textMuted">
+              {t('auth.code.checking')}
+            </Text>
+          </View>
+        )}
         {isSuspended ? (
           <SuspensionBanner />
         ) : (
@@ -121,6 +128,7 @@ export function SignInCodeScreen({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.screen },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: { alignItems: 'flex-start', marginBottom: SPACING.xs },
   title: { marginBottom: SPACING.sm },
 });
