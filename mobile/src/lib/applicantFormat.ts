@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { Application, Experience } from '../api/schema';
 import { formatMonthCount } from './dateFormat';
-import { joinDetails } from './text';
 import { getLocalDateTime } from './timeZone';
 
 export function getApplicantName(application: Application, t: TFunction): string {
@@ -17,13 +16,15 @@ export function describeApplicants(applications: Application[], t: TFunction): s
     : t('employerJobs.applicants', { count: applications.length });
 }
 
-/** "Recepsioniste, Hotel Bregu · 1 yr 6 mo". The first and the last month both count. */
-export function formatExperienceSummary(experience: Experience, t: TFunction): string {
+/** "Recepsioniste, Hotel Bregu". */
+export function formatExperiencePosition(experience: Experience): string {
+  return [experience.title, experience.employer].filter(Boolean).join(', ');
+}
+
+/** "1 yr 6 mo". The first and the last month both count. */
+export function formatExperienceDuration(experience: Experience, t: TFunction): string {
   const start = getLocalDateTime(experience.start_month);
   const end = getLocalDateTime(experience.end_month ?? Date.now());
   const monthCount = (end.year - start.year) * 12 + end.month - start.month + 1;
-  const position = [experience.title, experience.employer].filter(Boolean).join(', ');
-  // No-break spaces keep the duration on one line when the summary wraps.
-  const duration = formatMonthCount(monthCount, t).replaceAll(' ', '\u00A0');
-  return joinDetails([position, monthCount > 0 && duration]);
+  return monthCount > 0 ? formatMonthCount(monthCount, t) : '';
 }

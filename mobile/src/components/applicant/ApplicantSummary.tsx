@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Application, CvSnapshot } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
-import { formatExperienceSummary, getApplicantName } from '../../lib/applicantFormat';
+import {
+  formatExperienceDuration,
+  formatExperiencePosition,
+  getApplicantName,
+} from '../../lib/applicantFormat';
 import { getCityName } from '../../lib/cities';
 import { formatLanguage } from '../../lib/cvFormat';
 import { formatRelativeTime } from '../../lib/dateFormat';
@@ -12,7 +16,7 @@ import { isNewApplication } from '../../lib/stageChanges';
 import { capitalizeText, joinDetails } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { SeekerAvatar } from '../media/Avatars';
-import { Badge, BadgeGroup, IconText, Text } from '../ui';
+import { Badge, BadgeGroup, DetailLine, Icon, Text } from '../ui';
 
 const AVATAR_SIZE = 48;
 const MAX_LANGUAGE_BADGES = 3;
@@ -64,14 +68,20 @@ function CvHighlights({ cv }: { cv: CvSnapshot }): React.JSX.Element {
 
   return (
     <>
-      <IconText
-        icon="briefcase-outline"
-        numberOfLines={2}
-        color="text"
-        text={
-          latestExperience ? formatExperienceSummary(latestExperience, t) : t('applicants.firstJob')
-        }
-      />
+      <View style={styles.experience}>
+        <Icon name="briefcase-outline" size={16} />
+        <View style={styles.texts}>
+          {latestExperience ? (
+            <DetailLine
+              color="text"
+              name={formatExperiencePosition(latestExperience)}
+              details={formatExperienceDuration(latestExperience, t)}
+            />
+          ) : (
+            <Text variant="caption">{t('applicants.firstJob')}</Text>
+          )}
+        </View>
+      </View>
       {foreignLanguages.length > 0 && (
         <BadgeGroup>
           {foreignLanguages.slice(0, MAX_LANGUAGE_BADGES).map((language) => (
@@ -87,5 +97,6 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  experience: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
 });

@@ -9,9 +9,8 @@ import { formatJobAge, formatJobLocation } from '../../lib/jobFormat';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
 import { CompanyLogo } from '../media/Avatars';
-import { Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
+import { Badge, BadgeGroup, Card, DetailLine, Skeleton, Text, Touchable } from '../ui';
 import { BenefitBadges } from './BenefitBadges';
-import { CompanyLine } from './CompanyLine';
 import { JobCover } from './JobCover';
 import { JobPay } from './JobPay';
 import { SaveJobButton } from './SaveJobButton';
@@ -54,7 +53,7 @@ export const JobCard = memo(function JobCard({
               <Text variant="heading" numberOfLines={2}>
                 {job.title}
               </Text>
-              <CompanyLine name={job.company.name} details={formatJobLocation(job, locale, t)} />
+              <DetailLine name={job.company.name} details={formatJobLocation(job, locale, t)} />
             </View>
           </View>
           <View style={styles.payRow}>

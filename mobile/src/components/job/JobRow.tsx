@@ -14,8 +14,7 @@ import { formatPayRange } from '../../lib/pay';
 import { joinDetails } from '../../lib/text';
 import { RADIUS, SPACING } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
-import { Badge, BadgeGroup, Card, Skeleton, Text, Touchable } from '../ui';
-import { CompanyLine } from './CompanyLine';
+import { Badge, BadgeGroup, Card, DetailLine, Skeleton, Text, Touchable } from '../ui';
 import type { JobItemProps } from './JobCard';
 import { JobThumbnail } from './JobCover';
 import { SaveJobButton } from './SaveJobButton';
@@ -51,7 +50,7 @@ export const JobRow = memo(function JobRow({
           >
             {getJobTitle(job, t)}
           </Text>
-          <CompanyLine
+          <DetailLine
             name={isCompanyHidden ? '' : job.company.name}
             details={formatJobLocation(job, locale, t)}
           />

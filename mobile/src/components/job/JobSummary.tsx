@@ -7,8 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { getCityName } from '../../lib/cities';
 import { getJobTitle } from '../../lib/jobFormat';
 import { SPACING } from '../../theme';
-import { Text } from '../ui';
-import { CompanyLine } from './CompanyLine';
+import { DetailLine, Text } from '../ui';
 import { JobThumbnail, type JobCoverFields } from './JobCover';
 
 const THUMBNAIL_SIZE = 48;
@@ -40,7 +39,7 @@ export function JobSummary({
           <Text variant="bodyStrong" numberOfLines={2}>
             {getJobTitle(job, t)}
           </Text>
-          <CompanyLine name={companyName} details={details} />
+          <DetailLine name={companyName} details={details} />
         </View>
         {trailing}
       </View>

@@ -7,7 +7,6 @@ import { Text } from './Text';
 interface IconTextProps {
   icon: IconName;
   text: string;
-  numberOfLines?: number;
   variant?: 'caption' | 'label';
   color?: ForegroundName;
 }
@@ -16,7 +15,6 @@ interface IconTextProps {
 export function IconText({
   icon,
   text,
-  numberOfLines,
   variant = 'caption',
   color = 'textMuted',
 }: IconTextProps): React.JSX.Element {
@@ -25,7 +23,7 @@ export function IconText({
       <View style={styles.icon}>
         <Icon name={icon} size={16} color={color} />
       </View>
-      <Text variant={variant} color={color} numberOfLines={numberOfLines} style={styles.text}>
+      <Text variant={variant} color={color} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -10,6 +10,7 @@ export { ChipField, ChipGroup, ChipRow, MultiSelectChips, SingleSelectChips } fr
 export { CityField, MultiCityPickerSheet } from './CityPicker';
 export { ConfirmationSheet, type ConfirmationSheetProps } from './ConfirmationSheet';
 export { CoverHeader, useCoverScroll } from './CoverHeader';
+export { DetailLine } from './DetailLine';
 export { Divider } from './Divider';
 export { EmptyState, ErrorState } from './EmptyState';
 export { CrashScreen, ErrorBoundary } from './ErrorBoundary';

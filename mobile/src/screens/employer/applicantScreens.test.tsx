@@ -66,7 +66,8 @@ describe('ApplicantBoardScreen', () => {
 
     await renderBoard([buildApplication({ cv_snapshot: buildCvSnapshot({ experiences }) })]);
 
-    expect(screen.getByText('Recepsioniste, Hotel Bregu · 1 yr 6 mo')).toBeOnTheScreen();
+    expect(screen.getByText('Recepsioniste, Hotel Bregu')).toBeOnTheScreen();
+    expect(screen.getByText('1 yr 6 mo')).toBeOnTheScreen();
   });
 
   it('points from an empty status to one that has applicants', async () => {

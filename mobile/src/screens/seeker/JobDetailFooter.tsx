@@ -23,7 +23,10 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
   const { user, activeRole } = useSession();
   const toggleSavedJob = useToggleSavedJob();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForLabel = width / fontScale >= MIN_LABELED_FOOTER_WIDTH;
+  const queuedItem = useQueuedApplication(job.id);
+  // An application's status is wider than the Apply button.
+  const hasRoomForLabel =
+    !job.application && !queuedItem && width / fontScale >= MIN_LABELED_FOOTER_WIDTH;
   const isOwnJob = job.employer_id === user.id;
   const ownJobMessage = t(job.state === 'hidden' ? 'job.ownHiddenJob' : 'job.ownJob');
 

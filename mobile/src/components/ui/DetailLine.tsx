@@ -1,25 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../ui';
+import type { ForegroundName } from '../../theme';
+import { Text } from './Text';
 
-interface CompanyLineProps {
+interface DetailLineProps {
   name: string;
   details: string;
+  color?: ForegroundName;
 }
 
 /** "Kafe Era · Tirana · 1.2 km" on one line. A long `name` is truncated, so `details` stay visible. */
-export function CompanyLine({ name, details }: CompanyLineProps): React.JSX.Element {
+export function DetailLine({
+  name,
+  details,
+  color = 'textMuted',
+}: DetailLineProps): React.JSX.Element {
   return (
     <View style={styles.line}>
-      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+      <Text variant="caption" color={color} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
       {name !== '' && details !== '' && (
-        <Text aria-hidden variant="caption" color="textMuted">
+        <Text aria-hidden variant="caption" color={color}>
           {'\u00A0·\u00A0'}
         </Text>
       )}
-      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.details}>
+      <Text variant="caption" color={color} numberOfLines={1} style={styles.details}>
         {details}
       </Text>
     </View>
