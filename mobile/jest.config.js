@@ -1,11 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts', '<rootDir>/dev/testing/consoleCheck.ts'],
     clearMocks: true,
     // The chat UI is published as untranspiled source, like the packages that the preset lists.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -15,7 +16,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    // The other tests cover logic that is the same on both platforms.
+    createProject('android', ['**/*.test.tsx', '**/src/native/*.test.ts']),
+  ],
   // With a cold cache, the first render in a file includes transpiling React Native.
   testTimeout: 60_000,
 };

@@ -1,6 +1,6 @@
 import { FlatList, type FlatListProps } from 'react-native';
 
-const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+export const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
 /**
  * FlashList renders no rows without native layout. This list renders all of them at once, and its

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { resetWebSocket } from './fakeSocketServer';
 
+jest.mock('@flyerhq/react-native-chat-ui', () => jest.requireActual<object>('./chatUiMock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
   ...jest.requireActual<object>('./bottomSheetMock'),
@@ -35,6 +36,9 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/lib/module/mock'),
 );
+
+// React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
 
 // Hermes lacks these constructors, so code that uses one must fail here too.
 for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat']) {
