@@ -1,4 +1,4 @@
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 import { i18n } from '../../src/i18n';
@@ -9,9 +9,6 @@ import type { FakeApiServer } from './fakeApiServer';
 
 // A render loads the modules of its components on first use, which can take seconds.
 configure({ asyncUtilTimeout: 10_000 });
-
-// react-query notifies components from a timer, outside the `act` scope of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   hideToast();
