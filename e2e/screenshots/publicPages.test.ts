@@ -14,7 +14,7 @@ test('the public pages', async ({ server, logins, startTour, variant }) => {
   const tour = await startTour(undefined, { baseURL: server.apiUrl });
 
   await tour.openUrl(`/j/${await findJobId(logins.employer, JOB_TITLES.withGallery)}`);
-  await tour.captureScreen('web-job', FULL_PAGE);
+  await tour.captureScreen('web-job');
   await tour.openUrl(`/j/${randomUUID()}`);
   await tour.captureScreen('web-job-unavailable');
   await tour.openUrl('/privacy');

@@ -32,7 +32,7 @@ export const employerJobs: typeof en = {
   newApplicants_other: '{{count}} të rinj',
   views_one: '{{count}} shikim',
   views_other: '{{count}} shikime',
-  hired: '{{hiredCount}} nga {{openings}} punësuar',
+  hired: '{{hiredCount}}/{{openings}} punësuar',
   finishDraft: 'Plotësoje dhe publikoje',
   expiryNotice: 'Kjo punë mbyllet së shpejti. Kërkon ende?',
   renew: 'Rinovoje për 30 ditë',
