@@ -6,6 +6,7 @@ import {
   publishJob,
   selectMenuAction,
   startChatInApp,
+  submitReportForm,
   test,
 } from '../harness';
 
@@ -34,6 +35,19 @@ test('a blocked company leaves the feed until it is unblocked', async ({
   await page.getByRole('tab').first().click();
 
   await expect(jobCard).toBeVisible();
+});
+
+test('a block after a job’s report leaves that job', async ({ server, openApp }) => {
+  const job = await publishJob(await createEmployer(server));
+  const page = await openApp(await createSeeker(server));
+  await page.goto(`/j/${job.id}`);
+  await selectMenuAction(page, 'Report this job');
+  await submitReportForm(page);
+
+  await page.getByRole('button', { name: 'Block this company' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
 
 test('a block after a report stops the chat until it is undone', async ({ server, openApp }) => {

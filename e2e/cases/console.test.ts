@@ -44,6 +44,7 @@ test('a reported job that is hidden leaves every list until it is restored', asy
   await seekerPage.getByText(job.title).click();
   await selectMenuAction(seekerPage, 'Report this job');
   await submitReportForm(seekerPage);
+  await seekerPage.getByRole('button', { name: 'Done' }).click();
   const consolePage = await openConsole(openPage, server);
   await consolePage.getByRole('link', { name: job.title }).click();
 
@@ -71,6 +72,7 @@ test('both sides see that a reported conversation is closed', async ({
   await selectMenuAction(employerPage, 'Report a message');
   await employerPage.getByRole('dialog').getByText(text).click();
   await submitReportForm(employerPage);
+  await employerPage.getByRole('button', { name: 'Done' }).click();
   const consolePage = await openConsole(openPage, server);
   await consolePage.getByRole('link', { name: text }).click();
 

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { formatPayRange, parsePay } from './pay';
+import { formatPayRange, parsePay, reformatPayInput } from './pay';
 
 const en = i18n.getFixedT('en');
 const sq = i18n.getFixedT('sq');
@@ -70,5 +70,15 @@ describe('formatPayRange', () => {
 
   it('shows a job without figures as negotiable', () => {
     expect(formatPayRange({}, sq)).toBe('Me marrëveshje');
+  });
+});
+
+describe('reformatPayInput', () => {
+  it('groups the digits of a valid amount', () => {
+    expect(reformatPayInput('60 mijë', en)).toBe('60,000');
+  });
+
+  it('keeps invalid text for the user to correct', () => {
+    expect(reformatPayInput('600€', en)).toBe('600€');
   });
 });

@@ -97,6 +97,11 @@ export function parseOptionalPay(input: string): number | undefined {
   return result.isValid ? result.value : undefined;
 }
 
+/** Shows how a typed amount was understood: "60 mijë" becomes "60 000". Invalid text is kept. */
+export function reformatPayInput(input: string, t: TFunction): string {
+  return formatPayInput(parseOptionalPay(input), t) || input;
+}
+
 function readAmount(text: string): number | undefined {
   const amountText = text
     .replace(PERIOD_SUFFIX, '')

@@ -7,7 +7,11 @@ import { Text } from '../ui';
 export function Wordmark(): React.JSX.Element {
   return (
     <View style={styles.row}>
-      <Image source={require('../../../assets/app-icon.png')} accessibilityLabel="" style={styles.icon} />
+      <Image
+        source={require('../../../assets/app-icon.png')}
+        accessibilityLabel=""
+        style={styles.icon}
+      />
       <Text variant="title" color="accent">
         Zanat
       </Text>

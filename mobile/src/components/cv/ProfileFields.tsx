@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../hooks/useLocale';
 import { listJobTypeOptions } from '../../lib/jobOptions';
+import { reformatPayInput } from '../../lib/pay';
 import type { ProfileDetails, ProfileFormValues } from '../../lib/profileForm';
 import { listTradeOptions } from '../../lib/trades';
 import { Chip, ChipField, CityField, FormTextField, MultiSelectChips } from '../ui';
@@ -111,6 +112,7 @@ export function MinimumPayField({ control }: ProfileFieldProps): React.JSX.Eleme
       label={t('profile.preferences.minimumPay')}
       hint={t('profile.preferences.minimumPayHint')}
       suffix={t('format.currency')}
+      formatOnBlur={(text) => reformatPayInput(text, t)}
       inputMode="numeric"
       enterKeyHint="done"
     />

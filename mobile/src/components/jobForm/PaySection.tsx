@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { JobFormValues } from '../../lib/jobFormValues';
-import { formatInteger } from '../../lib/numberFormat';
-import { parsePay } from '../../lib/pay';
+import { reformatPayInput } from '../../lib/pay';
 import { SPACING } from '../../theme';
 import { Field, SwitchRow, Text, TextField } from '../ui';
 
@@ -46,14 +45,6 @@ function PayAmountField({ name }: { name: 'payMin' | 'payMax' }): React.JSX.Elem
     fieldState,
   } = useController({ control, name, rules: PAY_RULES });
 
-  /** Shows how the typed text was understood: "60 mijë" becomes "60 000". */
-  function formatAmount(): void {
-    const result = parsePay(value);
-    if (result.isValid) {
-      onChange(formatInteger(result.value, t));
-    }
-  }
-
   return (
     <TextField
       ref={ref}
@@ -67,7 +58,7 @@ function PayAmountField({ name }: { name: 'payMin' | 'payMax' }): React.JSX.Elem
       autoComplete="off"
       returnKeyType="done"
       onChangeText={onChange}
-      onBlur={formatAmount}
+      onBlur={() => onChange(reformatPayInput(value, t))}
       style={styles.amount}
     />
   );

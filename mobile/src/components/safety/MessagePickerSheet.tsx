@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api/schema';
 import { formatDayAndTime } from '../../lib/dateFormat';
+import { formatInterviewPreview } from '../../lib/interview';
 import { capitalizeText } from '../../lib/text';
 import { ListGroup, ListRow, Sheet, type SheetVisibilityProps } from '../ui';
 
@@ -46,9 +47,9 @@ function MessageRow({ message, onPress }: MessageRowProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <ListRow
-      icon="chatbubble"
+      icon={message.interview ? 'calendar' : 'chatbubble'}
       tone="neutral"
-      title={message.body}
+      title={message.interview ? formatInterviewPreview(message.interview, t) : message.body}
       subtitle={capitalizeText(formatDayAndTime(message.sent_at, t))}
       onPress={onPress}
     />

@@ -6,6 +6,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { CITIES, getCityName } from '../../lib/cities';
 import type { FilterFormValues } from '../../lib/filterForm';
 import { listBenefitOptions, listJobTypeOptions } from '../../lib/jobOptions';
+import { reformatPayInput } from '../../lib/pay';
 import { getTradeName } from '../../lib/trades';
 import {
   Chip,
@@ -41,6 +42,7 @@ export function FilterFields({ control }: FilterFieldsProps): React.JSX.Element 
         label={t('search.filters.minPay')}
         placeholder={t('search.filters.minPayPlaceholder')}
         suffix={t('format.currency')}
+        formatOnBlur={(text) => reformatPayInput(text, t)}
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="done"

@@ -58,7 +58,11 @@ export function SearchSuggestions({
             onPress={() => onTradePress(tradeId)}
             style={styles.tile}
           >
-            <Image source={getTradeCover(tradeId, String(tradeId))} accessibilityLabel="" style={styles.cover} />
+            <Image
+              source={getTradeCover(tradeId, String(tradeId))}
+              accessibilityLabel=""
+              style={styles.cover}
+            />
             <View style={styles.tileLabel}>
               <Text variant="label">{getTradeName(tradeId, locale)}</Text>
             </View>

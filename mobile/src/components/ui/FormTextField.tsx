@@ -13,12 +13,14 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  formatOnBlur?: (text: string) => string;
 }
 
 /** A TextField bound to a string value of a form. The schema's messages must be translated text. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  formatOnBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): React.JSX.Element {
   const {
@@ -34,6 +36,9 @@ export function FormTextField<Values extends FieldValues, Output>({
       error={fieldState.error?.message}
       onChangeText={onChange}
       onBlur={(event) => {
+        if (formatOnBlur) {
+          onChange(formatOnBlur(value));
+        }
         onBlur();
         textFieldProps.onBlur?.(event);
       }}

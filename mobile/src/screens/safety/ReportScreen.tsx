@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ResultScreen } from '../../components/ui';
@@ -35,6 +35,11 @@ function ReportResult({ target }: { target: ReportTarget }): React.JSX.Element {
     onPress: blockSheet.open,
   };
 
+  /** Also leaves a reported job, since the user can no longer apply to it. */
+  function leaveAfterBlock(): void {
+    navigation.dispatch(StackActions.pop(target.kind === 'job' ? 2 : 1));
+  }
+
   return (
     <>
       <ResultScreen
@@ -44,7 +49,7 @@ function ReportResult({ target }: { target: ReportTarget }): React.JSX.Element {
         primaryAction={{ label: t('common.done'), onPress: navigation.goBack }}
         secondaryAction={target.canBlockAuthor ? blockAction : undefined}
       />
-      <BlockSheet {...blockSheet.sheetProps} target={target.author} onBlocked={navigation.goBack} />
+      <BlockSheet {...blockSheet.sheetProps} target={target.author} onBlocked={leaveAfterBlock} />
     </>
   );
 }

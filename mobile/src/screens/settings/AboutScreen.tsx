@@ -34,7 +34,11 @@ export function AboutScreen(): React.JSX.Element {
       <StackHeader title={t('settings.about.title')} />
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <Image source={require('../../../assets/app-icon.png')} accessibilityLabel="" style={styles.appIcon} />
+          <Image
+            source={require('../../../assets/app-icon.png')}
+            accessibilityLabel=""
+            style={styles.appIcon}
+          />
           <Text variant="display">Zanat</Text>
           <Text variant="caption" color="textMuted">
             {t('settings.about.version', { version: Constants.expoConfig?.version })}
