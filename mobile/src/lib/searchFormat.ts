@@ -4,7 +4,6 @@ import type { Locale, SearchFilter, SearchResultPage } from '../api/schema';
 import { getCityName } from './cities';
 import { formatDistance, formatInteger } from './numberFormat';
 import { formatMinimumPay } from './pay';
-import { joinDetails } from './text';
 import { getTradeName } from './trades';
 
 interface ActiveFilter {
@@ -56,18 +55,18 @@ export function describeFilter(
   filter: SearchFilter,
   locale: Locale,
   t: TFunction,
-): { title: string; details: string } {
+): { title: string; details: string[] } {
   const trades = filter.trade_ids.map((tradeId) => getTradeName(tradeId, locale)).join(', ');
   const cities = filter.city_ids.map((cityId) => getCityName(cityId, locale)).join(', ');
   const otherFilters = listActiveFilters({ ...filter, trade_ids: [], city_ids: [] }, locale, t);
   const isCountrywide = cities === '' && filter.radius_km === undefined;
   return {
     title: filter.query || trades || t('search.allJobs'),
-    details: joinDetails([
-      filter.query !== '' && trades,
+    details: [
+      filter.query === '' ? '' : trades,
       isCountrywide ? t('search.allCities') : cities,
       ...otherFilters.map(({ label }) => label),
-    ]),
+    ].filter((detail) => detail !== ''),
   };
 }
 

@@ -6,8 +6,20 @@ import type { Alert } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
 import { formatDayAndTime } from '../../lib/dateFormat';
 import { describeFilter } from '../../lib/searchFormat';
-import { SPACING } from '../../theme';
-import { Card, Divider, IconButton, IconTile, Switch, Text, Touchable } from '../ui';
+import { HEIGHT, SPACING } from '../../theme';
+import {
+  Card,
+  DetailList,
+  Divider,
+  ICON_TILE_SIZE,
+  IconButton,
+  IconTile,
+  Skeleton,
+  SummarySkeleton,
+  Switch,
+  Text,
+  Touchable,
+} from '../ui';
 
 interface AlertCardProps {
   alert: Alert;
@@ -37,9 +49,7 @@ export function AlertCard({
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={3}>
-              {details}
-            </Text>
+            <DetailList details={details} />
           </View>
         </Touchable>
         <Switch
@@ -61,6 +71,23 @@ export function AlertCard({
           label={t('alerts.delete', { title })}
           onPress={onDelete}
         />
+      </View>
+    </Card>
+  );
+}
+
+export function AlertCardSkeleton(): React.JSX.Element {
+  return (
+    <Card isPadded={false}>
+      <View style={styles.skeletonHeader}>
+        <SummarySkeleton
+          imageSize={ICON_TILE_SIZE}
+          trailing={<Skeleton width={50} height={30} />}
+        />
+      </View>
+      <Divider />
+      <View style={styles.footer}>
+        <Skeleton width="45%" height={10} />
       </View>
     </Card>
   );
@@ -89,7 +116,9 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: HEIGHT.touchTarget,
     paddingLeft: SPACING.card,
     paddingRight: SPACING.xs,
   },
+  skeletonHeader: { padding: SPACING.card },
 });

@@ -6,7 +6,7 @@ import { isApplicationPending } from '../../lib/applicationProgress';
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
 import { MessageApplicantButton } from '../chat/MessageButtons';
 import { ApplicantInterviewRow } from '../interview/ApplicantInterview';
-import { Card, Chevron, Icon, Skeleton, Text, Touchable } from '../ui';
+import { BadgeGroup, Card, Chevron, Icon, Skeleton, SummarySkeleton, Text, Touchable } from '../ui';
 import { ApplicantSummary } from './ApplicantSummary';
 import { StageButtons, type StageControlProps } from './StageButtons';
 
@@ -89,12 +89,19 @@ export function ApplicantCardSkeleton(): React.JSX.Element {
   const styles = useStyles();
   return (
     <Card>
-      <View style={styles.skeletonRow}>
-        <Skeleton width={48} height={48} />
-        <Skeleton width="50%" height={18} />
+      <SummarySkeleton imageRadius={RADIUS.round} />
+      <Skeleton width="75%" height={10} />
+      <BadgeGroup>
+        <Skeleton width={104} height={HEIGHT.badge} />
+        <Skeleton width={88} height={HEIGHT.badge} />
+      </BadgeGroup>
+      <View style={styles.skeletonButtons}>
+        <Skeleton width={80} height={HEIGHT.touchTarget} radius={RADIUS.input} />
+        <Skeleton width={HEIGHT.touchTarget} height={HEIGHT.touchTarget} radius={RADIUS.input} />
+        <View style={styles.skeletonMainButton}>
+          <Skeleton height={HEIGHT.touchTarget} radius={RADIUS.input} />
+        </View>
       </View>
-      <Skeleton width="75%" height={12} />
-      <Skeleton height={HEIGHT.touchTarget} radius={RADIUS.input} />
     </Card>
   );
 }
@@ -103,5 +110,6 @@ const useStyles = createStylesHook((colors) => ({
   summary: { gap: SPACING.sm, padding: SPACING.card },
   buttons: { gap: SPACING.md, paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
   selected: { borderColor: colors.accent },
-  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  skeletonButtons: { flexDirection: 'row', gap: SPACING.sm },
+  skeletonMainButton: { flex: 1 },
 }));

@@ -9,12 +9,12 @@ import { formatDay, formatRelativeTime } from '../../lib/dateFormat';
 import { getDisplayedStatus } from '../../lib/interview';
 import { capitalizeText } from '../../lib/text';
 import { countCalendarDays } from '../../lib/timeZone';
-import { SPACING } from '../../theme';
+import { HEIGHT, SPACING } from '../../theme';
 import { InterviewRow } from '../interview/InterviewRow';
 import { JobSummary } from '../job/JobSummary';
-import { Card, Chevron, IconText, Touchable } from '../ui';
+import { Card, Chevron, IconText, Skeleton, SummarySkeleton, Touchable } from '../ui';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
-import { StageBar } from './StageBar';
+import { StageBar, StageBarSkeleton } from './StageBar';
 
 interface ApplicationCardProps {
   application: Application;
@@ -60,6 +60,15 @@ export function ApplicationCard({
         )}
       </Touchable>
       {isAwaitingAnswer && <View style={styles.answer}>{renderAnswer(interview)}</View>}
+    </Card>
+  );
+}
+
+export function ApplicationCardSkeleton(): React.JSX.Element {
+  return (
+    <Card>
+      <SummarySkeleton trailing={<Skeleton width={72} height={HEIGHT.badge} />} />
+      <StageBarSkeleton />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import type { Application, ApplicationStatus } from '../../api/schema';
 import { useColors } from '../../hooks/useColors';
 import { countReachedStages, PROGRESS_STAGES } from '../../lib/applicationProgress';
 import { getForegroundColor, RADIUS, SPACING, type ForegroundName } from '../../theme';
-import { Graphic } from '../ui';
+import { Graphic, Skeleton } from '../ui';
 
 const COLOR_BY_STATUS: Record<ApplicationStatus, ForegroundName> = {
   applied: 'accent',
@@ -39,6 +39,18 @@ export function StageBar({ application }: { application: Application }): React.J
         />
       ))}
     </Graphic>
+  );
+}
+
+export function StageBarSkeleton(): React.JSX.Element {
+  return (
+    <View style={styles.bar}>
+      {PROGRESS_STAGES.map((stage) => (
+        <View key={stage} style={styles.segment}>
+          <Skeleton height="100%" />
+        </View>
+      ))}
+    </View>
   );
 }
 

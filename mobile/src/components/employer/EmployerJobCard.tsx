@@ -9,7 +9,18 @@ import { joinDetails } from '../../lib/text';
 import { HEIGHT, SPACING, type ToneName } from '../../theme';
 import { JobThumbnail } from '../job/JobCover';
 import { HiddenJobBanner } from '../safety/HiddenJobBanner';
-import { Badge, Banner, Card, Divider, IconButton, Text, TextLink, Touchable } from '../ui';
+import {
+  Badge,
+  Banner,
+  Card,
+  Divider,
+  IconButton,
+  Skeleton,
+  SummarySkeleton,
+  Text,
+  TextLink,
+  Touchable,
+} from '../ui';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -143,6 +154,21 @@ function JobCardFooter({
   );
 }
 
+export function EmployerJobCardSkeleton(): React.JSX.Element {
+  return (
+    <Card isPadded={false}>
+      <View style={styles.skeletonHeader}>
+        <SummarySkeleton imageSize={THUMBNAIL_SIZE} />
+      </View>
+      <Divider />
+      <View style={styles.counts}>
+        <Skeleton width="30%" height={12} />
+        <Skeleton width="40%" height={10} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
@@ -176,4 +202,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   reopenLink: { marginRight: 0 },
+  skeletonHeader: { padding: SPACING.card },
 });

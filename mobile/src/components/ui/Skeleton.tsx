@@ -70,21 +70,42 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps): React.JS
   );
 }
 
-/** The shape of a card with a thumbnail and two lines of text. */
-export function RowSkeleton(): React.JSX.Element {
+interface SummarySkeletonProps {
+  imageSize?: number;
+  imageRadius?: number;
+  /** The Skeleton of a badge or a switch. */
+  trailing?: ReactNode;
+}
+
+/** The shape of an image beside two lines of text, which is the first row of most cards. */
+export function SummarySkeleton({
+  imageSize = 48,
+  imageRadius = RADIUS.input,
+  trailing,
+}: SummarySkeletonProps): React.JSX.Element {
   return (
-    <Card style={styles.row}>
-      <Skeleton width={48} height={48} radius={RADIUS.input} />
+    <View style={styles.row}>
+      <Skeleton width={imageSize} height={imageSize} radius={imageRadius} />
       <View style={styles.lines}>
         <Skeleton width="70%" />
         <Skeleton width="45%" height={10} />
       </View>
+      {trailing}
+    </View>
+  );
+}
+
+/** The shape of a card with a thumbnail and two lines of text. */
+export function RowSkeleton(): React.JSX.Element {
+  return (
+    <Card>
+      <SummarySkeleton />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1, gap: SPACING.sm },
 });

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { EmployerJob } from '../../api/schema';
 import { MissingCompanyState } from '../../components/company/MissingCompanyState';
-import { EmployerJobCard } from '../../components/employer/EmployerJobCard';
+import {
+  EmployerJobCard,
+  EmployerJobCardSkeleton,
+} from '../../components/employer/EmployerJobCard';
 import { HiringSummaryTiles } from '../../components/employer/HiringSummaryTiles';
 import { JobActionSheets } from '../../components/employer/JobActionSheets';
 import { QueuedJobCard } from '../../components/employer/QueuedJobCard';
@@ -13,7 +16,6 @@ import {
   ChipRow,
   EmptyState,
   PaginatedList,
-  RowSkeleton,
   Screen,
   SingleSelectChips,
   TabHeader,
@@ -113,7 +115,7 @@ function EmployerJobList(): React.JSX.Element {
       <PaginatedList
         query={jobsQuery}
         header={header}
-        skeleton={<RowSkeleton />}
+        skeleton={<EmployerJobCardSkeleton />}
         emptyState={queuedJobs.length === 0 && emptyState}
         errorTitle={t('employerJobs.loadFailed')}
         onRefresh={() => void summaryQuery.refetch()}

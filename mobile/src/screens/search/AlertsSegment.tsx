@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Alert } from '../../api/schema';
-import { AlertCard } from '../../components/alert/AlertCard';
+import { AlertCard, AlertCardSkeleton } from '../../components/alert/AlertCard';
 import {
   Button,
   ConfirmationSheet,
   EmptyState,
   PaginatedList,
-  RowSkeleton,
   type SheetVisibilityProps,
 } from '../../components/ui';
 import { useAlerts, useDeleteAlert, useToggleAlert } from '../../data/alerts';
@@ -44,7 +43,7 @@ export function AlertsSegment(): React.JSX.Element {
     <>
       <PaginatedList
         query={alertsQuery}
-        skeleton={<RowSkeleton />}
+        skeleton={<AlertCardSkeleton />}
         errorTitle={t('alerts.loadFailed')}
         header={hasActiveAlert && <NotificationPermissionBanner style={styles.banner} />}
         emptyState={

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/ApiError';
 import type { Application } from '../../api/schema';
+import { ApplicationCardSkeleton } from '../../components/application/ApplicationCard';
 import { ApplicationOverview } from '../../components/application/ApplicationOverview';
 import { ApplicationTimeline } from '../../components/application/ApplicationTimeline';
 import { MessageEmployerButton } from '../../components/chat/MessageButtons';
@@ -13,7 +14,6 @@ import {
   ListGroup,
   ListRow,
   QueryState,
-  RowSkeleton,
   Screen,
   ScreenScrollView,
   Section,
@@ -49,7 +49,7 @@ export function ApplicationDetailScreen({
         query={applicationQuery}
         skeleton={
           <>
-            <RowSkeleton />
+            <ApplicationCardSkeleton />
             <Skeleton height={96} radius={RADIUS.card} />
             <Skeleton height={180} radius={RADIUS.card} />
           </>

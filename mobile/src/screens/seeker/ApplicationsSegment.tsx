@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApplicationCard } from '../../components/application/ApplicationCard';
+import {
+  ApplicationCard,
+  ApplicationCardSkeleton,
+} from '../../components/application/ApplicationCard';
 import { QueuedApplicationCard } from '../../components/application/QueuedApplicationCard';
-import { EmptyState, PaginatedList, RowSkeleton } from '../../components/ui';
+import { EmptyState, PaginatedList } from '../../components/ui';
 import { useOwnApplications } from '../../data/applications';
 import { useDismissItem, useOutboxItems } from '../../data/outbox';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -23,7 +26,7 @@ export function ApplicationsSegment(): React.JSX.Element {
   return (
     <PaginatedList
       query={applicationsQuery}
-      skeleton={<RowSkeleton />}
+      skeleton={<ApplicationCardSkeleton />}
       errorTitle={t('myJobs.applications.loadFailed')}
       header={queuedItems.map((item) => (
         <View key={item.id} style={styles.queuedItem}>

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+const SEPARATOR_WIDTH = 11;
+
+/**
+ * "Vlore · Seasonal · Meals" on as many lines as `details` need. Each detail starts with a
+ * separator, and the first separator of each line lies outside the clipped container.
+ */
+export function DetailList({ details }: { details: string[] }): React.JSX.Element {
+  return (
+    <View style={styles.container}>
+      <View style={styles.list}>
+        {details.map((detail) => (
+          <View key={detail} style={styles.item}>
+            <Text
+              aria-hidden
+              variant="caption"
+              color="textMuted"
+              isCentered
+              style={styles.separator}
+            >
+              ·
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.text}>
+              {detail}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+  list: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH },
+  item: { flexDirection: 'row', maxWidth: '100%' },
+  separator: { width: SEPARATOR_WIDTH },
+  text: { flexShrink: 1 },
+});
