@@ -34,7 +34,8 @@ export function createContextOptions(
 
 /** Calls `onError` for each uncaught exception and each `console.error` of the app. */
 export function observeAppErrors(context: BrowserContext, onError: (text: string) => void): void {
-  context.on('weberror', (webError) => onError(webError.error().stack ?? webError.error().message));
+  // The stack of a DOMException is an empty string.
+  context.on('weberror', (webError) => onError(webError.error().stack || webError.error().message));
   context.on('console', (message) => {
     // The browser's own reports, such as a 404 or a request made offline, have no arguments.
     if (message.type() === 'error' && message.args().length > 0) {

@@ -37,6 +37,10 @@ export async function pickFiles(
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+export async function denyCameraPermission(page: Page): Promise<void> {
+  await page.evaluate(() => localStorage.setItem('preview.cameraPermission', 'blocked'));
+}
+
 /** Waits until `container` shows a decoded image whose file is `widthPx` wide. */
 export async function expectImageWidth(container: Locator, widthPx: number): Promise<void> {
   await expect(container.locator('img').last()).toHaveJSProperty('naturalWidth', widthPx);

@@ -1,5 +1,6 @@
 import { test } from './support/fixtures';
 import { JOB_TITLES } from './support/seedData';
+import { publishTourJob } from './support/steps';
 
 test('an employer’s jobs and company', async ({ logins, startTour, t }) => {
   const tour = await startTour(logins.employer);
@@ -64,4 +65,12 @@ test('applicants', async ({ logins, startTour, t }) => {
   await tour.fillField(t('interview.form.location'), '');
   await tour.tapButton(t('interview.form.send'));
   await tour.captureSheet('interview-form-invalid');
+});
+
+test('a job without applicants', async ({ server, startTour }) => {
+  const { employer, job } = await publishTourJob(server, 'Shofer për magazinën');
+  const tour = await startTour(employer);
+  await tour.openUrl('/');
+  await tour.tapItem(job.title);
+  await tour.captureScreen('board-empty');
 });

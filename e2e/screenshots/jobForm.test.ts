@@ -1,13 +1,7 @@
 import { CITY_IDS, createEmployer, createVideoFile, getArtworkPath } from '../harness';
 import { test } from './support/fixtures';
-import type { Tour } from './support/Tour';
-import type { Translator } from './support/translations';
-
-async function chooseFiles(tour: Tour, t: Translator, filePaths: string[]): Promise<void> {
-  const fileChooser = tour.page.waitForEvent('filechooser');
-  await tour.tapButton(t('media.chooseFromLibrary'));
-  await (await fileChooser).setFiles(filePaths);
-}
+import { OPEN_JOB_LIMIT_PROBLEM } from './support/problems';
+import { chooseFiles, fillRequiredJobFields } from './support/steps';
 
 test('the job form', async ({ server, startTour, t }) => {
   const tour = await startTour(await createEmployer(server, { city_id: CITY_IDS.durres }));
@@ -56,4 +50,19 @@ test('the job form', async ({ server, startTour, t }) => {
   await tour.captureScreen('job-form-offline');
   await tour.tapButton(t('jobForm.published.goToJobs'));
   await tour.captureScreen('employer-jobs-offline');
+});
+
+test('a refused job', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server));
+  await tour.network.respondWithProblem(`${server.apiUrl}/jobs/*/publish`, OPEN_JOB_LIMIT_PROBLEM);
+  await tour.openUrl('/');
+  await fillRequiredJobFields(tour, t, 'Barist/e për fundjavë');
+  await tour.tapButton(t('jobForm.publish'));
+  await tour.waitForText(t('errors.open_job_limit_reached'));
+  await tour.captureScreen('job-form-refused');
+  await tour.openUrl('/');
+  await tour.waitForText(t('employerJobs.queued.edit'));
+  await tour.captureScreen('employer-jobs-refused');
+  await tour.tapButton(t('employerJobs.queued.discard'));
+  await tour.captureSheet('employer-refused-job-deletion');
 });

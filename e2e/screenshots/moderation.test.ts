@@ -1,28 +1,53 @@
-import { applyConsoleAction, createSeeker, generatePhoneNumber } from '../harness';
+import {
+  applyConsoleAction,
+  applyToJob,
+  createSeeker,
+  generatePhoneNumber,
+  sendMessages,
+} from '../harness';
 import { test } from './support/fixtures';
 import { publishTourJob } from './support/steps';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1 };
 const FULL_PAGE = { fullPage: true };
 
-test('a hidden job', async ({ server, logins, openPage, startTour, t }) => {
+test('a hidden job', async ({ server, openConsolePage, startTour, t }) => {
   const { employer, job } = await publishTourJob(server, 'Shofer jashtë vendit');
-  const consolePage = await openPage({
-    ...logins.moderator,
-    baseURL: `${server.apiUrl}/console/jobs/${job.id}`,
+  const seeker = await createSeeker(server);
+  const tour = await startTour(employer);
+  await tour.openUrl('/');
+  await seeker.api.PUT('/me/saved-jobs/{job_id}', { params: { path: { job_id: job.id } } });
+  await applyToJob(seeker, job.id);
+  await sendMessages(tour.page, {
+    sender: seeker,
+    jobId: job.id,
+    seekerId: seeker.id,
+    bodies: ['Në cilin shtet është puna?'],
   });
-  await applyConsoleAction(consolePage, 'Hide job', 'Scam');
+  await applyConsoleAction(await openConsolePage(`jobs/${job.id}`), 'Hide job', 'Scam');
 
-  const seekerTour = await startTour(await createSeeker(server));
+  const seekerTour = await startTour(seeker);
   await seekerTour.openUrl(`/j/${job.id}`);
   await seekerTour.waitForText(t('common.unavailable'));
   await seekerTour.captureScreen('job-unavailable');
+  await seekerTour.goBack();
+  await seekerTour.openTab(t('tabs.myJobs'));
+  await seekerTour.captureScreen('applications-hidden-job');
+  await seekerTour.tapControl('button', new RegExp(t('terms.applicationStatus.applied')));
+  await seekerTour.waitForText(t('errors.job_unavailable'));
+  await seekerTour.captureScreen('application-hidden-job');
+  await seekerTour.goBack();
+  await seekerTour.openTab(t('myJobs.segments.saved'));
+  await seekerTour.captureScreen('saved-hidden-job');
+  await seekerTour.openTab(t('chat.inbox.title'));
+  await seekerTour.tapControl('button', new RegExp(t('chat.hiddenJob')));
+  await seekerTour.captureScreen('chat-hidden-job');
 
-  const tour = await startTour(employer);
   await tour.openUrl('/');
+  await tour.waitForText(t('employerJobs.hiddenTitle'));
   await tour.captureScreen('employer-jobs-hidden');
-  await tour.tapItem(job.title);
-  await tour.captureScreen('board-empty');
+  await tour.tapItem(t('employerJobs.actionsFor', { title: job.title }));
+  await tour.captureScreen('employer-job-menu-hidden');
   await tour.tapButton(t('employerJobs.actions.view'));
   await tour.captureScreen('job-hidden');
 });

@@ -32,6 +32,16 @@ test('an employer’s screens while loading and after an error', async ({ logins
   await tour.captureLoadingAndError('board', () => tour.tapItem(JOB_TITLES.withGallery));
 });
 
+test('a failed next page', async ({ server, logins, startTour, t }) => {
+  const tour = await startTour(logins.seeker);
+  await tour.page.route(`${server.apiUrl}/feed*cursor=*`, (route) => route.abort());
+  await tour.openUrl('/');
+  await tour.scrollToListEnd();
+  await tour.waitForText(t('common.loadMoreFailed'));
+  await tour.scrollToListEnd();
+  await tour.captureScreen('feed-next-page-error');
+});
+
 test('a seeker’s screens offline', async ({ logins, startTour, t }) => {
   const tour = await startTour(logins.seeker, IN_TIRANA);
   await tour.openUrl('/');

@@ -1,6 +1,6 @@
 import { applyToJob, createSeeker, createUser, readData, signInUser } from '../harness';
 import { test } from './support/fixtures';
-import { signInWithNewNumber } from './support/steps';
+import { fillRequiredJobFields, signInWithNewNumber } from './support/steps';
 
 const JOB_TITLE = 'Furrtar për turnin e natës';
 const APPLICANT_NAME = 'Mira Kodra';
@@ -26,12 +26,7 @@ test('an employer goes from a new number to a hire', async ({ server, startTour,
   await tour.openTab(t('tabs.company'));
   await tour.captureScreen('own-company-empty');
 
-  // Publishing takes only a title, the pay and a description.
-  await tour.openTab(t('tabs.post'));
-  await tour.fillField(t('jobForm.title'), JOB_TITLE);
-  await tour.fillField(t('jobForm.payMin'), '60000');
-  await tour.fillField(t('jobForm.payMax'), '80000');
-  await tour.fillField(t('jobForm.description'), 'Pjek bukën e mëngjesit, gjashtë net në javë.');
+  await fillRequiredJobFields(tour, t, JOB_TITLE);
   await tour.tapButton(t('jobForm.publish'));
   await tour.waitForText(t('jobForm.published.title'));
   await tour.captureScreen('job-published');

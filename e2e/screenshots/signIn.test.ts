@@ -1,6 +1,6 @@
-import { generatePhoneNumber } from '../harness';
+import { applyConsoleAction, generatePhoneNumber, getSmsCode } from '../harness';
 import { test } from './support/fixtures';
-import { requestCode } from './support/steps';
+import { publishTourJob, requestCode } from './support/steps';
 
 const WRONG_CODES = ['481902', '481903', '481904', '481905'];
 
@@ -30,4 +30,19 @@ test('sign-in', async ({ startTour, t, variant }) => {
   await tour.tapButton(t('auth.code.changeNumber'));
   await tour.fillField(t('auth.phone.label'), generatePhoneNumber());
   await tour.captureLoadingAndError('sign-in', () => tour.tapButton(t('auth.phone.sendCode')));
+});
+
+test('a suspended account', async ({ server, openConsolePage, startTour, t }) => {
+  const { employer, job } = await publishTourJob(server, 'Shofer pa kontratë');
+  const { phone } = employer.session.user;
+  await applyConsoleAction(await openConsolePage(`jobs/${job.id}`), 'Suspend account');
+
+  const tour = await startTour(employer);
+  await tour.openUrl('/');
+  await tour.waitForText(t('errors.unauthenticated'));
+  await tour.captureScreen('sign-in-session-expired');
+  await requestCode(tour, t, phone);
+  await tour.fillField(t('auth.code.label'), await getSmsCode(server, phone));
+  await tour.waitForText(t('errors.account_suspended'));
+  await tour.captureScreen('code-suspended');
 });

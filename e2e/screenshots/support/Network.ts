@@ -1,5 +1,6 @@
 import type { Page, Request, Route } from '@playwright/test';
 
+import type { Problem } from '../../../mobile/src/api/schema';
 import { padNamesAndTitles } from './longestText';
 
 /** `held` leaves API requests unanswered. `failing` aborts them while the device stays online. */
@@ -45,6 +46,13 @@ export class Network {
     this.mode = mode;
     await this.page.context().setOffline(mode === 'offline');
     await Promise.all(this.heldRoutes.splice(0).map((route) => this.handleRoute(route)));
+  }
+
+  /** Answers the requests that match `urlPattern` with `problem`, in every mode. */
+  async respondWithProblem(urlPattern: string, problem: Problem): Promise<void> {
+    await this.page.route(urlPattern, (route) =>
+      route.fulfill({ status: problem.status, json: problem }),
+    );
   }
 
   private async handleRoute(route: Route): Promise<void> {

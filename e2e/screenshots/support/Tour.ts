@@ -11,6 +11,7 @@ import type { Variant } from './variants';
 type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
 
 const POLL_INTERVAL_MS = 25;
+const MAX_LIST_HEIGHT_PX = 100_000;
 
 function matchPrefix(text: string): RegExp {
   return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
@@ -78,6 +79,14 @@ export class Tour {
 
   async scrollToText(text: string): Promise<void> {
     await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
+  /** Uses the mouse wheel, because a virtualized list has not rendered its last item. */
+  async scrollToListEnd(): Promise<void> {
+    const { width, height } = this.variant.viewport;
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, MAX_LIST_HEIGHT_PX);
+    await this.waitUntilIdle();
   }
 
   /** Writes `output/<variant>/<name>.png`. An axe finding fails the test without ending it. */

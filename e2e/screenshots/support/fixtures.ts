@@ -10,9 +10,13 @@ import { createTranslator, type Translator } from './translations';
 import { VARIANTS, type Variant } from './variants';
 
 interface TestFixtures {
+  /** Matches the log entries that a test causes on purpose. */
+  expectedLogPattern: RegExp | undefined;
   logins: TestLogins;
   /** The app's translations in the variant's language. */
   t: Translator;
+  /** Opens `/console/<path>` as the moderator. */
+  openConsolePage: (path: string) => Promise<Page>;
   /** Creates a blank page for `user`. The test fails if it throws or logs a warning or an error. */
   startTour: (user?: TestUser, options?: BrowserContextOptions) => Promise<Tour>;
 }
@@ -35,13 +39,18 @@ async function setSafeAreaInsets(page: Page, insets: Variant['safeAreaInsets']):
 export const test = baseTest.extend<TestFixtures & VariantOptions>({
   variant: [VARIANTS[0], { option: true }],
 
+  expectedLogPattern: [undefined, { option: true }],
+
   server: [({}, use) => use(readTestLogins().seeker.server), { scope: 'worker' }],
 
   logins: ({}, use) => use(readTestLogins()),
 
   t: ({ variant }, use) => use(createTranslator(variant.locale)),
 
-  startTour: async ({ browser, server, variant, t }, use) => {
+  openConsolePage: ({ server, logins, openPage }, use) =>
+    use((path) => openPage({ ...logins.moderator, baseURL: `${server.apiUrl}/console/${path}` })),
+
+  startTour: async ({ browser, server, variant, expectedLogPattern, t }, use) => {
     const { locale, colorScheme, viewport } = variant;
     const pages: Page[] = [];
     const logEntries: string[] = [];
@@ -74,6 +83,7 @@ export const test = baseTest.extend<TestFixtures & VariantOptions>({
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await page.context().close();
     }
-    expect(logEntries, 'warnings and errors that the app threw or logged').toEqual([]);
+    const unexpectedEntries = logEntries.filter((entry) => !expectedLogPattern?.test(entry));
+    expect(unexpectedEntries, 'warnings and errors that the app threw or logged').toEqual([]);
   },
 });

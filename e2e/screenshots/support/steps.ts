@@ -31,6 +31,25 @@ export async function signInWithNewNumber(
   return phone;
 }
 
+export async function chooseFiles(tour: Tour, t: Translator, filePaths: string[]): Promise<void> {
+  const fileChooser = tour.page.waitForEvent('filechooser');
+  await tour.tapButton(t('media.chooseFromLibrary'));
+  await (await fileChooser).setFiles(filePaths);
+}
+
+/** Opens the job form. Publishing takes only a title, the pay and a description. */
+export async function fillRequiredJobFields(
+  tour: Tour,
+  t: Translator,
+  title: string,
+): Promise<void> {
+  await tour.openTab(t('tabs.post'));
+  await tour.fillField(t('jobForm.title'), title);
+  await tour.fillField(t('jobForm.payMin'), '60000');
+  await tour.fillField(t('jobForm.payMax'), '80000');
+  await tour.fillField(t('jobForm.description'), 'Turne tetëorëshe, me një ditë pushim në javë.');
+}
+
 /** Publishes a job that a tour may change. Its trade and city keep it low in the seeded feed. */
 export async function publishTourJob(
   server: ServerProcess,
