@@ -23,8 +23,3 @@ export function describeRateLimit(
 ): string | undefined {
   return rateLimitEndMs === undefined ? undefined : t(`outbox.rateLimit.${kind}`);
 }
-
-/** The label, then the rate limit on a line of its own. */
-export function formatWaitingStatus(item: WaitingItem, t: TFunction): string {
-  return [formatWaitingLabel(item, t), describeRateLimit(item, t)].filter(Boolean).join('\n');
-}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { Application } from '../../api/schema';
 import { isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { JobWithCompany } from '../job/JobSummary';
-import { Banner, Card, Chevron, Text } from '../ui';
+import { Banner, Card, Chevron, RowSkeleton, Skeleton, Text } from '../ui';
 import { TONE_BY_STATUS } from './ApplicationStatusBadge';
-import { StageBar } from './StageBar';
+import { StageBar, StageBarSkeleton } from './StageBar';
 
 interface ApplicationOverviewProps {
   application: Application;
@@ -20,6 +20,7 @@ export function ApplicationOverview({
 }: ApplicationOverviewProps): React.JSX.Element {
   const { t } = useTranslation();
   const { job, status } = application;
+  const isJobHidden = job.state === 'hidden';
 
   return (
     <>
@@ -30,8 +31,8 @@ export function ApplicationOverview({
         <Banner
           tone="neutral"
           icon="lock-closed"
-          title={t('application.jobClosedTitle')}
-          message={t('application.jobClosedMessage')}
+          title={t(isJobHidden ? 'errors.job_unavailable' : 'application.jobClosedTitle')}
+          message={t(isJobHidden ? 'safety.neverPay' : 'application.jobClosedMessage')}
         />
       )}
       <Card>
@@ -42,6 +43,19 @@ export function ApplicationOverview({
           <Text color="textMuted">{t(`application.statusMessage.${status}`)}</Text>
         </View>
         <StageBar application={application} />
+      </Card>
+    </>
+  );
+}
+
+export function ApplicationOverviewSkeleton(): React.JSX.Element {
+  return (
+    <>
+      <RowSkeleton />
+      <Card>
+        <Skeleton width="40%" height={22} />
+        <Skeleton width="80%" />
+        <StageBarSkeleton />
       </Card>
     </>
   );

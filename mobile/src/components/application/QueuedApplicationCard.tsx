@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWaitingStatus } from '../../lib/outboxFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
+import { WaitingStatus } from '../outbox/WaitingStatus';
 import { Badge, Button, Card, IconText, Text } from '../ui';
 
 interface QueuedApplicationCardProps {
@@ -26,12 +26,7 @@ export function QueuedApplicationCard({
     return (
       <Card>
         <JobSummary job={job} companyName={job.company.name} />
-        <IconText
-          icon="time-outline"
-          variant="label"
-          color="warning"
-          text={formatWaitingStatus(item, t)}
-        />
+        <WaitingStatus item={item} />
       </Card>
     );
   }

@@ -69,7 +69,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.tones.warning.background,
   },
-  skeleton: { gap: SPACING.md, paddingTop: SPACING.md },
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.md, paddingTop: SPACING.md },
   ownSkeleton: { alignItems: 'flex-end' },
   olderMessages: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.lg },
 }));

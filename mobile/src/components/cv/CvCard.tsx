@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { CvSnapshot } from '../../api/schema';
 import { formatLanguage } from '../../lib/cvFormat';
-import { Badge, BadgeGroup, Card, Divider } from '../ui';
+import { HEIGHT, RADIUS } from '../../theme';
+import { Badge, BadgeGroup, Card, Divider, ICON_TILE_SIZE, Skeleton, SummarySkeleton } from '../ui';
 import { CvIdentity } from './CvIdentity';
 import { ExperienceRow } from './ExperienceRow';
 
@@ -28,6 +29,21 @@ export function CvCard({ cv }: { cv: CvSnapshot }): React.JSX.Element {
           ))}
         </BadgeGroup>
       )}
+    </Card>
+  );
+}
+
+export function CvCardSkeleton(): React.JSX.Element {
+  return (
+    <Card>
+      <SummarySkeleton imageRadius={RADIUS.round} />
+      <Divider />
+      <SummarySkeleton imageSize={ICON_TILE_SIZE} />
+      <SummarySkeleton imageSize={ICON_TILE_SIZE} />
+      <BadgeGroup>
+        <Skeleton width={104} height={HEIGHT.badge} />
+        <Skeleton width={88} height={HEIGHT.badge} />
+      </BadgeGroup>
     </Card>
   );
 }

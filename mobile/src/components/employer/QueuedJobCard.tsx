@@ -5,10 +5,10 @@ import { useSheet } from '../../hooks/useSheet';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
 import { getCoverKey } from '../../lib/media';
-import { formatWaitingStatus } from '../../lib/outboxFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
+import { WaitingStatus } from '../outbox/WaitingStatus';
 import { Banner, Button, Card, ConfirmationSheet, IconText } from '../ui';
 
 interface QueuedJobCardProps {
@@ -46,12 +46,16 @@ export function QueuedJobCard({
     return (
       <Card onPress={onEdit}>
         {summary}
-        <IconText
-          icon={isUploading ? 'cloud-upload-outline' : 'time-outline'}
-          variant="label"
-          color={isUploading ? 'accent' : 'warning'}
-          text={isUploading ? t('media.uploading.title') : formatWaitingStatus(item, t)}
-        />
+        {isUploading ? (
+          <IconText
+            icon="cloud-upload-outline"
+            variant="label"
+            color="accent"
+            text={t('media.uploading.title')}
+          />
+        ) : (
+          <WaitingStatus item={item} />
+        )}
       </Card>
     );
   }

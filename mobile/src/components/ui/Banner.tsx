@@ -48,7 +48,9 @@ export function Banner({
             {message}
           </Text>
         </View>
-        {action && <TextLink {...action} size="small" color={tone} style={styles.action} />}
+        {action && (
+          <TextLink {...action} size="small" color={tone} isUnderlined style={styles.action} />
+        )}
       </View>
       {onDismiss && (
         <IconButton

@@ -65,7 +65,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JS
     if (query.isError) {
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     }
-    return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+    return <SkeletonGroup style={styles.skeleton}>{skeleton}</SkeletonGroup>;
   }
 
   return <ScreenScrollView>{renderState()}</ScreenScrollView>;
@@ -73,4 +73,5 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JS
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.screen, marginBottom: SPACING.sm },
+  skeleton: { flexGrow: 1 },
 });

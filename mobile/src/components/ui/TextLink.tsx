@@ -12,6 +12,8 @@ interface TextLinkProps extends Action {
   size?: 'regular' | 'small';
   icon?: IconName;
   color?: ForegroundName;
+  /** For a link that has the color of the text around it. */
+  isUnderlined?: boolean;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers, where several links share one label. */
   accessibilityLabel?: string;
@@ -25,6 +27,7 @@ export function TextLink({
   size = 'regular',
   icon,
   color = 'accent',
+  isUnderlined = false,
   isDisabled = false,
   accessibilityLabel = label,
   style,
@@ -37,7 +40,11 @@ export function TextLink({
       style={[styles.link, isDisabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant={size === 'small' ? 'label' : 'bodyStrong'} color={color} style={styles.label}>
+      <Text
+        variant={size === 'small' ? 'label' : 'bodyStrong'}
+        color={color}
+        style={[styles.label, isUnderlined && styles.underlined]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });

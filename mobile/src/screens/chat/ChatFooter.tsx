@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConversationState } from '../../api/schema';
 import { MessageInput } from '../../components/chat/MessageInput';
+import { WaitingStatus } from '../../components/outbox/WaitingStatus';
 import { Banner, ErrorBanner, ScreenFooter } from '../../components/ui';
 import { useFormSnapshot, type FormSnapshot } from '../../data/formSnapshot';
 import { useQueuedMessages } from '../../data/messages';
 import { useDismissItem, useEnqueueItem } from '../../data/outbox';
 import { getChatKey, type ChatAddress, type ChatHeading } from '../../lib/chat';
-import { describeRateLimit, formatWaitingLabel } from '../../lib/outboxFormat';
 import type { BlockTarget } from '../../lib/safetyTargets';
 import type { OutboxItem } from '../../outbox/types';
 import { showErrorToast } from '../../stores/toastStore';
@@ -81,6 +81,9 @@ function Composer({
   refusedItem,
 }: ComposerProps): React.JSX.Element {
   const enqueueMutation = useEnqueueItem('message');
+  const rateLimitedItem = useQueuedMessages(getChatKey(address)).find(
+    (item) => item.rateLimitEndMs,
+  );
   const [text, setText] = useState(draftSnapshot.restoredValues?.text ?? '');
   // Taps that arrive before the input is cleared share this id, and so queue one message.
   const [messageId, setMessageId] = useState(() => randomUUID());
@@ -116,25 +119,9 @@ function Composer({
           onEdit={(body) => changeText(`${body}\n${text}`.trim())}
         />
       )}
-      <RateLimitBanner chatKey={getChatKey(address)} />
+      {rateLimitedItem && <WaitingStatus item={rateLimitedItem} />}
       <MessageInput text={text} onChangeText={changeText} onSend={sendMessage} />
     </ScreenFooter>
-  );
-}
-
-function RateLimitBanner({ chatKey }: { chatKey: string }): React.JSX.Element | undefined {
-  const { t } = useTranslation();
-  const item = useQueuedMessages(chatKey).find(({ rateLimitEndMs }) => rateLimitEndMs);
-
-  return (
-    item && (
-      <Banner
-        tone="warning"
-        icon="hourglass-outline"
-        title={formatWaitingLabel(item, t)}
-        message={describeRateLimit(item, t)}
-      />
-    )
   );
 }
 

@@ -48,7 +48,7 @@ export function ChatMessages({
   if (!history) {
     return (
       <ScreenScrollView>
-        <SkeletonGroup>
+        <SkeletonGroup style={styles.skeleton}>
           <ChatSkeleton />
         </SkeletonGroup>
       </ScreenScrollView>
@@ -120,4 +120,5 @@ function NoMessages({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.screen, marginTop: SPACING.sm },
+  skeleton: { flexGrow: 1 },
 });

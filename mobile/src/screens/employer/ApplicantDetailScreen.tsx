@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Application } from '../../api/schema';
 import { ApplicantSummary } from '../../components/applicant/ApplicantSummary';
-import { ApplicantCardSkeleton } from '../../components/applicant/ApplicantCard';
 import { StageFooter } from '../../components/applicant/StageFooter';
 import { ApplicationStatusBadge } from '../../components/application/ApplicationStatusBadge';
 import { MessageApplicantButton } from '../../components/chat/MessageButtons';
-import { CvCard } from '../../components/cv/CvCard';
+import { CvCard, CvCardSkeleton } from '../../components/cv/CvCard';
 import { ApplicantInterviewCard } from '../../components/interview/ApplicantInterview';
 import { JobSummary } from '../../components/job/JobSummary';
 import {
@@ -49,7 +48,7 @@ export function ApplicantDetailScreen({
         skeleton={
           <>
             <RowSkeleton />
-            <ApplicantCardSkeleton />
+            <CvCardSkeleton />
           </>
         }
       >

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/ApiError';
 import type { Application } from '../../api/schema';
-import { ApplicationCardSkeleton } from '../../components/application/ApplicationCard';
-import { ApplicationOverview } from '../../components/application/ApplicationOverview';
+import {
+  ApplicationOverview,
+  ApplicationOverviewSkeleton,
+} from '../../components/application/ApplicationOverview';
 import { ApplicationTimeline } from '../../components/application/ApplicationTimeline';
 import { MessageEmployerButton } from '../../components/chat/MessageButtons';
-import { CvCard } from '../../components/cv/CvCard';
+import { CvCard, CvCardSkeleton } from '../../components/cv/CvCard';
 import { InterviewCard } from '../../components/interview/InterviewCard';
 import {
   Card,
@@ -17,7 +19,6 @@ import {
   Screen,
   ScreenScrollView,
   Section,
-  Skeleton,
   StackHeader,
   Text,
 } from '../../components/ui';
@@ -28,7 +29,6 @@ import { useSheet } from '../../hooks/useSheet';
 import { isApplicationPending } from '../../lib/applicationProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showErrorToast, showToast } from '../../stores/toastStore';
-import { RADIUS } from '../../theme';
 import { InterviewAnswer } from '../interview/InterviewAnswer';
 
 export function ApplicationDetailScreen({
@@ -49,9 +49,8 @@ export function ApplicationDetailScreen({
         query={applicationQuery}
         skeleton={
           <>
-            <ApplicationCardSkeleton />
-            <Skeleton height={96} radius={RADIUS.card} />
-            <Skeleton height={180} radius={RADIUS.card} />
+            <ApplicationOverviewSkeleton />
+            <CvCardSkeleton />
           </>
         }
       >
