@@ -11,7 +11,7 @@ import { test } from './support/fixtures';
 import { chooseFiles, fillRequiredJobFields } from './support/steps';
 
 /** Its trade and city keep its jobs low in the seeded feed. */
-const COMPANY = { trade_id: TRADE_IDS.driver, city_id: CITY_IDS.shkoder };
+const COMPANY = { trade_id: TRADE_IDS.driver, city_id: CITY_IDS.kukes };
 const JOB_TITLE = 'Shofer për porositë';
 
 test('a denied camera and a failed upload', async ({ server, startTour, t }) => {

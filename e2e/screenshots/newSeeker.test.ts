@@ -1,4 +1,4 @@
-import { createUser, readData, setNotificationPermission } from '../harness';
+import { CITY_IDS, createUser, readData, setNotificationPermission } from '../harness';
 import { test } from './support/fixtures';
 import { publishTourJob, signInWithNewNumber } from './support/steps';
 import type { Variant } from './support/variants';
@@ -11,7 +11,12 @@ const JOB_TITLE_BY_VARIANT: Record<Variant['name'], string> = {
 };
 
 test('a seeker goes from a new number to a hire', async ({ server, startTour, t, variant }) => {
-  const { employer, job } = await publishTourJob(server, JOB_TITLE_BY_VARIANT[variant.name]);
+  // The seeker’s own city ranks this job above those of the other tours.
+  const { employer, job } = await publishTourJob(
+    server,
+    JOB_TITLE_BY_VARIANT[variant.name],
+    CITY_IDS.shkoder,
+  );
   const tour = await startTour();
   await tour.openUrl('/');
   await setNotificationPermission(tour.page, 'requestable');

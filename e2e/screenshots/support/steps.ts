@@ -54,11 +54,12 @@ export async function fillRequiredJobFields(
 export async function publishTourJob(
   server: ServerProcess,
   title: string,
+  cityId: number = CITY_IDS.kukes,
 ): Promise<{ employer: TestEmployer; job: Job }> {
   const employer = await createEmployer(server, {
     name: 'Posta Rozafa',
     trade_id: TRADE_IDS.driver,
-    city_id: CITY_IDS.shkoder,
+    city_id: cityId,
     about: 'Shpërndajmë pako në gjithë veriun e vendit.',
   });
   return { employer, job: await publishJob(employer, { title }) };
