@@ -10,6 +10,7 @@ import { formatInteger } from '../../lib/numberFormat';
 import { joinDetails } from '../../lib/text';
 import { getTradeName } from '../../lib/trades';
 import { RADIUS, SPACING } from '../../theme';
+import { JobRowSkeleton } from '../job/JobRow';
 import { Skeleton, StatisticRow, StatisticTile, Text } from '../ui';
 
 interface CompanyOverviewProps {
@@ -86,6 +87,8 @@ export function CompanySkeleton(): React.JSX.Element {
       <Skeleton height={72} radius={RADIUS.card} />
       <Skeleton />
       <Skeleton width="60%" />
+      <JobRowSkeleton />
+      <JobRowSkeleton />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { HEIGHT, RADIUS, SPACING } from '../../theme';
-import { Skeleton } from '../ui';
+import { BadgeGroup, Card, ICON_TILE_SIZE, Skeleton, SummarySkeleton } from '../ui';
 
 export function ProfileSkeleton(): React.JSX.Element {
   return (
@@ -14,9 +14,24 @@ export function ProfileSkeleton(): React.JSX.Element {
         </View>
       </View>
       <Skeleton height={HEIGHT.touchTarget} radius={RADIUS.input} />
-      <Skeleton height={156} radius={RADIUS.card} />
-      <Skeleton height={88} radius={RADIUS.card} />
-      <Skeleton height={116} radius={RADIUS.card} />
+      <Card>
+        <Skeleton width="30%" height={18} />
+        <SummarySkeleton imageSize={ICON_TILE_SIZE} />
+        <SummarySkeleton imageSize={ICON_TILE_SIZE} />
+      </Card>
+      <Card>
+        <Skeleton width="30%" height={18} />
+        <BadgeGroup>
+          <Skeleton width={88} height={HEIGHT.badge} />
+          <Skeleton width={56} height={HEIGHT.badge} />
+          <Skeleton width={72} height={HEIGHT.badge} />
+        </BadgeGroup>
+      </Card>
+      <Card>
+        <Skeleton width="30%" height={18} />
+        <Skeleton />
+        <Skeleton />
+      </Card>
     </>
   );
 }
