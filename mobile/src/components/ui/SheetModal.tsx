@@ -5,7 +5,15 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +22,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useColors';
 import { RADIUS, SPACING } from '../../theme';
 import { AccessibilityLayer, useSheetStackEntry } from './AccessibilityLayer';
+import { createSheetContainer } from './sheetContainer';
 
 const MAX_HEIGHT_RATIO = 0.92;
 const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
@@ -48,6 +57,7 @@ export function SheetModal({
   const sheetId = useSheetStackEntry(isOpen);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const [container] = useState(createSheetContainer);
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling dismiss() on a modal that is not presented blocks its next present().
   const isPresentedRef = useRef(false);
@@ -59,17 +69,19 @@ export function SheetModal({
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) {
+      container.setIsMounted(true);
       modalRef.current?.present();
     } else {
       modalRef.current?.dismiss();
     }
-  }, [isOpen]);
+  }, [isOpen, container]);
 
   useBackButtonDismissal({ isOpen, onClose });
   useScreenBlurDismissal({ isOpen, onClose });
   useAnnouncement(isOpen ? label : undefined);
 
   function handleDismiss(): void {
+    container.setIsMounted(false);
     if (isPresentedRef.current) {
       isPresentedRef.current = false;
       onClose();
@@ -87,6 +99,7 @@ export function SheetModal({
       maxDynamicContentSize={(windowHeight - insets.top) * MAX_HEIGHT_RATIO}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={container.Component}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
