@@ -10,8 +10,8 @@ async function createCacheFixture() {
   const executeSql = jest.spyOn(dependencies, 'executeSql');
   const { queryClient, database } = await signInUser(await launchSessionStore(dependencies));
 
-  // Statements run in order, so a read completes after the writes that precede it.
-  const waitForWrites = () => database.select().from(cachedQueries);
+  // The in-memory database does no I/O, so every queued write completes before the next timer.
+  const waitForWrites = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
   async function restartApp() {
     await waitForWrites();

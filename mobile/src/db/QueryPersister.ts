@@ -2,6 +2,7 @@ import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { CoalescingQueue } from '../lib/CoalescingQueue';
 import { deleteUserRows, type Database } from './database';
 import { cachedQueries } from './tables';
 
@@ -14,6 +15,7 @@ type DehydratedQuery = DehydratedState['queries'][number];
 export class QueryPersister implements Persister {
   /** The `dataUpdateCount` of each stored query, by query hash. */
   private storedUpdateCounts = new Map<string, number>();
+  private readonly writeQueue = new CoalescingQueue();
 
   constructor(
     private readonly database: Database,
@@ -37,7 +39,16 @@ export class QueryPersister implements Persister {
     };
   }
 
-  async persistClient({ clientState, buster }: PersistedClient): Promise<void> {
+  persistClient(client: PersistedClient): Promise<void> {
+    return this.writeQueue.enqueueWrite(this.userId, () => this.writeChangedQueries(client));
+  }
+
+  /** Ensures that nothing is stored after the user's rows are erased. */
+  cancelWaitingWrites(): void {
+    this.writeQueue.cancelWaitingWrites();
+  }
+
+  private async writeChangedQueries({ clientState, buster }: PersistedClient): Promise<void> {
     const queries = selectRecentQueries(clientState.queries);
     const previousCounts = this.storedUpdateCounts;
     const currentCounts = getUpdateCounts(queries);

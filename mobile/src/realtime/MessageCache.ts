@@ -4,6 +4,7 @@ import { readData, type ApiClient } from '../api/client';
 import type { Conversation, Message } from '../api/schema';
 import type { MessageStorage } from '../db/MessageStorage';
 import { getChatAddress, getChatKey } from '../lib/chat';
+import { CoalescingQueue } from '../lib/CoalescingQueue';
 import { mergeMessages, restartHistory, type MessageHistory } from '../lib/messageHistory';
 import { Mutex } from '../lib/Mutex';
 
@@ -16,6 +17,7 @@ export class MessageCache {
   readonly store = createStore<Record<string, MessageHistory | undefined>>(() => ({}));
 
   private readonly requestMutexesByChatKey = new Map<string, Mutex>();
+  private readonly writeQueue = new CoalescingQueue();
   private isStopped = false;
 
   constructor(
@@ -26,6 +28,7 @@ export class MessageCache {
   /** Stops writing, so that nothing is stored after the user's rows are erased. */
   stop(): void {
     this.isStopped = true;
+    this.writeQueue.cancelWaitingWrites();
   }
 
   /** Reads a chat from the local database, unless it is loaded already. */
@@ -95,7 +98,9 @@ export class MessageCache {
     const history = update(this.store.getState()[chatKey] ?? loadedHistory);
     if (!this.isStopped) {
       this.store.setState({ [chatKey]: history });
-      await this.storage.writeHistory(chatKey, history).catch(logWriteFailure);
+      await this.writeQueue.enqueueWrite(chatKey, () =>
+        this.storage.writeHistory(chatKey, history).catch(logWriteFailure),
+      );
     }
   }
 

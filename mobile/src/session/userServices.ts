@@ -69,10 +69,8 @@ export async function startUserServices({
   });
 
   const queryClient = createQueryClient();
-  const stopCachePersistence = await startCachePersistence(
-    queryClient,
-    new QueryPersister(database, user.id),
-  );
+  const queryPersister = new QueryPersister(database, user.id);
+  const stopCachePersistence = await startCachePersistence(queryClient, queryPersister);
 
   const messageCache = new MessageCache(api, new MessageStorage(database, user.id));
   const pushReceiver = new PushReceiver(dependencies, api, user.id);
@@ -98,6 +96,7 @@ export async function startUserServices({
     pushTask.stop();
     messageCache.stop();
     stopCachePersistence();
+    queryPersister.cancelWaitingWrites();
     abortController.abort();
     mediaUploader.stop();
     queryClient.clear();
