@@ -3,8 +3,9 @@ import type { PersistedClient, Persister } from '@tanstack/react-query-persist-c
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { CoalescingQueue } from '../lib/CoalescingQueue';
-import { deleteUserRows, type Database } from './database';
+import type { Database } from './database';
 import { cachedQueries } from './tables';
+import { deleteUserRows } from './userRows';
 
 export const MAX_STORED_PAGES = 3;
 export const MAX_STORED_QUERIES_PER_RESOURCE = 50;

@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlExecutor, SqlValue } from '../dependencies';
@@ -47,14 +45,4 @@ export async function openDatabase(executeSql: SqlExecutor): Promise<Database> {
     (statements: Statement[]) =>
       mutex.runExclusive(() => runInTransaction(executeSql, () => runStatements(statements))),
   );
-}
-
-export async function deleteUserRows(
-  database: Database,
-  tables: (SQLiteTable & { userId: SQLiteColumn })[],
-  userId: string,
-): Promise<void> {
-  for (const table of tables) {
-    await database.delete(table).where(eq(table.userId, userId));
-  }
 }

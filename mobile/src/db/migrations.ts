@@ -55,4 +55,13 @@ export const MIGRATIONS: Migration[] = [
       )`,
     ],
   },
+  {
+    version: 5,
+    statements: [
+      `CREATE TABLE input_owners (
+        user_id TEXT PRIMARY KEY,
+        phone TEXT NOT NULL
+      )`,
+    ],
+  },
 ];

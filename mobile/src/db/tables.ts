@@ -32,8 +32,14 @@ export const messageHistories = sqliteTable('message_histories', {
   history: text('history', { mode: 'json' }).notNull(),
 });
 
+/** The users whose session expired while they had unsent input. */
+export const inputOwners = sqliteTable('input_owners', {
+  userId: text('user_id').notNull(),
+  phone: text('phone').notNull(),
+});
+
 /** Copies of server data. They are erased when a session ends for any reason. */
 export const CACHE_TABLES = [cachedQueries, messageHistories];
 
 /** Input that exists only on this device. It outlives an expired session, but not a sign-out. */
-export const UNSENT_INPUT_TABLES = [outboxItems, formSnapshots];
+export const UNSENT_INPUT_TABLES = [outboxItems, formSnapshots, inputOwners];

@@ -18,7 +18,18 @@ async function createFileFixture() {
   const services = await signInUser(store, user);
   await services.mediaDirectory.importFile('file:///bar.jpg', LOCAL_KEY);
   const restartApp = async () => getUserServices(await launchSessionStore(dependencies));
-  return { apiServer, store, services, restartApp };
+
+  async function expireSession() {
+    apiServer.respondWithProblem('GET /me', 401, 'unauthenticated');
+    await Promise.allSettled([services.api.GET('/me')]);
+  }
+
+  function saveFormWithFile() {
+    const storage = new FormSnapshotStorage(services.database, user.id, 'job:new');
+    return storage.writeValues({ mediaKeys: [LOCAL_KEY] });
+  }
+
+  return { apiServer, store, services, restartApp, expireSession, saveFormWithFile };
 }
 
 it('sends a job posted offline with its photo after a restart', async () => {
@@ -36,9 +47,8 @@ it('sends a job posted offline with its photo after a restart', async () => {
 });
 
 it('keeps the file of an unfinished form at launch', async () => {
-  const { services, restartApp } = await createFileFixture();
-  const storage = new FormSnapshotStorage(services.database, user.id, 'job:new');
-  await storage.writeValues({ mediaKeys: [LOCAL_KEY] });
+  const { restartApp, saveFormWithFile } = await createFileFixture();
+  await saveFormWithFile();
 
   const { mediaDirectory } = await restartApp();
 
@@ -57,6 +67,25 @@ it('deletes every file on sign-out', async () => {
   const { store, services } = await createFileFixture();
 
   await store.getState().signOut();
+
+  expect(services.mediaDirectory.listFileNames()).toEqual([]);
+});
+
+it('deletes a file that nothing refers to when the session expires', async () => {
+  const { store, services, expireSession } = await createFileFixture();
+
+  await expireSession();
+  await signInUser(store, buildUser({ phone: '+355682000000' }));
+
+  expect(services.mediaDirectory.listFileNames()).toEqual([]);
+});
+
+it('deletes the file of a form when the same number signs in as a new account', async () => {
+  const { store, services, expireSession, saveFormWithFile } = await createFileFixture();
+  await saveFormWithFile();
+  await expireSession();
+
+  await signInUser(store, buildUser({ phone: user.phone }));
 
   expect(services.mediaDirectory.listFileNames()).toEqual([]);
 });

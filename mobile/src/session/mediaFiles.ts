@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { Image } from 'expo-image';
 
 import type { Database } from '../db/database';
-import { formSnapshots, outboxItems } from '../db/tables';
+import { listUnsentRows } from '../db/userRows';
 import type { MediaDirectory, ShareSheet } from '../dependencies';
 
 /**
@@ -14,10 +13,7 @@ export async function deleteUnusedFiles(
   database: Database,
   userId: string,
 ): Promise<void> {
-  const unsentInput = JSON.stringify([
-    await database.select().from(outboxItems).where(eq(outboxItems.userId, userId)),
-    await database.select().from(formSnapshots).where(eq(formSnapshots.userId, userId)),
-  ]);
+  const unsentInput = JSON.stringify(await listUnsentRows(database, userId));
   const unusedNames = directory.listFileNames().filter((name) => !unsentInput.includes(name));
   await Promise.all(unusedNames.map(directory.deleteFile)).catch(logFailure);
 }

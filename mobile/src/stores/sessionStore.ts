@@ -5,7 +5,13 @@ import type { Role, Session, User } from '../api/schema';
 import { openDatabase } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { Mutex } from '../lib/Mutex';
-import { eraseCachedRows, eraseCaches, eraseUnsentInput } from '../session/erasure';
+import {
+  eraseCachedRows,
+  eraseCaches,
+  eraseInputOfDeletedAccount,
+  eraseUnsentInput,
+  retainUnsentInput,
+} from '../session/erasure';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -56,6 +62,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
 
   async function signIn({ token, user }: Session): Promise<void> {
     const session = { token, user, activeRole: selectRole(user, null) };
+    await eraseInputOfDeletedAccount(dependencies, database, user);
     await writeStoredSession(secureStorage, session);
     await startSession(session);
   }
@@ -101,6 +108,7 @@ export async function loadSessionStore(dependencies: Dependencies): Promise<Sess
     store.setState({ session: null, services: null, hasExpired: true });
     await deleteStoredSession(secureStorage);
     await eraseCaches(dependencies, database);
+    await retainUnsentInput(dependencies, database, session.user);
   }
 
   async function updateUser(user: User): Promise<void> {
