@@ -46,7 +46,14 @@ describe('buildCvDocument', () => {
 
     const { html } = buildCvDocument(content, 'en', i18n.t);
 
-    expect(html).toContain(`src="${photoDataUri}"`);
+    expect(html).toContain(`<img alt="" src="${photoDataUri}">`);
+  });
+
+  it.each([
+    ['Elira Hoxha', '<h1>'],
+    ['Maria-Aleksandra Gjergjindreaj', '<h1 class="small">'],
+  ])('sets the name "%s" in %s', (fullName, expected) => {
+    expect(buildDocument({ full_name: fullName }).html).toContain(expected + fullName);
   });
 
   it.each([

@@ -7,11 +7,13 @@ import { CV_DOCUMENT_STYLE, PAGE_MARGIN_PT } from './cvDocumentStyle';
 import { formatExperiencePeriod, formatLanguage } from './cvFormat';
 import { formatMonth } from './dateFormat';
 import { formatPhoneNumber } from './phone';
-import { joinDetails } from './text';
+import { capitalizeText, countCodePoints, joinDetails } from './text';
 import { getTradeName } from './trades';
 
 /** Keeps a file name under 255 bytes, at up to 4 bytes a code point. */
 const MAX_FILE_STEM_LENGTH = 60;
+/** A longer name would wrap beside the photo at the full heading size. */
+const MAX_LARGE_NAME_LENGTH = 24;
 
 interface CvDocumentContent {
   profile: SeekerProfile;
@@ -64,13 +66,14 @@ function renderHeader(
   t: TFunction,
 ): string {
   const headline = joinDetails(profile.desired_trades.map((id) => getTradeName(id, locale)));
+  const isNameLong = countCodePoints(profile.full_name) > MAX_LARGE_NAME_LENGTH;
   return `<header>
       <div>
         <p class="overline">${t('cv.document.title')}</p>
-        <h1>${escapeHtml(profile.full_name)}</h1>
+        <h1${isNameLong ? ' class="small"' : ''}>${escapeHtml(profile.full_name)}</h1>
         <p class="headline">${escapeHtml(headline)}</p>
       </div>
-      ${photoDataUri ? `<img accessibilityLabel="" src="${escapeHtml(photoDataUri)}">` : ''}
+      ${photoDataUri ? `<img alt="" src="${escapeHtml(photoDataUri)}">` : ''}
     </header>`;
 }
 
@@ -99,7 +102,7 @@ function renderExperienceSection(experiences: Experience[], t: TFunction): strin
         <h3>${escapeHtml(experience.title)}</h3>
         <p class="detail">${escapeHtml(experience.employer)}</p>
       </div>
-      <p class="detail">${formatExperiencePeriod(experience, t, formatMonth)}</p>
+      <p class="detail">${capitalizeText(formatExperiencePeriod(experience, t, formatMonth))}</p>
     </li>`,
   );
   return `<section>

@@ -17,8 +17,9 @@ body {
 header { display: flex; align-items: center; gap: 20pt; padding-bottom: 16pt; }
 header div { flex: 1; }
 header img { width: 84pt; height: 84pt; border-radius: 50%; object-fit: cover; }
-h1 { font-size: 28pt; line-height: 1.2; letter-spacing: -0.5pt; }
-.headline { margin-top: 2pt; color: ${colors.textMuted}; font-size: 12.5pt; }
+h1 { margin-top: 2pt; font-size: 28pt; line-height: 1.2; letter-spacing: -0.5pt; }
+h1.small { font-size: 19pt; }
+.headline { margin-top: 4pt; color: ${colors.textMuted}; font-size: 11.5pt; }
 
 dl { display: flex; gap: 40pt; padding-top: 14pt; border-top: 2pt solid ${colors.accent}; }
 dt { color: ${colors.textMuted}; font-size: 9pt; }
@@ -36,7 +37,9 @@ section { margin-top: 26pt; }
 ul { list-style: none; }
 li, .unbroken { break-inside: avoid; }
 
-.entries li { display: flex; align-items: baseline; gap: 16pt; padding-top: 11pt; }
+.entries li { display: flex; align-items: baseline; gap: 16pt; padding: 8pt 0; }
+.entries li:not(:last-child) { border-bottom: 0.75pt dotted ${colors.border}; }
+.entries li:last-child { padding-bottom: 0; }
 .entries li > :first-child { flex: 1; }
 h3 { font-size: 11.5pt; font-weight: 600; }
 .detail { color: ${colors.textMuted}; }
