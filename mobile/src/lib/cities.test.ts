@@ -7,9 +7,27 @@ it.each([
   ['Tirana', 'Tiranë'],
   ['Vlora', 'Vlorë'],
   ['Shkodra', 'Shkodër'],
+  ['Kamza', 'Kamëz'],
+  ['Tiranw', 'Tiranë'],
+  ['Korcha', 'Korçë'],
+  ['dures', 'Durrës'],
+  ['Vlore.', 'Vlorë'],
   ['curri', 'Bajram Curri'],
+  ['bajramcurri', 'Bajram Curri'],
+  ['fushe arrez', 'Fushë-Arrëz'],
+  ['Vau-Dejës', 'Vau i Dejës'],
 ])('finds "%s" as %s', (query, expected) => {
   expect(searchCities(query)[0]?.name_sq).toBe(expected);
+});
+
+it('finds every city by its own name', () => {
+  const actual = CITIES.filter((city) => !searchCities(city.name_sq).includes(city));
+
+  expect(actual).toEqual([]);
+});
+
+it.each(['Milano', '1001'])('finds nothing for "%s"', (query) => {
+  expect(searchCities(query)).toEqual([]);
 });
 
 it('lists a name that starts with the query before one that contains it', () => {

@@ -38,12 +38,14 @@ export function formatPayInput(amount: number | undefined, t: TFunction): string
 }
 
 // These patterns match the output of normalizeText, which is lower case and has no diacritics.
-const FOREIGN_CURRENCY = /[€$£]|eur|usd|gbp|chf|dollar/;
+const FOREIGN_CURRENCY = /[€$£]|eur|usd|gbp|chf|dollar|\d ?e$/;
 const OLD_LEK = /vjet|\bold\b/;
+const OTHER_PERIOD = /\b(or[ae]|dit[ae]|jav[ae]|viti?|h|hour|day|week|year)\b/;
 const NEGATIVE_SIGN = /^[-\u2010-\u2015\u2212] ?\d/;
 const RANGE = /\d.*([-\u2010-\u2015\u2212]|deri|\bto\b).*\d/;
-const PERIOD_SUFFIX = / ?(\/|ne |per |a ) ?(muaj|month)$/;
-const CURRENCY_SUFFIX = / ?(leke?( te (reja|rinj))?|all|l)\.?$/;
+const TRAILING_PUNCTUATION = /[.,]$/;
+const PERIOD_SUFFIX = / ?(\/|ne |per |a )? ?(muaji?|mujore|month(ly)?)$/;
+const CURRENCY_SUFFIX = / ?(leke?( te (reja|rinj))?|all|l)$/;
 const CURRENCY_PREFIX = /^(leke?|all) ?/;
 /** Captures the integer part, its group separator, the fraction and the multiplier word. */
 const AMOUNT = /^(\d{1,3}(?:([ .,'’])\d{3})(?:\2\d{3})*|\d+)(?:[.,](\d{1,2}))? ?([a-z]*)$/;
@@ -65,6 +67,7 @@ type PayFailureCause =
   | 'empty'
   | 'foreignCurrency'
   | 'oldLek'
+  | 'notMonthly'
   | 'negative'
   | 'range'
   | 'notANumber'
@@ -104,6 +107,7 @@ export function reformatPayInput(input: string, t: TFunction): string {
 
 function readAmount(text: string): number | undefined {
   const amountText = text
+    .replace(TRAILING_PUNCTUATION, '')
     .replace(PERIOD_SUFFIX, '')
     .replace(CURRENCY_SUFFIX, '')
     .replace(CURRENCY_PREFIX, '');
@@ -125,6 +129,9 @@ function getSyntaxFailureCause(text: string): PayFailureCause {
   }
   if (OLD_LEK.test(text)) {
     return 'oldLek';
+  }
+  if (OTHER_PERIOD.test(text)) {
+    return 'notMonthly';
   }
   if (NEGATIVE_SIGN.test(text)) {
     return 'negative';

@@ -45,6 +45,10 @@ describe('the profile form', () => {
     expect(parseForm({ birth_year: ' 2011' }).data?.birth_year).toBe(2011);
   });
 
+  it.each(['\u200E1998\u200F', '１９９８'])('reads the pasted birth year "%s"', (birthYear) => {
+    expect(parseForm({ birth_year: birthYear }).data?.birth_year).toBe(1998);
+  });
+
   it('refuses the birth year of someone under 16', () => {
     expect(listErrors({ birth_year: '2012' })).toEqual(['You must be at least 16 to use Zanat.']);
   });

@@ -10,6 +10,7 @@ import {
 } from '../api/schema';
 import { formatPayInput, parseOptionalPay } from './pay';
 import { createOptionalPaySchema } from './paySchema';
+import { normalizeText } from './text';
 import { createTextSchema } from './textSchema';
 import { getLocalDateTime } from './timeZone';
 
@@ -77,7 +78,7 @@ function createBirthYearSchema(t: TFunction): z.ZodType<number | undefined, stri
 
   return z
     .string()
-    .trim()
+    .overwrite(normalizeText)
     .regex(/^(\d{4})?$/, invalidMessage)
     .transform((text) => (text === '' ? undefined : Number(text)))
     .pipe(

@@ -2,13 +2,21 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { COUNTRY_CALLING_CODE, formatPhoneNumber, parsePhoneNumber } from './phone';
+import { normalizeText } from './text';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-/** Returns the digits of a typed code, or the code within a pasted SMS. */
-export function extractSignInCode(text: string): string {
-  const completeCode = /\b\d{6}\b/.exec(text)?.[0];
-  return completeCode ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+const COMPLETE_CODE = /\b\d{3}[ -]?\d{3}\b/;
+
+/**
+ * Returns the digits of a typed code, or the code within a pasted SMS. A complete code that is
+ * pasted or autofilled after `previousCode` replaces it.
+ */
+export function extractSignInCode(input: string, previousCode: string): string {
+  const text = normalizeText(input);
+  const addedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  const codeText = COMPLETE_CODE.exec(addedText)?.[0] ?? text;
+  return codeText.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** Groups a complete number and drops its prefixes, which the field shows. Other text is kept. */

@@ -8,10 +8,16 @@ const THIRTY_SKILLS = Array.from({ length: 30 }, (_, index) => `Skill ${index}`)
 describe('the skills form', () => {
   const schema = createSkillsFormSchema(i18n.t);
 
-  it('splits the draft at commas', () => {
-    const actual = schema.parse({ skills: ['Excel'], draft: ' Pica, Zgarë ,' });
+  it.each([
+    ' Latte art, Zgarë ,',
+    'Latte  art;Zgarë',
+    'Latte\u00A0art,\u200B,Zgarë',
+    '• Latte art • Zgarë',
+    '- Latte art\r\n- Zgarë',
+  ])('splits the draft %j', (draft) => {
+    const actual = schema.parse({ skills: ['Excel'], draft });
 
-    expect(actual.skills).toEqual(['Excel', 'Pica', 'Zgarë']);
+    expect(actual.skills).toEqual(['Excel', 'Latte art', 'Zgarë']);
   });
 
   it('ignores a skill that differs only in case and diacritics', () => {

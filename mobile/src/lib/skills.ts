@@ -7,6 +7,9 @@ import { countCodePoints, normalizeText } from './text';
 const MAX_SKILL_COUNT = 30;
 const MAX_SKILL_LENGTH = 40;
 const MAX_SUGGESTION_COUNT = 12;
+/** A single-line input replaces the line breaks of a pasted list, and keeps its bullets. */
+const SKILL_SEPARATOR = /[,;\n\t•·|]/;
+const LIST_MARKER = /^[-–*] /;
 
 interface SkillsFormValues {
   skills: string[];
@@ -16,9 +19,9 @@ interface SkillsFormValues {
 
 function splitSkills(text: string): string[] {
   return text
-    .split(/[,;\n]/)
-    .map((skill) => skill.trim())
-    .filter(Boolean);
+    .split(SKILL_SEPARATOR)
+    .map((skill) => skill.replace(/\s+/g, ' ').trim().replace(LIST_MARKER, ''))
+    .filter((skill) => normalizeText(skill) !== '');
 }
 
 /** Keeps the first of the skills that differ only in case or diacritics. */

@@ -40,7 +40,7 @@ export function CodeInput({
       <TextInput
         aria-label={t('auth.code.label')}
         value={value}
-        onChangeText={(text) => onChange(extractSignInCode(text))}
+        onChangeText={(text) => onChange(extractSignInCode(text, value))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         editable={!isDisabled}

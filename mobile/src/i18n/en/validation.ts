@@ -13,6 +13,7 @@ export const validation = {
     empty: 'Enter an amount.',
     foreignCurrency: 'Enter the amount in lek.',
     oldLek: 'Enter the amount in new lek.',
+    notMonthly: 'Enter the pay for one month.',
     negative: 'The amount can’t be negative.',
     range: 'Enter one amount here, not a range.',
     notANumber: 'Enter the amount in digits, like 60,000.',

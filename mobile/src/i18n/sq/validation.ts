@@ -15,6 +15,7 @@ export const validation: typeof en = {
     empty: 'Shkruaj një shumë.',
     foreignCurrency: 'Shkruaje shumën në lekë.',
     oldLek: 'Shkruaje shumën në lekë të rinj.',
+    notMonthly: 'Shkruaj pagën për një muaj.',
     negative: 'Shuma nuk mund të jetë negative.',
     range: 'Shkruaj vetëm një shumë këtu.',
     notANumber: 'Shkruaje shumën me shifra, si 60\u00A0000.',
