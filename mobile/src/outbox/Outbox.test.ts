@@ -11,7 +11,6 @@ import { Outbox } from './Outbox';
 import type { ApplicationPayload, OutboxSender, OutboxSenders } from './types';
 
 const JOB_CLOSED = new ApiError('job_closed', { status: 409 });
-const RATE_LIMITED = new ApiError('rate_limited', { status: 429, retryAfterSeconds: 120 });
 
 const startedOutboxes: Outbox[] = [];
 
@@ -21,6 +20,10 @@ beforeEach(() => {
 });
 
 afterEach(() => startedOutboxes.splice(0).forEach((outbox) => outbox.stop()));
+
+function createRateLimitError() {
+  return new ApiError('rate_limited', { status: 429, retryAfterSeconds: 120 });
+}
 
 /** The sender orders by job and deduplicates by application, so a job can have several items. */
 async function createOutboxFixture() {
@@ -96,7 +99,7 @@ describe('sending', () => {
   it('holds back the items behind a failed one with the same ordering key', async () => {
     const { outbox, sendPayload, listSentNotes } = await createOutboxFixture();
     const job = buildJobCard();
-    sendPayload.mockRejectedValueOnce(RATE_LIMITED);
+    sendPayload.mockRejectedValueOnce(createRateLimitError());
     await outbox.enqueueItem('application', buildApplicationPayload({ job, note: 'first' }));
 
     await outbox.enqueueItem('application', buildApplicationPayload({ job, note: 'second' }));
@@ -138,6 +141,18 @@ describe('sending', () => {
     await expect(enqueueing).rejects.toThrow('disk is full');
     expect(outbox.listItems()).toEqual([]);
   });
+
+  it('keeps a waiting item whose replacement cannot be stored', async () => {
+    const { outbox, storage } = await createOutboxFixture();
+    const payload = buildApplicationPayload({ note: 'original' });
+    onlineManager.setOnline(false);
+    await outbox.enqueueItem('application', payload);
+    jest.spyOn(storage, 'saveItem').mockRejectedValue(new Error('disk is full'));
+
+    await Promise.allSettled([outbox.enqueueItem('application', { ...payload, note: 'edited' })]);
+
+    expect(outbox.listItems()).toMatchObject([{ payload }]);
+  });
 });
 
 describe('transient failures', () => {
@@ -171,7 +186,7 @@ describe('transient failures', () => {
 
   it('waits for retry_after_seconds even when the app returns to the foreground', async () => {
     const { outbox, sendPayload } = await createOutboxFixture();
-    sendPayload.mockRejectedValueOnce(RATE_LIMITED);
+    sendPayload.mockRejectedValueOnce(createRateLimitError());
     focusManager.setFocused(false);
     await outbox.enqueueItem('application', buildApplicationPayload());
 
@@ -196,8 +211,7 @@ describe('rate limits', () => {
   async function createRateLimitedFixture() {
     const fixture = await createOutboxFixture();
     const payload = buildApplicationPayload();
-    const error = new ApiError('rate_limited', { status: 429, retryAfterSeconds: 120 });
-    fixture.sendPayload.mockRejectedValueOnce(error);
+    fixture.sendPayload.mockRejectedValueOnce(createRateLimitError());
     await fixture.outbox.enqueueItem('application', payload);
     return { ...fixture, payload, rateLimitEndMs: Date.now() + 120_000 };
   }

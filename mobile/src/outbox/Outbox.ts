@@ -91,11 +91,16 @@ export class Outbox {
   }
 
   private async saveItem(item: OutboxItem): Promise<void> {
+    const replacedItem = this.findItem(item.id);
     this.putInStore(item);
     try {
       await this.storage.saveItem(item);
     } catch (error) {
-      this.removeFromStore(item.id);
+      if (replacedItem) {
+        this.putInStore(replacedItem);
+      } else {
+        this.removeFromStore(item.id);
+      }
       throw error;
     }
   }
@@ -106,6 +111,10 @@ export class Outbox {
       new RetryingTask(() => this.sendWaitingItems(orderingKey));
     this.tasksByOrderingKey.set(orderingKey, task);
     return task;
+  }
+
+  private findItem(itemId: string): OutboxItem | undefined {
+    return this.listItems().find(({ id }) => id === itemId);
   }
 
   private findNextItem(orderingKey: string): OutboxItem | undefined {
@@ -166,7 +175,7 @@ export class Outbox {
   }
 
   private getOutcome(itemId: string): OutboxOutcome {
-    const item = this.listItems().find(({ id }) => id === itemId);
+    const item = this.findItem(itemId);
     if (!item) {
       return { status: 'sent' };
     }
