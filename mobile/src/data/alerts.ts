@@ -7,6 +7,7 @@ import { useApiClient } from '../context/SessionContext';
 import { findAlertByFilter, getAlertFilter } from '../lib/searchFilter';
 import { showErrorToast } from '../stores/toastStore';
 import { prependCachedItem, removeCachedItems, updateCachedItem } from './listCache';
+import { useOptimisticToggle } from './optimisticToggle';
 import { usePaginatedQuery, type PaginatedQuery } from './pagination';
 import { restartQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -42,25 +43,17 @@ export function useToggleAlert(): (alert: Alert) => void {
   const api = useApiClient();
   const queryClient = useQueryClient();
 
-  function setCachedActive(alertId: string, active: boolean): void {
-    updateCachedItem<Alert>(queryClient, queryKeys.alerts, alertId, { active });
-  }
-
-  const { mutate } = useMutation({
-    // A scope runs its mutations in order, so the server ends at the last tap's value.
-    scope: { id: 'alerts' },
-    mutationFn: (alert: Alert) =>
-      putAlert(api, alert.id, { ...getAlertFilter(alert), active: !alert.active }),
-    onMutate: async (alert) => {
+  return useOptimisticToggle<Alert>({
+    name: 'activeAlert',
+    getValue: (alert) => alert.active,
+    setCachedValue: (alert, active) =>
+      updateCachedItem<Alert>(queryClient, queryKeys.alerts, alert.id, { active }),
+    sendValue: async (alert, active) => {
+      // A list that was requested before the change would restore the previous value.
       await queryClient.cancelQueries({ queryKey: queryKeys.alerts });
-      setCachedActive(alert.id, !alert.active);
-    },
-    onError: (error, alert) => {
-      setCachedActive(alert.id, alert.active);
-      showErrorToast(error);
+      await putAlert(api, alert.id, { ...getAlertFilter(alert), active });
     },
   });
-  return mutate;
 }
 
 export function useDeleteAlert(): UseMutationResult<unknown, Error, string> {
