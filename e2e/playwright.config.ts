@@ -12,7 +12,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The headless shell defaults to full hinting, which spaces letters unevenly.
+      args: ['--font-render-hinting=slight'],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en',
     timezoneId: 'Europe/Tirane',
