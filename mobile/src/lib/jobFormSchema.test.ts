@@ -33,6 +33,7 @@ it.each<[string, Partial<JobFormValues>, string[]]>([
   ['a title of 2 characters', { title: ' ab ' }, ['title']],
   ['a title of 81 characters', { title: 'a'.repeat(81) }, ['title']],
   ['a description of 29 characters', { description: 'ë'.repeat(29) }, ['description']],
+  ['a description of 5,001 characters', { description: 'a'.repeat(5001) }, ['description']],
   ['an area of 61 characters', { area: 'a'.repeat(61) }, ['area']],
   ['requirements of 5,001 characters', { requirements: 'a'.repeat(5001) }, ['requirements']],
 ])('refuses %s', (_name, changes, expected) => {

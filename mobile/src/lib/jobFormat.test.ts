@@ -1,6 +1,6 @@
 import { buildJobCard } from '../../dev/testing/fixtures';
 import { i18n } from '../i18n';
-import { formatClosingNotice } from './jobFormat';
+import { formatClosingNotice, formatJobLocation } from './jobFormat';
 
 const en = i18n.getFixedT('en');
 const NOW = '2027-01-12T15:00:00+01:00';
@@ -19,4 +19,13 @@ it('gives a closed job no closing notice', () => {
   const job = buildJobCard({ state: 'closed', expires_at: NOW });
 
   expect(formatClosingNotice(job, en, NOW)).toBeUndefined();
+});
+
+it.each([
+  [1.2, 'Tirana · 1.2\u00A0km'],
+  [undefined, 'Tirana'],
+])('formats a job at the distance %p as "%s"', (distanceKm, expected) => {
+  const job = buildJobCard({ city_id: 1, distance_km: distanceKm });
+
+  expect(formatJobLocation(job, 'en', en)).toBe(expected);
 });

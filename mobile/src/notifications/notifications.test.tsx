@@ -88,6 +88,18 @@ describe('prompt', () => {
     expect(notifier.permission).toBe('granted');
   });
 
+  it.each(['granted', 'blocked'] as const)(
+    'is skipped when the permission is %s',
+    async (state) => {
+      notifier.permission = state;
+      await renderScreen(PromptingScreen, { dependencies });
+
+      await pressButton('Apply');
+
+      expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen();
+    },
+  );
+
   it('is not repeated for the same reason', async () => {
     notifier.permission = 'requestable';
     await renderScreen(PromptingScreen, { dependencies });

@@ -12,3 +12,12 @@ it.each<[string, Omit<NotificationPayload, 'role'>]>([
 ])('opens %s for %j', (expected, payload) => {
   expect(getNotificationTarget({ ...payload, role: 'seeker' })?.name).toBe(expected);
 });
+
+it.each([
+  ['ApplicationDetail', 'seeker'],
+  ['ApplicantDetail', 'employer'],
+] as const)('opens %s for the interview of the %s', (expected, role) => {
+  const actual = getNotificationTarget({ kind: 'interview', role, application_id: 'application' });
+
+  expect(actual).toEqual({ name: expected, params: { applicationId: 'application' } });
+});

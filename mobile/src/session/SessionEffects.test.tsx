@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeChatServer } from '../../dev/testing/fakeChatServer';
+import { createFakeDependencies } from '../../dev/testing/fakeDependencies';
 import { buildApplication, buildPage, buildSeekerProfile } from '../../dev/testing/fixtures';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { getUserServices } from '../../dev/testing/sessionFixture';
 import { cachedQueries, messageHistories } from '../db/tables';
 import { FeedScreen } from '../screens/seeker/FeedScreen';
+import { useLocationStore } from '../stores/locationStore';
 import { SessionEffects } from './SessionEffects';
 
 const application = buildApplication();
@@ -46,6 +48,30 @@ describe('without any screen', () => {
     await waitFor(async () =>
       expect(await database.select().from(messageHistories)).toMatchObject(expected),
     );
+  });
+});
+
+describe('location', () => {
+  it('does not ask for the permission at launch', async () => {
+    const dependencies = createFakeDependencies();
+
+    await renderScreen(SessionEffects, { dependencies });
+
+    expect(await dependencies.location.getPermission()).toBe('requestable');
+  });
+
+  it.each([
+    { move: '100 m', lat: 41.322, expected: false },
+    { move: '2 km', lat: 41.339, expected: true },
+  ])('invalidates the feed after a move of $move: $expected', async ({ lat, expected }) => {
+    const { store } = await renderScreen(SessionEffects);
+    const { queryClient } = getUserServices(store);
+    await act(async () => useLocationStore.setState({ position: { lat: 41.321, lng: 19.818 } }));
+    queryClient.setQueryData(['feed'], { pages: [], pageParams: [] });
+
+    await act(async () => useLocationStore.setState({ position: { lat, lng: 19.818 } }));
+
+    expect(queryClient.getQueryState(['feed'])?.isInvalidated).toBe(expected);
   });
 });
 

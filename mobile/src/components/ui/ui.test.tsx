@@ -1,17 +1,22 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { useController, useForm } from 'react-hook-form';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { pressButton } from '../../../dev/testing/interactions';
+import { setReducedMotion } from '../../../dev/testing/reducedMotion';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { showToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme';
 import {
+  Button,
   ConfirmationSheet,
   ErrorBanner,
   ErrorBoundary,
+  Field,
   FieldError,
+  FormScreen,
   Screen,
   ScreenFooter,
   Spinner,
@@ -40,6 +45,44 @@ describe('useDiscardConfirmation', () => {
     await pressButton(answer);
 
     expect(getCurrentRoute()).toMatchObject({ name: expected });
+  });
+});
+
+describe('FormScreen', () => {
+  function CityForm() {
+    const { control, handleSubmit } = useForm<{ city: string }>();
+    const { ref } = useController({ control, name: 'city', rules: { required: true } }).field;
+    return (
+      <FormScreen footer={<Button label="Save" onPress={handleSubmit(jest.fn())} />}>
+        <Field ref={ref} label="City">
+          {null}
+        </Field>
+      </FormScreen>
+    );
+  }
+
+  it.each([false, true])('scrolls to an invalid field, reduced motion %s', async (isReduced) => {
+    setReducedMotion(isReduced);
+    await renderAsync(<CityForm />);
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 400, 320, 52));
+
+    await pressButton('Save');
+
+    const expected = { y: 400 - SPACING.lg, animated: !isReduced };
+    expect(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).toHaveBeenCalledWith(expected);
+  });
+});
+
+describe('Button', () => {
+  it('ignores a press while it is submitting', async () => {
+    const onPress = jest.fn();
+    await renderAsync(<Button label="Save" isSubmitting onPress={onPress} />);
+
+    await pressButton('Save');
+
+    expect(onPress).not.toHaveBeenCalled();
   });
 });
 

@@ -118,6 +118,12 @@ describe('SignInCodeScreen', () => {
     return screen.getByLabelText('6-digit code');
   }
 
+  it('lets the system fill in the code from the SMS', async () => {
+    await renderCodeScreen();
+
+    expect(getCodeInput()).toHaveProp('autoComplete', 'one-time-code');
+  });
+
   it('signs in when the sixth digit is entered', async () => {
     const expected = buildSession();
     apiServer.respondWith('POST /auth/verify', expected);

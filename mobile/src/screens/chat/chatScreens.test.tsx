@@ -132,6 +132,18 @@ describe('receiving', () => {
     expect(server.socket.listFrames('message:read')).toEqual([]);
   });
 
+  it('leaves a message unread while another screen covers the chat', async () => {
+    await renderChat();
+    await screen.findByText('Start the conversation');
+    const { navigation } = screen.UNSAFE_getByType(ChatScreen).props;
+    await act(async () => navigation.push('Previous'));
+
+    await act(async () => server.announceMessage());
+    await screen.findByText('Message 1', { includeHiddenElements: true });
+
+    expect(server.socket.listFrames('message:read')).toEqual([]);
+  });
+
   it('marks it as read when the app returns to the foreground', async () => {
     await receiveInBackground();
 

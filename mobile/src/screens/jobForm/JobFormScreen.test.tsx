@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 
 import { buildJob } from '../../../dev/testing/fixtures';
 import { pressButton, typeText } from '../../../dev/testing/interactions';
@@ -11,7 +12,10 @@ import {
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import { getUserServices } from '../../../dev/testing/sessionFixture';
+import { usePromptStore } from '../../notifications/permission';
 import { JobFormScreen } from './JobFormScreen';
+
+jest.mock('expo-haptics');
 
 const REVERSED_PAY_ERROR = 'The minimum can’t be higher than the maximum.';
 
@@ -41,6 +45,27 @@ describe('publishing', () => {
       openings: 1,
       pay_min: 60_000,
     });
+  });
+
+  it('plays a haptic', async () => {
+    await fixture.renderForm();
+    await fillForm();
+
+    await pressButton('Publish');
+
+    await waitFor(() => expect(notificationAsync).toHaveBeenCalledTimes(1));
+  });
+
+  it('opens the explanation of notifications', async () => {
+    jest.spyOn(fixture.dependencies.notifier, 'getPermission').mockResolvedValue('requestable');
+    await fixture.renderForm();
+    await fillForm();
+
+    await pressButton('Publish');
+
+    await waitFor(() =>
+      expect(usePromptStore.getState()).toEqual({ isOpen: true, reason: 'post' }),
+    );
   });
 
   it('queues the job while offline', async () => {
@@ -199,4 +224,13 @@ describe('a stored job', () => {
     expect(await waitForSavedInput()).toMatchObject({ title: job.title });
     expect(fixture.apiServer.listRequests(SAVE_JOB)[0]?.path).not.toContain(job.id);
   });
+});
+
+it.each([
+  ['One opening fewer', 1],
+  ['One more opening', 99],
+])('disables "%s" at %d openings', async (name, openings) => {
+  await fixture.renderStoredJob('edit', buildJob({ openings }));
+
+  expect(screen.getByLabelText(name)).toBeDisabled();
 });

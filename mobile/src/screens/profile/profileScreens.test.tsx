@@ -2,9 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { createFakeDependencies } from '../../../dev/testing/fakeDependencies';
-import { buildSeekerProfile } from '../../../dev/testing/fixtures';
+import { buildSeekerProfile, buildUser } from '../../../dev/testing/fixtures';
 import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
+import { setOnline } from '../../../dev/testing/renderSetup';
+import { ApiError } from '../../api/ApiError';
+import * as mediaTransfer from '../../api/mediaTransfer';
 import { useProfile } from '../../data/profile';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CvEditorScreen } from './CvEditorScreen';
@@ -42,6 +45,58 @@ describe('ProfileScreen', () => {
     await pressButton('CV as PDF');
 
     expect(await screen.findByText(/couldn’t create the PDF/)).toBeOnTheScreen();
+  });
+});
+
+describe('the photo in the PDF', () => {
+  const PHOTO_DATA_URI = 'data:image/jpeg;base64,AAAA';
+  const fetchPhoto = jest.spyOn(mediaTransfer, 'fetchPhotoDataUri');
+
+  function createDevice() {
+    apiServer.respondWith('GET /me/profile', buildSeekerProfile({ photo_key: 'face.jpg' }));
+    const options = { user: buildUser(), dependencies: createFakeDependencies() };
+
+    async function exportHtml() {
+      const sharePdf = jest.mocked(options.dependencies.sharePdf).mockClear();
+      await pressButton('CV as PDF');
+      await waitFor(() => expect(sharePdf).toHaveBeenCalled());
+      return sharePdf.mock.lastCall?.[0].html;
+    }
+    return { openProfile: () => renderScreen(ProfileScreen, options), exportHtml };
+  }
+
+  it('is embedded offline after a restart, once it was downloaded', async () => {
+    const { openProfile, exportHtml } = createDevice();
+    fetchPhoto.mockResolvedValue(PHOTO_DATA_URI);
+    await openProfile();
+    await exportHtml();
+    await screen.unmountAsync();
+    setOnline(apiServer, false);
+    fetchPhoto.mockRejectedValue(new ApiError('no_connection'));
+
+    await openProfile();
+
+    expect(await exportHtml()).toContain(PHOTO_DATA_URI);
+  });
+
+  it('is left out when it cannot be downloaded', async () => {
+    const { openProfile, exportHtml } = createDevice();
+    fetchPhoto.mockRejectedValue(new TypeError('Network request failed'));
+
+    await openProfile();
+
+    expect(await exportHtml()).not.toContain('<img');
+  });
+
+  it('is requested again by the export after a failed download', async () => {
+    const { openProfile, exportHtml } = createDevice();
+    fetchPhoto.mockRejectedValue(new TypeError('Network request failed'));
+    await openProfile();
+    await exportHtml();
+
+    fetchPhoto.mockResolvedValue(PHOTO_DATA_URI);
+
+    expect(await exportHtml()).toContain(PHOTO_DATA_URI);
   });
 });
 

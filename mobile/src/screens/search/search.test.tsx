@@ -9,6 +9,7 @@ import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setOnline } from '../../../dev/testing/renderSetup';
 import { buildAlert, buildSearchPage } from '../../../dev/testing/searchFixtures';
+import { usePromptStore } from '../../notifications/permission';
 import { AlertResultsScreen } from './AlertResultsScreen';
 import { AlertsSegment } from './AlertsSegment';
 import { SearchScreen } from './SearchScreen';
@@ -158,6 +159,20 @@ describe('alerts', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
+  });
+
+  it('opens the explanation of notifications after a new alert', async () => {
+    const dependencies = createFakeDependencies();
+    jest.spyOn(dependencies.notifier, 'getPermission').mockResolvedValue('requestable');
+    await renderScreen(AlertsSegment, { dependencies });
+    await fireEventAsync.press(await screen.findByText('Create a new alert'));
+    await typeText('Keywords', 'shofer');
+
+    await pressButton('Save alert');
+
+    await waitFor(() =>
+      expect(usePromptStore.getState()).toEqual({ isOpen: true, reason: 'alert' }),
+    );
   });
 
   it('keeps the form and names the limit when an alert is refused', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 
 import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
@@ -10,6 +11,8 @@ import { getUserServices } from '../../../dev/testing/sessionFixture';
 import type { Application, Job } from '../../api/schema';
 import { queryKeys } from '../../data/queryKeys';
 import { ApplyScreen } from './ApplyScreen';
+
+jest.mock('expo-haptics');
 
 const APPLY_ROUTE = 'POST /jobs/{job_id}/applications';
 const NOTE_LABEL = 'Note to the employer (optional)';
@@ -50,6 +53,14 @@ it('sends the trimmed note and confirms', async () => {
 
   await screen.findByText('Application sent');
   expect(apiServer.listRequests(APPLY_ROUTE)).toMatchObject([{ body: { note: 'Filloj nesër.' } }]);
+});
+
+it('plays a haptic for a sent application', async () => {
+  await renderForm();
+
+  await submitNote('');
+
+  await waitFor(() => expect(notificationAsync).toHaveBeenCalledTimes(1));
 });
 
 it('accepts a note of 500 emoji', async () => {
