@@ -97,6 +97,12 @@ describe('EXPO_PUBLIC_API_URL', () => {
     expect(createAppConfig).toThrow('EXPO_PUBLIC_API_URL');
   });
 
+  it('cannot end in a slash, since the app appends paths to it', () => {
+    process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com/';
+
+    expect(createAppConfig).toThrow('must not end in a slash');
+  });
+
   it.each([
     ['production', 'https://api.example.com'],
     ['development', 'http://192.168.1.10:8080'],

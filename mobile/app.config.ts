@@ -66,10 +66,13 @@ const PLUGINS: Plugins = [
 ];
 
 /** Expo CLI sets NODE_ENV to "production" whenever it bundles for a release. */
-function checkReleaseApiUrl(): void {
+function checkApiUrl(): void {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
     throw new Error(`a release build requires an https:// EXPO_PUBLIC_API_URL, got "${apiUrl}"`);
+  }
+  if (apiUrl.endsWith('/')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must not end in a slash, got "${apiUrl}"`);
   }
 }
 
@@ -83,7 +86,7 @@ function listSentryPlugins(): Plugins {
 }
 
 export default function createAppConfig(): ExpoConfig {
-  checkReleaseApiUrl();
+  checkApiUrl();
 
   return {
     name: 'Zanat',
