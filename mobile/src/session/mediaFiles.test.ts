@@ -64,7 +64,8 @@ it('deletes a file that nothing refers to at launch', async () => {
 });
 
 it('deletes every file on sign-out', async () => {
-  const { store, services } = await createFileFixture();
+  const { store, services, saveFormWithFile } = await createFileFixture();
+  await saveFormWithFile();
 
   await store.getState().signOut();
 
