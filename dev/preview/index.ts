@@ -9,6 +9,7 @@ import { enableScreens } from 'react-native-screens';
 import { getApiUrl } from './apiUrl';
 import { installAccessibilityInfo } from './standIns/accessibilityInfo';
 import { installAppearance } from './standIns/appearance';
+import { installConnectionEvents } from './standIns/connectionEvents';
 import { crashReporter } from './standIns/crashReporter';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { uploadFile } from './standIns/fileUpload';
@@ -42,6 +43,7 @@ const dependencies: Dependencies = {
 enableScreens();
 installAccessibilityInfo();
 installAppearance();
+installConnectionEvents();
 installSystemSettings();
 installTextInputState();
 registerRootComponent(() => createElement(App, { dependencies }));
