@@ -6,7 +6,7 @@ import type { Experience } from '../../api/schema';
 import { formatExperiencePeriod } from '../../lib/cvFormat';
 import { capitalizeText } from '../../lib/text';
 import { SPACING } from '../../theme';
-import { IconTile, Text } from '../ui';
+import { DetailList, IconTile, Text } from '../ui';
 
 interface ExperienceRowProps {
   experience: Experience;
@@ -15,16 +15,17 @@ interface ExperienceRowProps {
 
 export function ExperienceRow({ experience, trailing }: ExperienceRowProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { title, employer } = experience;
+  const period = formatExperiencePeriod(experience, t);
 
   return (
     <View style={styles.row}>
       <IconTile icon="briefcase-outline" />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{experience.title}</Text>
-        {experience.employer ? <Text variant="caption">{experience.employer}</Text> : null}
-        <Text variant="caption" color="textMuted">
-          {capitalizeText(formatExperiencePeriod(experience, t))}
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
         </Text>
+        <DetailList details={employer ? [employer, period] : [capitalizeText(period)]} />
       </View>
       {trailing}
     </View>
