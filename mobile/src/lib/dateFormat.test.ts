@@ -58,6 +58,8 @@ it.each([
   [-3, '0 s'],
   [41.2, '42 s'],
   [582, '9 min 42 s'],
+  [600, '10 min'],
+  [3630, '1 h'],
   [11_100, '3 h 5 min'],
 ])('formats a countdown of %d seconds as "%s"', (seconds, expected) => {
   expect(formatCountdown(seconds, en)).toBe(expected);

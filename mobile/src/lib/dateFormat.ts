@@ -118,18 +118,22 @@ export function formatDuration(seconds: number, t: TFunction): string {
   return t('format.minutes', { count: Math.max(1, Math.floor(seconds / MINUTE_SECONDS)) });
 }
 
-/** The two largest units of a remaining time: "42 s", "9 min 42 s" or "3 h 5 min". */
+/** A remaining time in at most two units: "42 s", "9 min 42 s", "10 min" or "3 h 5 min". */
 export function formatCountdown(remainingSeconds: number, t: TFunction): string {
   const totalSeconds = Math.max(0, Math.ceil(remainingSeconds));
-  const hours = t('format.hours', { count: Math.floor(totalSeconds / HOUR_SECONDS) });
-  const minutes = t('format.minutes', {
-    count: Math.floor((totalSeconds % HOUR_SECONDS) / MINUTE_SECONDS),
-  });
-  const seconds = t('format.seconds', { count: totalSeconds % MINUTE_SECONDS });
-  if (totalSeconds >= HOUR_SECONDS) {
-    return `${hours} ${minutes}`;
+  if (totalSeconds < MINUTE_SECONDS) {
+    return t('format.seconds', { count: totalSeconds });
   }
-  return totalSeconds >= MINUTE_SECONDS ? `${minutes} ${seconds}` : seconds;
+  const hours = Math.floor(totalSeconds / HOUR_SECONDS);
+  const minutes = Math.floor((totalSeconds % HOUR_SECONDS) / MINUTE_SECONDS);
+  const seconds = totalSeconds % MINUTE_SECONDS;
+  return [
+    hours > 0 && t('format.hours', { count: hours }),
+    minutes > 0 && t('format.minutes', { count: minutes }),
+    hours === 0 && seconds > 0 && t('format.seconds', { count: seconds }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** "6 mo", "3 yr" or "1 yr 6 mo". */
