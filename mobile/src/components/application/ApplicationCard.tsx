@@ -56,7 +56,12 @@ export function ApplicationCard({
           <IconText icon="eye-outline" text={formatCvOpened(application.viewed_at, t)} />
         )}
         {isPendingOnClosedJob(application) && (
-          <IconText icon="lock-closed-outline" text={t('application.jobClosedTitle')} />
+          <IconText
+            icon="lock-closed-outline"
+            text={t(
+              job.state === 'hidden' ? 'errors.job_unavailable' : 'application.jobClosedTitle',
+            )}
+          />
         )}
       </Touchable>
       {isAwaitingAnswer && <View style={styles.answer}>{renderAnswer(interview)}</View>}

@@ -49,6 +49,15 @@ describe('Applications', () => {
     expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
   });
 
+  it('says that the job of an application was removed', async () => {
+    const job = buildJobCard({ state: 'hidden', title: '' });
+    apiServer.respondWith('GET /me/applications', buildPage([buildApplication({ job })]));
+
+    await renderScreen(MyJobsScreen);
+
+    expect(await screen.findByText('This job was removed from Zanat.')).toBeOnTheScreen();
+  });
+
   it('shows the reason and the note of a refused application', async () => {
     apiServer.respondWithProblem('POST /jobs/{job_id}/applications', 409, 'job_closed');
 
