@@ -24,7 +24,9 @@ interface ApplicationFormProps {
   cv: CvSnapshot;
   /** An earlier attempt, whose note and refusal the form shows. */
   queuedItem: OutboxItem<'application'> | undefined;
+  isJobOpen: boolean;
   isSubmitting: boolean;
+  onBrowseJobs: () => void;
   onEditCv: () => void;
   onSubmit: (note: string) => void;
 }
@@ -33,7 +35,9 @@ export function ApplicationForm({
   job,
   cv,
   queuedItem,
+  isJobOpen,
   isSubmitting,
+  onBrowseJobs,
   onEditCv,
   onSubmit,
 }: ApplicationFormProps): React.JSX.Element {
@@ -46,6 +50,7 @@ export function ApplicationForm({
   });
   const note = useWatch({ control, name: 'note' });
   const discardConfirmation = useDiscardConfirmation(note.trim() !== storedNote);
+  const errorCode = queuedItem?.refusal?.code ?? (isJobOpen ? undefined : 'job_closed');
   const submitForm = handleSubmit((values) => onSubmit(values.note));
 
   return (
@@ -53,18 +58,19 @@ export function ApplicationForm({
       header={<StackHeader navigationIcon="close" title={t('apply.title')} />}
       footer={
         <>
-          {queuedItem?.refusal && (
-            <ErrorBanner
-              title={t('application.notSent')}
-              message={t(`errors.${queuedItem.refusal.code}`)}
-            />
+          {errorCode && (
+            <ErrorBanner title={t('application.notSent')} message={t(`errors.${errorCode}`)} />
           )}
-          <Button
-            label={t('apply.submit')}
-            icon="paper-plane"
-            isSubmitting={isSubmitting}
-            onPress={() => void submitForm()}
-          />
+          {isJobOpen ? (
+            <Button
+              label={t('apply.submit')}
+              icon="paper-plane"
+              isSubmitting={isSubmitting}
+              onPress={() => void submitForm()}
+            />
+          ) : (
+            <Button label={t('job.browseOpenJobs')} variant="tinted" onPress={onBrowseJobs} />
+          )}
         </>
       }
     >

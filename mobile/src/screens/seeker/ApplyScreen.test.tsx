@@ -141,6 +141,17 @@ it('keeps the note and gives the reason after a refusal', async () => {
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Filloj nesër.');
 });
 
+it('offers other jobs instead of sending again when the job has closed', async () => {
+  await renderForm();
+  apiServer.respondWithProblem(APPLY_ROUTE, 409, 'job_closed');
+  apiServer.respondWith('GET /jobs/{job_id}', { ...job, state: 'closed' });
+
+  await submitNote('');
+
+  expect(await screen.findByRole('button', { name: 'See open jobs' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send application' })).not.toBeOnTheScreen();
+});
+
 it('shows the existing status when the server already has an application', async () => {
   apiServer.handleRoute(APPLY_ROUTE, () => storeApplication({ stage: 'shortlisted' }));
   await renderForm();

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,14 @@ import {
   ApplicationResult,
   type ApplicationOutcome,
 } from '../../components/application/ApplicationResult';
-import { QueryFallback, RowSkeleton, Screen, Skeleton, StackHeader } from '../../components/ui';
+import { CvCardSkeleton } from '../../components/cv/CvCard';
+import {
+  isUnavailableError,
+  QueryFallback,
+  RowSkeleton,
+  Screen,
+  StackHeader,
+} from '../../components/ui';
 import { useQueuedApplication } from '../../data/applications';
 import { useCachedJobCard, useJob } from '../../data/jobs';
 import { useEnqueueItem } from '../../data/outbox';
@@ -17,7 +25,6 @@ import { playSuccessHaptic } from '../../haptics';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useNotificationPrompt } from '../../notifications/permission';
 import { showErrorToast } from '../../stores/toastStore';
-import { RADIUS } from '../../theme';
 
 export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -36,7 +43,9 @@ export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): Re
   }, [isCvMissing, navigation, jobId]);
 
   if (job && profileQuery.data) {
-    return <ApplyContent navigation={navigation} job={job} cv={profileQuery.data} />;
+    return (
+      <ApplyContent navigation={navigation} job={job} jobQuery={jobQuery} cv={profileQuery.data} />
+    );
   }
   return (
     <Screen>
@@ -46,7 +55,7 @@ export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): Re
         skeleton={
           <>
             <RowSkeleton />
-            <Skeleton height={220} radius={RADIUS.card} />
+            <CvCardSkeleton />
           </>
         }
       />
@@ -56,10 +65,11 @@ export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): Re
 
 interface ApplyContentProps extends Pick<RootScreenProps<'Apply'>, 'navigation'> {
   job: JobCard;
+  jobQuery: UseQueryResult;
   cv: CvSnapshot;
 }
 
-function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Element {
+function ApplyContent({ navigation, job, jobQuery, cv }: ApplyContentProps): React.JSX.Element {
   const queuedItem = useQueuedApplication(job.id);
   const waitingItem = queuedItem?.refusal ? undefined : queuedItem;
   const enqueueMutation = useEnqueueItem('application');
@@ -72,7 +82,10 @@ function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Ele
       { applicationId, job, note },
       {
         onSuccess: ({ status }) => {
-          if (status !== 'refused') {
+          if (status === 'refused') {
+            // The usual cause is that the job has closed since it was loaded.
+            void jobQuery.refetch();
+          } else {
             playSuccessHaptic();
             promptForNotifications('application');
           }
@@ -109,7 +122,9 @@ function ApplyContent({ navigation, job, cv }: ApplyContentProps): React.JSX.Ele
       job={job}
       cv={cv}
       queuedItem={queuedItem}
+      isJobOpen={job.state === 'open' && !isUnavailableError(jobQuery.error)}
       isSubmitting={enqueueMutation.isPending}
+      onBrowseJobs={() => navigation.popTo('SeekerTabs', { screen: 'Feed' })}
       onEditCv={() => navigation.navigate('CvEditor')}
       onSubmit={submitApplication}
     />
