@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* As on a phone: focusing a field also scrolls the error under it into view. */
+      div {
+        scroll-padding-bottom: 72px;
+      }
       /* As on a phone: a multiline field grows with its text. */
       textarea {
         field-sizing: content;

@@ -12,8 +12,8 @@ import { ScrollToFieldContext } from './Field';
 import { Screen, ScreenFooter } from './Screen';
 import { useFieldScroll } from './useFieldScroll';
 
-/** Keeps the error or counter under the focused input above the footer. */
-const CARET_CLEARANCE = 56;
+/** Keeps a two-line error under the focused input above the footer. */
+const CARET_CLEARANCE = 72;
 
 interface FormScreenProps {
   /** A StackHeader. */

@@ -68,7 +68,7 @@ export function StackHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
