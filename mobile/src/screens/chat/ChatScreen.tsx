@@ -32,6 +32,7 @@ function ChatContent({
   ...address
 }: RootStackParamList['Chat']): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
@@ -71,6 +72,7 @@ function ChatContent({
               illustration="noMessages"
               title={t('chat.unavailable')}
               message={getErrorMessage(error, t)}
+              action={{ label: t('common.goBack'), onPress: navigation.goBack }}
             />
           </ScreenScrollView>
         ) : (
