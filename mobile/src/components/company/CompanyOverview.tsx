@@ -9,9 +9,8 @@ import { formatDuration, formatMonth } from '../../lib/dateFormat';
 import { formatInteger } from '../../lib/numberFormat';
 import { joinDetails } from '../../lib/text';
 import { getTradeName } from '../../lib/trades';
-import { RADIUS, SPACING } from '../../theme';
-import { JobRowSkeleton } from '../job/JobRow';
-import { Skeleton, StatisticRow, StatisticTile, Text } from '../ui';
+import { SPACING } from '../../theme';
+import { StatisticRow, StatisticTile, Text } from '../ui';
 
 interface CompanyOverviewProps {
   company: Company;
@@ -75,21 +74,6 @@ function CompanyStatistics({ company }: { company: Company }): React.JSX.Element
         <StatisticTile value={formatInteger(hiredCount, t)} label={t('company.hiredHere')} />
       )}
     </StatisticRow>
-  );
-}
-
-export function CompanySkeleton(): React.JSX.Element {
-  return (
-    <>
-      <Skeleton height={140} radius={RADIUS.card} />
-      <Skeleton width="50%" height={24} />
-      <Skeleton width="75%" height={12} />
-      <Skeleton height={72} radius={RADIUS.card} />
-      <Skeleton />
-      <Skeleton width="60%" />
-      <JobRowSkeleton />
-      <JobRowSkeleton />
-    </>
   );
 }
 

@@ -2,8 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/errorMessage';
-import { RADIUS } from '../../theme';
-import { Banner, RowSkeleton, Skeleton, SkeletonGroup } from '../ui';
+import { Banner, CoverScreenSkeleton, RowSkeleton, Skeleton, SkeletonGroup } from '../ui';
 
 /** Takes the place of the description while only the job's card is known. */
 export function JobTextFallback({ query }: { query: UseQueryResult }): React.JSX.Element {
@@ -27,16 +26,15 @@ export function JobTextFallback({ query }: { query: UseQueryResult }): React.JSX
   );
 }
 
-export function JobDetailSkeleton(): React.JSX.Element {
+export function JobDetailSkeleton({ coverHeight }: { coverHeight: number }): React.JSX.Element {
   return (
-    <>
-      <Skeleton height={148} radius={RADIUS.card} />
+    <CoverScreenSkeleton coverHeight={coverHeight}>
       <Skeleton width="75%" height={22} />
       <Skeleton width="50%" />
       <Skeleton width="60%" height={22} />
       <RowSkeleton />
       <JobTextSkeleton />
-    </>
+    </CoverScreenSkeleton>
   );
 }
 

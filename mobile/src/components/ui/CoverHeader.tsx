@@ -32,14 +32,12 @@ export function useCoverScroll(coverHeight: number): CoverScroll {
   };
 }
 
-interface CoverHeaderProps {
+export interface CoverHeaderProps {
   /** Shown once the header is solid. */
   title: string;
   isSolid: boolean;
   /** `none` is for a tab screen. */
-  navigationIcon?: 'back' | 'close' | 'none';
-  /** The default returns to the previous screen. */
-  onNavigationPress?: () => void;
+  navigationIcon?: 'back' | 'none';
   /** IconButtons of the `floating` variant. */
   actions?: ReactNode;
 }
@@ -49,7 +47,6 @@ export function CoverHeader({
   title,
   isSolid,
   navigationIcon = 'back',
-  onNavigationPress,
   actions,
 }: CoverHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -71,12 +68,12 @@ export function CoverHeader({
       <Animated.View
         style={[styles.layer, styles.solidLayer, isSolid && styles.touchBlocking, fadeStyle]}
       />
-      {navigationIcon !== 'none' && (
+      {navigationIcon === 'back' && (
         <IconButton
           variant="floating"
-          icon={navigationIcon === 'back' ? 'chevron-back' : 'close'}
-          label={t(`common.${navigationIcon}`)}
-          onPress={onNavigationPress ?? (() => navigation.goBack())}
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={navigation.goBack}
         />
       )}
       <View style={styles.title}>

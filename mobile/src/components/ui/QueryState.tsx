@@ -20,8 +20,8 @@ export function isUnavailableError(error: unknown): boolean {
 
 interface QueryFallbackProps {
   query: UseQueryResult;
-  /** Skeletons in the shape of the content. */
-  skeleton: ReactNode;
+  /** Skeletons in the shape of the content. A screen with a CoverScreenSkeleton omits them. */
+  skeleton?: ReactNode;
 }
 
 interface QueryStateProps<Data> extends QueryFallbackProps {

@@ -10,6 +10,7 @@ export { ChipField, ChipGroup, ChipRow, MultiSelectChips, SingleSelectChips } fr
 export { CityField, MultiCityPickerSheet } from './CityPicker';
 export { ConfirmationSheet, type ConfirmationSheetProps } from './ConfirmationSheet';
 export { CoverHeader, useCoverScroll } from './CoverHeader';
+export { CoverScreenSkeleton, type CoverHeaderControls } from './CoverScreenSkeleton';
 export { DetailLine } from './DetailLine';
 export { DetailList } from './DetailList';
 export { Divider } from './Divider';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CompanySkeleton } from '../../components/company/CompanyOverview';
+import { CompanySkeleton } from '../../components/company/CompanySkeleton';
 import { isUnavailableError, QueryFallback, Screen, StackHeader } from '../../components/ui';
 import { useCompany } from '../../data/company';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -12,11 +12,14 @@ export function CompanyProfileScreen({
   const { t } = useTranslation();
   const companyQuery = useCompany(route.params.companyId);
 
+  if (companyQuery.isPending) {
+    return <CompanySkeleton />;
+  }
   if (!companyQuery.data || isUnavailableError(companyQuery.error)) {
     return (
       <Screen>
         <StackHeader title={t('company.title')} />
-        <QueryFallback query={companyQuery} skeleton={<CompanySkeleton />} />
+        <QueryFallback query={companyQuery} />
       </Screen>
     );
   }

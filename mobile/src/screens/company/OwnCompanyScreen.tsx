@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CompanySkeleton } from '../../components/company/CompanyOverview';
+import { CompanySkeleton } from '../../components/company/CompanySkeleton';
 import { MissingCompanyState } from '../../components/company/MissingCompanyState';
 import {
   Button,
@@ -23,7 +23,13 @@ export function OwnCompanyScreen(): React.JSX.Element {
     label: t('settings.title'),
     onPress: () => navigation.navigate('Settings'),
   };
+  const settingsButton = (
+    <IconButton {...settingsAction} icon="settings-outline" variant="floating" />
+  );
 
+  if (companyQuery.isPending) {
+    return <CompanySkeleton navigationIcon="none" actions={settingsButton} />;
+  }
   if (!company) {
     return (
       <Screen>
@@ -32,11 +38,7 @@ export function OwnCompanyScreen(): React.JSX.Element {
           title={t('company.title')}
           action={<HeaderIconButton {...settingsAction} icon="settings-outline" />}
         />
-        {company === null ? (
-          <MissingCompanyState />
-        ) : (
-          <QueryFallback query={companyQuery} skeleton={<CompanySkeleton />} />
-        )}
+        {company === null ? <MissingCompanyState /> : <QueryFallback query={companyQuery} />}
       </Screen>
     );
   }
@@ -44,7 +46,7 @@ export function OwnCompanyScreen(): React.JSX.Element {
     <CompanyProfile
       company={company}
       navigationIcon="none"
-      headerActions={<IconButton {...settingsAction} icon="settings-outline" variant="floating" />}
+      headerActions={settingsButton}
       profileAction={
         <Button
           label={t('company.editProfile')}

@@ -35,30 +35,38 @@ export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>): React.
   const { jobId } = route.params;
   const jobQuery = useJob(jobId);
   const cachedCard = useCachedJobCard(jobId);
+  const coverHeight = useSafeAreaInsets().top + COVER_HEIGHT_BELOW_STATUS_BAR;
   useRefetchOnFocus(jobQuery);
 
   // The card of a hidden job has no content to show.
   const job = jobQuery.data ?? (cachedCard?.state === 'hidden' ? undefined : cachedCard);
+  if (!job && jobQuery.isPending) {
+    return <JobDetailSkeleton coverHeight={coverHeight} />;
+  }
   if (!job || isUnavailableError(jobQuery.error)) {
     return (
       <Screen>
         <StackHeader />
-        <QueryFallback query={jobQuery} skeleton={<JobDetailSkeleton />} />
+        <QueryFallback query={jobQuery} />
       </Screen>
     );
   }
-  return <JobDetailContent key={jobId} job={job} jobQuery={jobQuery} />;
+  return <JobDetailContent key={jobId} job={job} jobQuery={jobQuery} coverHeight={coverHeight} />;
 }
 
 interface JobDetailContentProps {
   job: PartialJob;
   jobQuery: UseQueryResult<Job>;
+  coverHeight: number;
 }
 
-function JobDetailContent({ job, jobQuery }: JobDetailContentProps): React.JSX.Element {
+function JobDetailContent({
+  job,
+  jobQuery,
+  coverHeight,
+}: JobDetailContentProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const coverHeight = useSafeAreaInsets().top + COVER_HEIGHT_BELOW_STATUS_BAR;
   const coverScroll = useCoverScroll(coverHeight);
   useRecordJobView(job.id);
 
