@@ -37,8 +37,8 @@ export async function pickFiles(
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-export async function denyCameraPermission(page: Page): Promise<void> {
-  await page.evaluate(() => localStorage.setItem('preview.cameraPermission', 'blocked'));
+export async function denyMediaPermission(page: Page, source: 'camera' | 'library'): Promise<void> {
+  await page.evaluate((key) => localStorage.setItem(key, 'blocked'), `preview.${source}Permission`);
 }
 
 /** Waits until `container` shows a decoded image whose file is `widthPx` wide. */

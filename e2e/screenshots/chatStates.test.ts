@@ -17,6 +17,8 @@ import type { Tour } from './support/Tour';
 import type { Translator } from './support/translations';
 
 const QUESTION = 'Përshëndetje! A është ende i lirë vendi?';
+/** More than the 50 that a chat opens with, and fewer than the limit of 60 a minute. */
+const LONG_CHAT_MESSAGE_COUNT = 55;
 
 async function openJobChat(tour: Tour, t: Translator, job: Job): Promise<void> {
   await tour.openUrl(`/j/${job.id}`);
@@ -70,6 +72,31 @@ test('a chat while loading and after an error', async ({ server, startTour, t })
   await tour.captureLoadingAndError('chat', () =>
     tour.tapItem(t('chat.messageRecipient', { name: job.company.name })),
   );
+});
+
+test('a failed page of older messages', async ({ server, startTour, t }) => {
+  const { job } = await publishTourJob(server, 'Shofer për aeroportin');
+  const seeker = await createSeeker(server);
+  const tour = await startTour(seeker);
+  await tour.page.route(`${server.apiUrl}/conversations/*/messages*before*`, (route) =>
+    route.abort(),
+  );
+  await tour.openUrl('/');
+  const bodies = Array.from({ length: LONG_CHAT_MESSAGE_COUNT }, () => QUESTION);
+  await sendMessages(tour.page, { sender: seeker, jobId: job.id, seekerId: seeker.id, bodies });
+  await openJobChat(tour, t, job);
+  await tour.scrollChatToText(t('chat.olderFailed'));
+  await tour.captureScreen('chat-older-error');
+});
+
+test('a chat that cannot be started', async ({ server, startTour, t }) => {
+  const { employer, job } = await publishTourJob(server, 'Shofer për shkollën');
+  const tour = await startTour(await createSeeker(server));
+  await tour.openUrl(`/j/${job.id}`);
+  await employer.api.POST('/jobs/{job_id}/close', { params: { path: { job_id: job.id } } });
+  await tour.tapItem(t('chat.messageRecipient', { name: job.company.name }));
+  await tour.waitForText(t('chat.unavailable'));
+  await tour.captureScreen('chat-unavailable');
 });
 
 test('a rate-limited message', async ({ server, startTour, t }) => {

@@ -1,6 +1,6 @@
 import { CITY_IDS, createEmployer, createVideoFile, getArtworkPath } from '../harness';
 import { test } from './support/fixtures';
-import { OPEN_JOB_LIMIT_PROBLEM } from './support/problems';
+import { OPEN_JOB_LIMIT_PROBLEM, RATE_LIMIT_PROBLEM } from './support/problems';
 import { chooseFiles, fillRequiredJobFields } from './support/steps';
 
 test('the job form', async ({ server, startTour, t }) => {
@@ -20,7 +20,7 @@ test('the job form', async ({ server, startTour, t }) => {
   await tour.captureSheet('job-form-photo-menu');
   await tour.fillField(t('jobForm.payMin'), '90000');
   await tour.fillField(t('jobForm.payMax'), '50000');
-  await tour.page.keyboard.press('Enter');
+  await tour.tapButton(t('jobForm.publish'));
   await tour.captureScreen('job-form-invalid-pay');
   await tour.tapButton(t('media.add'));
   await chooseFiles(tour, t, [createVideoFile(90)]);
@@ -65,4 +65,39 @@ test('a refused job', async ({ server, startTour, t }) => {
   await tour.captureScreen('employer-jobs-refused');
   await tour.tapButton(t('employerJobs.queued.discard'));
   await tour.captureSheet('employer-refused-job-deletion');
+});
+
+test('a job that is refused after waiting offline', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server));
+  await tour.network.respondWithProblem(`${server.apiUrl}/jobs/*/publish`, OPEN_JOB_LIMIT_PROBLEM);
+  await tour.openUrl('/');
+  await fillRequiredJobFields(tour, t, 'Barist/e për mbrëmjen');
+  await tour.network.setMode('offline');
+  await tour.tapButton(t('jobForm.publish'));
+  await tour.waitForText(t('jobForm.published.waitingMessage'));
+  await tour.network.setMode('online');
+  await tour.waitForText(t('errors.open_job_limit_reached'));
+  await tour.captureScreen('job-publish-refused');
+});
+
+test('a rate-limited job', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server));
+  await tour.network.respondWithProblem(`${server.apiUrl}/jobs/*`, RATE_LIMIT_PROBLEM);
+  await tour.openUrl('/');
+  await fillRequiredJobFields(tour, t, 'Barist/e për mëngjesin');
+  await tour.tapButton(t('jobForm.publish'));
+  await tour.waitForText(t('outbox.rateLimit.job'));
+  await tour.captureScreen('job-publish-rate-limited');
+  await tour.tapButton(t('jobForm.published.goToJobs'));
+  await tour.captureScreen('employer-jobs-rate-limited');
+});
+
+test('a form that is restored after a restart', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server));
+  await tour.openUrl('/');
+  await fillRequiredJobFields(tour, t, 'Barist/e për verën');
+  await tour.openUrl('/');
+  await tour.openTab(t('tabs.post'));
+  await tour.waitForText(t('jobForm.restored'));
+  await tour.captureScreen('job-form-restored');
 });

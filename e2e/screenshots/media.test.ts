@@ -2,7 +2,7 @@ import {
   CITY_IDS,
   createEmployer,
   createVideoFile,
-  denyCameraPermission,
+  denyMediaPermission,
   expect,
   getArtworkPath,
   TRADE_IDS,
@@ -13,22 +13,43 @@ import { chooseFiles, fillRequiredJobFields } from './support/steps';
 /** Its trade and city keep its jobs low in the seeded feed. */
 const COMPANY = { trade_id: TRADE_IDS.driver, city_id: CITY_IDS.kukes };
 const JOB_TITLE = 'Shofer për porositë';
+const SLOW_UPLOAD_BYTES_PER_SECOND = 10_000;
 
-test('a denied camera and a failed upload', async ({ server, startTour, t }) => {
+test('a denied camera and library', async ({ server, startTour, t }) => {
   const tour = await startTour(await createEmployer(server, COMPANY));
   await tour.openUrl('/');
-  await denyCameraPermission(tour.page);
-  await fillRequiredJobFields(tour, t, JOB_TITLE);
+  await denyMediaPermission(tour.page, 'camera');
+  await denyMediaPermission(tour.page, 'library');
+  await tour.openTab(t('tabs.post'));
   await tour.tapButton(t('media.add'));
   await tour.tapButton(t('media.capture.photo'));
   await tour.waitForText(t('media.failures.camera_denied'));
   await tour.captureScreen('job-form-camera-denied');
+  await tour.tapButton(t('media.add'));
+  await tour.tapButton(t('media.chooseFromLibrary'));
+  await tour.waitForText(t('media.failures.library_denied'));
+  await tour.captureScreen('job-form-library-denied');
+});
 
+test('a slow upload', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server, COMPANY));
+  await tour.openUrl('/');
+  await tour.openTab(t('tabs.post'));
+  await tour.network.throttleUploads(SLOW_UPLOAD_BYTES_PER_SECOND);
+  await tour.tapButton(t('media.add'));
+  await chooseFiles(tour, t, [getArtworkPath('delivery-1')]);
+  await tour.page.getByText(/^[1-9]\d%$/).waitFor();
+  await tour.captureCurrentFrame('job-form-upload-progress');
+});
+
+test('a failed upload', async ({ server, startTour, t }) => {
+  const tour = await startTour(await createEmployer(server, COMPANY));
+  await tour.openUrl('/');
+  await fillRequiredJobFields(tour, t, JOB_TITLE);
   await tour.network.setMode('held');
   await tour.tapButton(t('media.add'));
   await chooseFiles(tour, t, [getArtworkPath('delivery-1')]);
   await tour.page.getByRole('button', { name: t('media.status.uploading') }).waitFor();
-  await tour.captureScreen('job-form-uploading');
   await tour.network.setMode('failing');
   await tour.waitForText(t('errors.upload_interrupted'));
   await tour.captureScreen('job-form-upload-error');

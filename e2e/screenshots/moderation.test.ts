@@ -1,11 +1,16 @@
 import {
   applyConsoleAction,
   applyToJob,
+  CITY_IDS,
+  createEmployer,
   createSeeker,
   generatePhoneNumber,
+  publishJob,
   sendMessages,
+  TRADE_IDS,
 } from '../harness';
 import { test } from './support/fixtures';
+import { padTitle } from './support/longestText';
 import { publishTourJob } from './support/steps';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1 };
@@ -77,4 +82,18 @@ test('the console', async ({ server, logins, startTour, variant }) => {
     await tour.openUrl(`${server.apiUrl}/console/${pageName}`);
     await tour.captureScreen(`console-${pageName}`, FULL_PAGE);
   }
+});
+
+test('the longest names on the server’s pages', async ({ server, logins, startTour }) => {
+  const employer = await createEmployer(server, {
+    name: padTitle('Transporti i Veriut'),
+    trade_id: TRADE_IDS.driver,
+    city_id: CITY_IDS.kukes,
+  });
+  const job = await publishJob(employer, { title: padTitle('Shofer') });
+  const tour = await startTour(undefined, logins.moderator);
+  await tour.openUrl(`${server.apiUrl}/j/${job.id}`);
+  await tour.captureScreen('web-job-longest', FULL_PAGE);
+  await tour.openUrl(`${server.apiUrl}/console/jobs/${job.id}`);
+  await tour.captureScreen('console-job-longest', FULL_PAGE);
 });

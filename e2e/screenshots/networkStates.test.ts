@@ -1,5 +1,5 @@
 import { IN_TIRANA, test } from './support/fixtures';
-import { HOTEL_NAME, JOB_TITLES } from './support/seedData';
+import { findJobId, HOTEL_NAME, JOB_TITLES } from './support/seedData';
 
 const FIRST_FEED_JOB_TITLE = 'Barist/e për pasditen';
 
@@ -30,6 +30,15 @@ test('an employer’s screens while loading and after an error', async ({ logins
   await tour.goBack();
   await tour.openTab(t('tabs.jobs'));
   await tour.captureLoadingAndError('board', () => tour.tapItem(JOB_TITLES.withGallery));
+});
+
+test('a job link while loading and after an error', async ({ logins, startTour }) => {
+  const jobId = await findJobId(logins.employer, JOB_TITLES.withGallery);
+  const tour = await startTour(logins.seeker);
+  await tour.captureLoadingAndError('job-link', async () => {
+    await tour.page.goto(`/j/${jobId}`);
+    await tour.page.getByRole('progressbar').waitFor();
+  });
 });
 
 test('a failed next page', async ({ server, logins, startTour, t }) => {

@@ -1,16 +1,14 @@
 import type { MediaPicker, PickedAsset } from '@zanat/mobile/src/dependencies';
 import { mediaPicker as phonePicker } from '@zanat/mobile/src/native/mediaPicker';
 
-const CAMERA_PERMISSION_KEY = 'preview.cameraPermission';
-
 /**
  * In a browser the library opens a file dialog, reports durations in seconds and always grants the
- * camera permission.
+ * camera and library permissions.
  */
 export const mediaPicker: MediaPicker = {
   ...phonePicker,
   async pickAssets(request) {
-    if (request.source === 'camera' && localStorage.getItem(CAMERA_PERMISSION_KEY) === 'blocked') {
+    if (localStorage.getItem(`preview.${request.source}Permission`) === 'blocked') {
       return 'denied';
     }
     const result = await phonePicker.pickAssets(request);

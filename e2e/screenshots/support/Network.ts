@@ -48,6 +48,16 @@ export class Network {
     await Promise.all(this.heldRoutes.splice(0).map((route) => this.handleRoute(route)));
   }
 
+  async throttleUploads(bytesPerSecond: number): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: bytesPerSecond,
+    });
+  }
+
   /** Answers the requests that match `urlPattern` with `problem`, in every mode. */
   async respondWithProblem(urlPattern: string, problem: Problem): Promise<void> {
     await this.page.route(urlPattern, (route) =>

@@ -10,6 +10,10 @@ import type { Variant } from './variants';
 
 type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch' | 'tab';
 
+interface CaptureOptions {
+  fullPage?: boolean;
+}
+
 const POLL_INTERVAL_MS = 25;
 const MAX_LIST_HEIGHT_PX = 100_000;
 
@@ -82,16 +86,25 @@ export class Tour {
   }
 
   /** Uses the mouse wheel, because a virtualized list has not rendered its last item. */
-  async scrollToListEnd(): Promise<void> {
-    const { width, height } = this.variant.viewport;
-    await this.page.mouse.move(width / 2, height / 2);
-    await this.page.mouse.wheel(0, MAX_LIST_HEIGHT_PX);
+  scrollToListEnd(): Promise<void> {
+    return this.scrollWithWheel(MAX_LIST_HEIGHT_PX);
+  }
+
+  /** Scrolls up repeatedly, because a chat renders its older messages in batches. */
+  async scrollChatToText(text: string): Promise<void> {
+    while (!(await this.getText(text).isVisible())) {
+      await this.scrollWithWheel(-MAX_LIST_HEIGHT_PX);
+    }
+    await this.scrollToText(text);
+  }
+
+  async captureScreen(name: string, options?: CaptureOptions): Promise<void> {
     await this.waitUntilIdle();
+    await this.captureCurrentFrame(name, options);
   }
 
   /** Writes `output/<variant>/<name>.png`. An axe finding fails the test without ending it. */
-  async captureScreen(name: string, options: { fullPage?: boolean } = {}): Promise<void> {
-    await this.waitUntilIdle();
+  async captureCurrentFrame(name: string, options?: CaptureOptions): Promise<void> {
     const filePath = path.join(SCREENSHOT_DIRECTORY, this.variant.name, `${name}.png`);
     await this.page.screenshot({ ...options, path: filePath, animations: 'disabled' });
 
@@ -128,6 +141,13 @@ export class Tour {
       .first()
       .waitFor();
     await this.captureScreen(`${name}-error`);
+  }
+
+  private async scrollWithWheel(deltaPx: number): Promise<void> {
+    const { width, height } = this.variant.viewport;
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, deltaPx);
+    await this.waitUntilIdle();
   }
 
   private getText(text: string): Locator {

@@ -1,4 +1,5 @@
 const FILLER = ' dhe shërbime të përgjithshme për mikpritjen e bregdetit';
+const MAX_TITLE_LENGTH = 80;
 
 /** The `maxLength` in openapi.yaml of each response field that holds a name or a title. */
 const MAX_LENGTH_BY_FIELD: Record<string, number> = {
@@ -9,7 +10,7 @@ const MAX_LENGTH_BY_FIELD: Record<string, number> = {
   location: 120,
   name: 80,
   seeker_name: 80,
-  title: 80,
+  title: MAX_TITLE_LENGTH,
 };
 
 function padField(field: string, value: unknown): unknown {
@@ -18,6 +19,11 @@ function padField(field: string, value: unknown): unknown {
     return value;
   }
   return value.padEnd(maxLength, FILLER);
+}
+
+/** For text that reaches a page without passing through an API response. */
+export function padTitle(title: string): string {
+  return title.padEnd(MAX_TITLE_LENGTH, FILLER);
 }
 
 /** Each padded value keeps its beginning, so the same locator finds it in every variant. */
