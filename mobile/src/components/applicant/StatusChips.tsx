@@ -5,7 +5,7 @@ import {
   type ApplicationStatus,
   type StatusCounts,
 } from '../../api/schema';
-import { ChipRow, SingleSelectChips } from '../ui';
+import { FilterChipRow } from '../ui';
 
 interface StatusChipsProps {
   value: ApplicationStatus;
@@ -21,8 +21,11 @@ export function StatusChips({ value, counts, onChange }: StatusChipsProps): Reac
   });
 
   return (
-    <ChipRow role="radiogroup" label={t('applicants.statusFilter')}>
-      <SingleSelectChips options={options} value={value} onChange={onChange} />
-    </ChipRow>
+    <FilterChipRow
+      label={t('applicants.statusFilter')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

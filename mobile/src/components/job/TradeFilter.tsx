@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TradeId } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
 import { listTradeOptions } from '../../lib/trades';
-import { Chip, ChipRow, SingleSelectChips } from '../ui';
+import { FilterChipRow } from '../ui';
 
 interface TradeFilterProps {
   /** Undefined selects all trades. */
@@ -22,14 +22,11 @@ export function TradeFilter({
   const options = listTradeOptions(useLocale(), desiredTradeIds);
 
   return (
-    <ChipRow role="radiogroup" label={t('common.tradePicker.title')}>
-      <Chip
-        role="radio"
-        label={t('feed.allTrades')}
-        isSelected={value === undefined}
-        onPress={() => onChange(undefined)}
-      />
-      <SingleSelectChips options={options} value={value} onChange={onChange} />
-    </ChipRow>
+    <FilterChipRow<TradeId | 'all'>
+      label={t('common.tradePicker.title')}
+      options={[{ value: 'all', label: t('feed.allTrades') }, ...options]}
+      value={value ?? 'all'}
+      onChange={(selection) => onChange(selection === 'all' ? undefined : selection)}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
@@ -40,10 +40,12 @@ export function ChipRow({
   children,
   role = 'group',
   label,
-}: ChipContainerProps): React.JSX.Element {
+  ref,
+}: ChipContainerProps & { ref?: Ref<ScrollView> }): React.JSX.Element {
   return (
     <View role={role} aria-label={label}>
       <ScrollView
+        ref={ref}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

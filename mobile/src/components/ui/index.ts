@@ -17,6 +17,7 @@ export { Divider } from './Divider';
 export { EmptyState, ErrorState } from './EmptyState';
 export { CrashScreen, ErrorBoundary } from './ErrorBoundary';
 export { Field, FieldError, type FieldProps } from './Field';
+export { FilterChipRow } from './FilterChipRow';
 export { FormScreen } from './FormScreen';
 export { FormTextField } from './FormTextField';
 export { Graphic } from './Graphic';

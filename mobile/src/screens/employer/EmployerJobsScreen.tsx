@@ -12,14 +12,7 @@ import {
 import { HiringSummaryTiles } from '../../components/employer/HiringSummaryTiles';
 import { JobActionSheets } from '../../components/employer/JobActionSheets';
 import { QueuedJobCard } from '../../components/employer/QueuedJobCard';
-import {
-  ChipRow,
-  EmptyState,
-  PaginatedList,
-  Screen,
-  SingleSelectChips,
-  TabHeader,
-} from '../../components/ui';
+import { EmptyState, FilterChipRow, PaginatedList, Screen, TabHeader } from '../../components/ui';
 import { useOwnCompany } from '../../data/company';
 import { useEmployerJobs, useHiringSummary } from '../../data/employerJobs';
 import { useDismissItem, useOutboxItems } from '../../data/outbox';
@@ -75,16 +68,15 @@ function EmployerJobList(): React.JSX.Element {
         onOpenJobsPress={() => setFilter('open')}
       />
       <View style={styles.filters}>
-        <ChipRow role="radiogroup" label={t('employerJobs.filters.label')}>
-          <SingleSelectChips
-            options={STATE_FILTERS.map((value) => ({
-              value,
-              label: t(`employerJobs.filters.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </ChipRow>
+        <FilterChipRow
+          label={t('employerJobs.filters.label')}
+          options={STATE_FILTERS.map((value) => ({
+            value,
+            label: t(`employerJobs.filters.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
       </View>
       {queuedJobs.map((item) => (
         <QueuedJobCard
