@@ -49,7 +49,8 @@ export type RootStackParamList = {
   EmployerTabs: NavigatorScreenParams<EmployerTabParamList> | undefined;
   CompanyEditor: undefined;
   JobForm: JobFormParams;
-  ApplicantBoard: { jobId: string };
+  /** `jobTitle` is shown until the job has loaded. */
+  ApplicantBoard: { jobId: string; jobTitle?: string };
   ReceivedApplications: { status: ApplicationStatus };
   ApplicantDetail: { applicationId: string };
 

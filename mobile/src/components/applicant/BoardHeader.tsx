@@ -7,6 +7,8 @@ import { HeaderIconButton, StackHeader, TextLink } from '../ui';
 
 interface BoardHeaderProps {
   job: Job | undefined;
+  /** Shown while `job` is undefined. */
+  initialTitle: string | undefined;
   counts: StatusCounts | undefined;
   /** Undefined hides the link. */
   onSelectPress: (() => void) | undefined;
@@ -15,6 +17,7 @@ interface BoardHeaderProps {
 
 export function BoardHeader({
   job,
+  initialTitle,
   counts,
   onSelectPress,
   onMenuPress,
@@ -22,7 +25,7 @@ export function BoardHeader({
   const { t } = useTranslation();
 
   if (!job) {
-    return <StackHeader title={t('applicants.title')} />;
+    return <StackHeader title={initialTitle ?? t('applicants.title')} />;
   }
   return (
     <StackHeader

@@ -27,7 +27,7 @@ export function ApplicantBoardScreen({
   route,
   navigation,
 }: RootScreenProps<'ApplicantBoard'>): React.JSX.Element {
-  const { jobId } = route.params;
+  const { jobId, jobTitle } = route.params;
   const { t } = useTranslation();
   const [status, setStatus] = useState<ApplicationStatus>('applied');
   const jobQuery = useJob(jobId);
@@ -74,6 +74,7 @@ export function ApplicantBoardScreen({
       ) : (
         <BoardHeader
           job={jobQuery.data}
+          initialTitle={jobTitle}
           counts={counts}
           onSelectPress={applications.some(isApplicationPending) ? selection.start : undefined}
           onMenuPress={(job) => jobActions.openMenu({ ...job, hired_count: counts?.hired ?? 0 })}

@@ -36,7 +36,7 @@ export function ApplicantDetailScreen({
   return (
     <Screen>
       <StackHeader
-        title={t('applicants.detailTitle')}
+        title={applicationQuery.data?.seeker_name ?? t('applicants.detailTitle')}
         action={
           applicationQuery.data && (
             <MessageApplicantButton application={applicationQuery.data} variant="plain" />

@@ -52,11 +52,11 @@ function EmployerJobList(): React.JSX.Element {
     navigation.navigate('JobForm', { mode: 'edit', jobId });
   }
 
-  function openJob({ id: jobId, state }: EmployerJob): void {
+  function openJob({ id: jobId, title, state }: EmployerJob): void {
     if (state === 'draft') {
       editJob(jobId);
     } else {
-      navigation.navigate('ApplicantBoard', { jobId });
+      navigation.navigate('ApplicantBoard', { jobId, jobTitle: title });
     }
   }
 
