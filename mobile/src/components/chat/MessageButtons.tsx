@@ -3,76 +3,73 @@ import { useTranslation } from 'react-i18next';
 
 import type { Application, JobCard } from '../../api/schema';
 import { useSession } from '../../context/SessionContext';
-import { Button, IconButton } from '../ui';
+import type { ChatAddress, ChatHeading } from '../../lib/chat';
+import { Button, HeaderIconButton, IconButton } from '../ui';
+
+/** `small` and `regular` are the IconButton sizes. `labeled` shows a word beside the icon. */
+type MessageButtonVariant = 'header' | 'small' | 'regular' | 'labeled';
 
 interface MessageEmployerButtonProps {
   job: JobCard;
-  /** `labeled` shows a word beside the icon. */
-  variant: 'plain' | 'secondary' | 'labeled';
+  variant: MessageButtonVariant;
 }
 
 export function MessageEmployerButton({
   job,
   variant,
 }: MessageEmployerButtonProps): React.JSX.Element {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const seekerId = useSession().user.id;
   const { name, logo_key: imageKey } = job.company;
   const heading = { name, imageKey, jobTitle: job.title, isCompany: true };
-  const label = t('chat.messageRecipient', { name });
 
-  function openChat(): void {
-    navigation.navigate('Chat', { jobId: job.id, seekerId, heading }, { pop: true });
-  }
-
-  if (variant === 'labeled') {
-    return (
-      <Button
-        icon="chatbubble-outline"
-        label={t('chat.message')}
-        accessibilityLabel={label}
-        variant="secondary"
-        onPress={openChat}
-      />
-    );
-  }
-  return (
-    <IconButton
-      icon="chatbubble-outline"
-      label={label}
-      variant={variant}
-      size={variant === 'plain' ? 'small' : 'regular'}
-      onPress={openChat}
-    />
-  );
+  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} variant={variant} />;
 }
 
 interface MessageApplicantButtonProps {
   application: Application;
-  variant: 'plain' | 'secondary';
+  variant: MessageButtonVariant;
 }
 
 export function MessageApplicantButton({
   application,
   variant,
 }: MessageApplicantButtonProps): React.JSX.Element | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { job, seeker_id: seekerId, seeker_name: name, cv_snapshot: cv } = application;
   const heading = { name, imageKey: cv?.photo_key, jobTitle: job.title, isCompany: false };
 
   if (name === undefined || application.status === 'withdrawn') {
     return null;
   }
-  return (
-    <IconButton
-      icon="chatbubble-outline"
-      label={t('chat.messageRecipient', { name })}
-      variant={variant}
-      onPress={() =>
-        navigation.navigate('Chat', { jobId: job.id, seekerId, heading }, { pop: true })
-      }
-    />
-  );
+  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} variant={variant} />;
+}
+
+interface MessageButtonProps extends ChatAddress {
+  heading: ChatHeading;
+  variant: MessageButtonVariant;
+}
+
+function MessageButton({ variant, ...chatParams }: MessageButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buttonProps = {
+    icon: 'chatbubble-outline',
+    label: t('chat.messageRecipient', { name: chatParams.heading.name }),
+    onPress: () => navigation.navigate('Chat', chatParams, { pop: true }),
+  } as const;
+
+  switch (variant) {
+    case 'header':
+      return <HeaderIconButton {...buttonProps} />;
+    case 'labeled':
+      return (
+        <Button
+          {...buttonProps}
+          label={t('chat.message')}
+          accessibilityLabel={buttonProps.label}
+          variant="secondary"
+        />
+      );
+    default:
+      return <IconButton {...buttonProps} variant="secondary" size={variant} />;
+  }
 }

@@ -39,7 +39,7 @@ export function ApplicantDetailScreen({
         title={applicationQuery.data?.seeker_name ?? t('applicants.detailTitle')}
         action={
           applicationQuery.data && (
-            <MessageApplicantButton application={applicationQuery.data} variant="plain" />
+            <MessageApplicantButton application={applicationQuery.data} variant="header" />
           )
         }
       />

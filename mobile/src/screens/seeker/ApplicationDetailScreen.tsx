@@ -43,7 +43,7 @@ export function ApplicationDetailScreen({
     <Screen>
       <StackHeader
         title={t('application.title')}
-        action={job?.state === 'open' && <MessageEmployerButton job={job} variant="plain" />}
+        action={job?.state === 'open' && <MessageEmployerButton job={job} variant="header" />}
       />
       <QueryState
         query={applicationQuery}

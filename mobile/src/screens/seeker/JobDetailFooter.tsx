@@ -47,7 +47,7 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
         <SaveJobButton job={job} onToggle={toggleSavedJob} variant="secondary" />
       )}
       {job.state === 'open' && (
-        <MessageEmployerButton job={job} variant={hasRoomForLabel ? 'labeled' : 'secondary'} />
+        <MessageEmployerButton job={job} variant={hasRoomForLabel ? 'labeled' : 'regular'} />
       )}
       <ApplyAction job={job} />
     </ScreenFooter>
