@@ -44,5 +44,18 @@ export function createTabOptions(title: string, icon: IconName): BottomTabNaviga
 const useStyles = createStylesHook((colors) => ({
   // The tab bar's default weight would make Android look for another file of the font family.
   label: { ...TYPOGRAPHY.tabLabel, fontWeight: 'normal' },
-  badge: { color: colors.onAccent, fontFamily: FONT_FAMILIES.semibold, fontSize: 11 },
+  // The border separates the badge from the focused icon, which has the same color.
+  badge: {
+    top: -5,
+    end: -7,
+    height: 20,
+    minWidth: 20,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: 10,
+    color: colors.onAccent,
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: 11,
+    lineHeight: 16,
+  },
 }));

@@ -14,6 +14,8 @@ import { MessageBubble } from './MessageBubble';
 
 const USER = { id: 'user' };
 const COUNTERPART = { id: 'counterpart' };
+/** The library's fixed margin before a received bubble. */
+const LIBRARY_LEFT_MARGIN = 20;
 
 type RenderInvitation = (interview: Interview) => ReactNode;
 
@@ -92,7 +94,7 @@ function MessageCell({
   const entry = (item as { metadata?: ChatEntry }).metadata;
 
   return (
-    <View style={style} onLayout={onLayout}>
+    <View style={[style, entry && styles.entryCell]} onLayout={onLayout}>
       {entry?.interview ? (
         <View style={[styles.invitation, entry.status && styles.ownInvitation]}>
           {renderInvitation(entry.interview)}
@@ -135,10 +137,11 @@ function buildTheme(colors: Colors): Theme {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  entryCell: { marginLeft: SPACING.screen - LIBRARY_LEFT_MARGIN },
   // The margins align it with the library's bubbles.
   invitation: {
     alignSelf: 'flex-start',
-    marginLeft: 20,
+    marginLeft: LIBRARY_LEFT_MARGIN,
     marginRight: SPACING.lg,
     marginBottom: SPACING.md,
   },

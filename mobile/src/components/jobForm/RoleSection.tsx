@@ -78,9 +78,9 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
   );
 }
 
-// The two fields stack on a screen that is too narrow for both.
+// The two fields stack on a narrow screen, and for a long city name.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.lg },
   trade: { flexGrow: 1, flexBasis: 226 },
-  city: { flexGrow: 1, flexBasis: 118 },
+  city: { flexGrow: 1, minWidth: 118 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Media } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
@@ -38,14 +38,13 @@ export function JobGallery({ job, height, onOpen }: JobGalleryProps): React.JSX.
         height={height}
         onIndexChange={setCurrentIndex}
         renderPage={(item, index) => (
-          <Pressable
-            role="button"
+          <Touchable
             aria-label={t(`media.open.${item.kind}`, { number: index + 1 })}
             onPress={() => onOpen(index)}
             style={styles.page}
           >
             <GalleryImage job={job} item={item} />
-          </Pressable>
+          </Touchable>
         )}
       />
       <View style={styles.badges}>

@@ -36,6 +36,8 @@ export interface CoverHeaderProps {
   /** Shown once the header is solid. */
   title: string;
   isSolid: boolean;
+  /** False, over a skeleton, omits the gradient and the light status bar. */
+  isOverImage?: boolean;
   /** `none` is for a tab screen. */
   navigationIcon?: 'back' | 'none';
   /** IconButtons of the `floating` variant. */
@@ -46,6 +48,7 @@ export interface CoverHeaderProps {
 export function CoverHeader({
   title,
   isSolid,
+  isOverImage = true,
   navigationIcon = 'back',
   actions,
 }: CoverHeaderProps): React.JSX.Element {
@@ -60,11 +63,13 @@ export function CoverHeader({
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
-      {isFocused && !isSolid && <StatusBar style="light" />}
-      <LinearGradient
-        colors={GRADIENT_COLORS}
-        style={[styles.layer, { height: insets.top * 1.5 }]}
-      />
+      {isOverImage && isFocused && !isSolid && <StatusBar style="light" />}
+      {isOverImage && (
+        <LinearGradient
+          colors={GRADIENT_COLORS}
+          style={[styles.layer, { height: insets.top * 1.5 }]}
+        />
+      )}
       <Animated.View
         style={[styles.layer, styles.solidLayer, isSolid && styles.touchBlocking, fadeStyle]}
       />

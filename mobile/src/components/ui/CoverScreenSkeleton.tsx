@@ -22,7 +22,7 @@ export function CoverScreenSkeleton({
 }: CoverScreenSkeletonProps): React.JSX.Element {
   return (
     <Screen isEdgeToEdge>
-      <CoverHeader {...headerControls} title="" isSolid={false} />
+      <CoverHeader {...headerControls} title="" isSolid={false} isOverImage={false} />
       <SkeletonGroup style={styles.group}>
         <Skeleton height={coverHeight} radius={0} />
         <View style={styles.content}>{children}</View>

@@ -28,6 +28,8 @@ interface EmptyStateProps {
   message?: string;
   action?: Action;
   secondaryAction?: Action;
+  /** For an empty section under other content. It shrinks the illustration. */
+  isSection?: boolean;
 }
 
 export function EmptyState({
@@ -36,8 +38,9 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  isSection = false,
 }: EmptyStateProps): React.JSX.Element {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT || isSection;
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Image
@@ -90,5 +93,5 @@ const styles = StyleSheet.create({
   illustration: { width: 220, height: 165, marginBottom: SPACING.xs },
   compactContainer: { paddingTop: SPACING.lg },
   compactIllustration: { width: 140, height: 105 },
-  button: { marginTop: SPACING.md },
+  button: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
 });

@@ -72,6 +72,6 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JS
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.screen, marginBottom: SPACING.sm },
+  banner: { marginHorizontal: SPACING.screen, marginTop: SPACING.xs, marginBottom: SPACING.sm },
   skeleton: { flexGrow: 1 },
 });
