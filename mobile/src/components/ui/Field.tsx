@@ -47,13 +47,13 @@ export function Field({
   const containerRef = useRef<View>(null);
   const scrollToField = use(ScrollToFieldContext);
 
-  useImperativeHandle(ref, () => ({
-    focus: () => {
-      if (containerRef.current) {
-        scrollToField?.(containerRef.current);
-      }
-    },
-  }));
+  function scrollIntoView(): void {
+    if (containerRef.current) {
+      scrollToField?.(containerRef.current);
+    }
+  }
+
+  useImperativeHandle(ref, () => ({ focus: scrollIntoView }));
 
   return (
     <View ref={containerRef} collapsable={false} style={[styles.field, style]}>
@@ -65,7 +65,8 @@ export function Field({
           {labelAction}
         </View>
       )}
-      {children}
+      {/* A nested field scrolls to this one, so that their shared label stays visible. */}
+      <ScrollToFieldContext value={scrollIntoView}>{children}</ScrollToFieldContext>
       {error || hint || counter ? (
         <View style={styles.row}>
           <View style={styles.fill}>
