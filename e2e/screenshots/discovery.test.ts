@@ -30,6 +30,9 @@ test('search and filters', async ({ logins, startTour, t }) => {
   await tour.fillField(t('search.filters.minPay'), '600');
   await tour.page.keyboard.press('Enter');
   await tour.captureScreen('filters-invalid');
+  await tour.fillField(t('search.filters.minPay'), '600000');
+  await tour.page.keyboard.press('Enter');
+  await tour.captureScreen('filters-old-lek');
   await tour.fillField(t('search.filters.minPay'), '60000');
   await tour.page.keyboard.press('Enter');
   await tour.captureScreen('filters');

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../hooks/useLocale';
 import { listJobTypeOptions } from '../../lib/jobOptions';
-import { reformatPayInput } from '../../lib/pay';
 import type { ProfileDetails, ProfileFormValues } from '../../lib/profileForm';
 import { listTradeOptions } from '../../lib/trades';
 import { Chip, ChipField, CityField, FormTextField, MultiSelectChips } from '../ui';
@@ -100,21 +99,5 @@ export function DesiredTypesField({ control }: ProfileFieldProps): React.JSX.Ele
         onChange={field.onChange}
       />
     </ChipField>
-  );
-}
-
-export function MinimumPayField({ control }: ProfileFieldProps): React.JSX.Element {
-  const { t } = useTranslation();
-  return (
-    <FormTextField
-      control={control}
-      name="min_pay_all"
-      label={t('profile.preferences.minimumPay')}
-      hint={t('profile.preferences.minimumPayHint')}
-      suffix={t('format.currency')}
-      formatOnBlur={(text) => reformatPayInput(text, t)}
-      inputMode="numeric"
-      enterKeyHint="done"
-    />
   );
 }

@@ -6,14 +6,13 @@ import { useSheet } from '../../hooks/useSheet';
 import { CITIES, getCityName } from '../../lib/cities';
 import type { FilterFormValues } from '../../lib/filterForm';
 import { listBenefitOptions, listJobTypeOptions } from '../../lib/jobOptions';
-import { reformatPayInput } from '../../lib/pay';
 import { getTradeName } from '../../lib/trades';
+import { MinimumPayField } from '../job/MinimumPayField';
 import {
   Chip,
   ChipField,
   ChipGroup,
   Field,
-  FormTextField,
   MultiCityPickerSheet,
   MultiSelectChips,
   MultiTradePickerSheet,
@@ -36,16 +35,11 @@ export function FilterFields({ control }: FilterFieldsProps): React.JSX.Element 
     <>
       <TradesField control={control} />
       <CitiesField control={control} />
-      <FormTextField
+      <MinimumPayField
         control={control}
         name="minPay"
         label={t('search.filters.minPay')}
         placeholder={t('search.filters.minPayPlaceholder')}
-        suffix={t('format.currency')}
-        formatOnBlur={(text) => reformatPayInput(text, t)}
-        inputMode="numeric"
-        autoComplete="off"
-        returnKeyType="done"
       />
       <Controller
         control={control}

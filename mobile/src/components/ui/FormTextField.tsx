@@ -7,20 +7,18 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'onChangeText' | 'error' | 'ref'
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
-  formatOnBlur?: (text: string) => string;
 }
 
 /** A TextField bound to a string value of a form. The schema's messages must be translated text. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  formatOnBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): React.JSX.Element {
   const {
@@ -35,13 +33,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       error={fieldState.error?.message}
       onChangeText={onChange}
-      onBlur={(event) => {
-        if (formatOnBlur) {
-          onChange(formatOnBlur(value));
-        }
-        onBlur();
-        textFieldProps.onBlur?.(event);
-      }}
+      onBlur={onBlur}
     />
   );
 }

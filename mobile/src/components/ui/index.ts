@@ -19,7 +19,7 @@ export { CrashScreen, ErrorBoundary } from './ErrorBoundary';
 export { Field, FieldError, type FieldProps } from './Field';
 export { FilterChipRow } from './FilterChipRow';
 export { FormScreen } from './FormScreen';
-export { FormTextField } from './FormTextField';
+export { FormTextField, type FormTextFieldProps } from './FormTextField';
 export { Graphic } from './Graphic';
 export { HeaderIconButton, StackHeader, TabHeader } from './Header';
 export { Chevron, getOutlineIcon, Icon } from './Icon';

@@ -13,6 +13,8 @@ export const validation = {
     empty: 'Enter an amount.',
     foreignCurrency: 'Enter the amount in lek.',
     oldLek: 'Enter the amount in new lek.',
+    possiblyOldLek: 'Is that in old lek? Zanat shows pay in new lek.',
+    useAmount: 'Use {{amount}}',
     notMonthly: 'Enter the pay for one month.',
     negative: 'The amount can’t be negative.',
     range: 'Enter one amount here, not a range.',

@@ -15,6 +15,8 @@ export const validation: typeof en = {
     empty: 'Shkruaj një shumë.',
     foreignCurrency: 'Shkruaje shumën në lekë.',
     oldLek: 'Shkruaje shumën në lekë të rinj.',
+    possiblyOldLek: 'Mos e shkrove në lekë të vjetër? Zanat e tregon pagën në lekë të rinj.',
+    useAmount: 'Përdor {{amount}}',
     notMonthly: 'Shkruaj pagën për një muaj.',
     negative: 'Shuma nuk mund të jetë negative.',
     range: 'Shkruaj vetëm një shumë këtu.',

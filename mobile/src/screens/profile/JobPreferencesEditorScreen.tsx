@@ -3,11 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DesiredTradesField,
-  DesiredTypesField,
-  MinimumPayField,
-} from '../../components/cv/ProfileFields';
+import { DesiredTradesField, DesiredTypesField } from '../../components/cv/ProfileFields';
+import { MinimumPayField } from '../../components/job/MinimumPayField';
 import { useInitialProfile } from '../../data/profile';
 import {
   applyProfileDetails,
@@ -37,7 +34,12 @@ export function JobPreferencesEditorScreen(): React.JSX.Element {
     >
       <DesiredTradesField control={control} />
       <DesiredTypesField control={control} />
-      <MinimumPayField control={control} />
+      <MinimumPayField
+        control={control}
+        name="min_pay_all"
+        label={t('profile.preferences.minimumPay')}
+        hint={t('profile.preferences.minimumPayHint')}
+      />
     </ProfileEditorLayout>
   );
 }
