@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
-import { getCoverKey } from '../../lib/media';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
-import { JobSummary } from '../job/JobSummary';
 import { WaitingStatus } from '../outbox/WaitingStatus';
 import { Banner, Button, Card, ConfirmationSheet, IconText } from '../ui';
+import { JobInputSummary } from './JobInputSummary';
 
 interface QueuedJobCardProps {
   item: OutboxItem<'job'>;
@@ -30,14 +29,9 @@ export function QueuedJobCard({
   const { jobId, input, shouldPublish } = item.payload;
   const title = getOwnJobTitle(input, t);
   const summary = (
-    <JobSummary
-      job={{
-        id: jobId,
-        title,
-        trade_id: input.trade_id,
-        state: 'draft',
-        cover_key: getCoverKey(input.media_keys),
-      }}
+    <JobInputSummary
+      jobId={jobId}
+      input={input}
       details={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
     />
   );

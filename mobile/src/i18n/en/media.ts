@@ -16,8 +16,8 @@ export const media = {
   },
   dailyLimitReached: 'You’ve reached today’s limit of photos and videos. Try again tomorrow.',
   uploading: {
-    title: 'Uploading photos and video',
-    publishMessage: 'Your job goes live as soon as they’re uploaded. You can keep using Zanat.',
+    title: 'Upload in progress',
+    publishMessage: 'Your job goes live as soon as it finishes. You can keep using Zanat.',
     saveMessage: 'We’ll save this as soon as the upload finishes.',
   },
   failures: {

@@ -18,7 +18,7 @@ export const media: typeof en = {
   },
   dailyLimitReached: 'Ke arritur kufirin ditor të fotove dhe videove. Provo përsëri nesër.',
   uploading: {
-    title: 'Po ngarkohen fotot dhe videoja',
+    title: 'Ngarkimi po vazhdon',
     publishMessage:
       'Puna publikohet sapo të mbarojë ngarkimi. Mund të vazhdosh ta përdorësh Zanat.',
     saveMessage: 'Do ta ruajmë sapo të mbarojë ngarkimi.',

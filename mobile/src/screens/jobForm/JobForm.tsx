@@ -93,7 +93,7 @@ export function JobForm({
   }
 
   if (publication) {
-    return <PublishResult jobId={publication.jobId} />;
+    return <PublishResult jobId={publication.jobId} input={publication.input} />;
   }
   return (
     <FormProvider {...form}>

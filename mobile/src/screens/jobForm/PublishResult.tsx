@@ -2,15 +2,23 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ResultScreen, type Action } from '../../components/ui';
+import type { JobInput } from '../../api/schema';
+import { JobInputSummary } from '../../components/employer/JobInputSummary';
+import { Button, Card, ResultScreen, type Action } from '../../components/ui';
 import { useOutboxItems } from '../../data/outbox';
 import { useUploadActivity } from '../../data/uploads';
 import { useShareJob } from '../../hooks/usePublicPages';
 import { describeRateLimit, formatWaitingLabel } from '../../lib/outboxFormat';
+import { formatPayRange } from '../../lib/pay';
 import { useNotificationPrompt } from '../../notifications/permission';
 
+interface PublishResultProps {
+  jobId: string;
+  input: JobInput;
+}
+
 /** Follows the job's outbox item until it is sent or refused. */
-export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
+export function PublishResult({ jobId, input }: PublishResultProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shareJob = useShareJob();
@@ -24,6 +32,9 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
     onPress: () =>
       navigation.dispatch(StackActions.popTo('EmployerTabs', { screen: 'EmployerJobs' })),
   };
+  const summary = (
+    <JobInputSummary jobId={jobId} input={input} details={formatPayRange(input, t)} />
+  );
 
   if (queuedJob?.refusal) {
     return (
@@ -38,7 +49,9 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
             navigation.dispatch(StackActions.replace('JobForm', { mode: 'edit', jobId })),
         }}
         secondaryAction={goToJobsAction}
-      />
+      >
+        <Card>{summary}</Card>
+      </ResultScreen>
     );
   }
   if (queuedJob && isUploading(queuedJob.payload.input.media_keys)) {
@@ -49,7 +62,9 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
         title={t('media.uploading.title')}
         message={t('media.uploading.publishMessage')}
         primaryAction={goToJobsAction}
-      />
+      >
+        <Card>{summary}</Card>
+      </ResultScreen>
     );
   }
   if (queuedJob) {
@@ -60,7 +75,9 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
         title={formatWaitingLabel(queuedJob, t)}
         message={describeRateLimit(queuedJob, t) ?? t('jobForm.published.waitingMessage')}
         primaryAction={goToJobsAction}
-      />
+      >
+        <Card>{summary}</Card>
+      </ResultScreen>
     );
   }
   return (
@@ -73,12 +90,16 @@ export function PublishResult({ jobId }: { jobId: string }): React.JSX.Element {
         onPress: () => navigation.dispatch(StackActions.replace('JobDetail', { jobId })),
       }}
     >
-      <Button
-        label={t('job.share')}
-        icon="share-outline"
-        variant="tinted"
-        onPress={() => shareJob(jobId)}
-      />
+      <Card>
+        {summary}
+        <Button
+          label={t('job.share')}
+          icon="share-outline"
+          variant="tinted"
+          size="small"
+          onPress={() => shareJob(jobId)}
+        />
+      </Card>
     </ResultScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { JobInput } from '../../api/schema';
 import type { JobFormAction } from '../../components/jobForm/JobFormFooter';
 import type { OldLekSheetProps } from '../../components/jobForm/OldLekSheet';
 import { useEnqueueItem } from '../../data/outbox';
@@ -20,6 +21,7 @@ import { showErrorToast } from '../../stores/toastStore';
 export interface AcceptedSubmission {
   action: JobFormAction;
   jobId: string;
+  input: JobInput;
   isWaiting: boolean;
 }
 
@@ -72,12 +74,13 @@ export function useJobSubmission(
 
   function enqueueValues(values: JobFormValues, action: JobFormAction): void {
     const { jobId } = values;
+    const input = convertValuesToInput(values);
     enqueueJob.mutate(
-      { jobId, input: convertValuesToInput(values), shouldPublish: action === 'publish' },
+      { jobId, input, shouldPublish: action === 'publish' },
       {
         onSuccess: ({ status }) => {
           if (status !== 'refused') {
-            onAccepted({ action, jobId, isWaiting: status === 'waiting' });
+            onAccepted({ action, jobId, input, isWaiting: status === 'waiting' });
           }
         },
         onError: showErrorToast,

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { JobInput } from '../../api/schema';
+import { getOwnJobTitle } from '../../lib/employerJobFormat';
+import { getCoverKey } from '../../lib/media';
+import { JobSummary } from '../job/JobSummary';
+
+interface JobInputSummaryProps {
+  jobId: string;
+  input: JobInput;
+  details: string;
+}
+
+/** A JobSummary of what the employer typed, which the server may not have yet. */
+export function JobInputSummary({
+  jobId,
+  input,
+  details,
+}: JobInputSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+
+  return (
+    <JobSummary
+      job={{
+        id: jobId,
+        title: getOwnJobTitle(input, t),
+        trade_id: input.trade_id,
+        state: 'draft',
+        cover_key: getCoverKey(input.media_keys),
+      }}
+      details={details}
+    />
+  );
+}
