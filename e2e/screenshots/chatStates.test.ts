@@ -81,7 +81,6 @@ test('a failed page of older messages', async ({ server, startTour, t }) => {
   await tour.page.route(`${server.apiUrl}/conversations/*/messages*before*`, (route) =>
     route.abort(),
   );
-  await tour.openUrl('/');
   const bodies = Array.from({ length: LONG_CHAT_MESSAGE_COUNT }, () => QUESTION);
   await sendMessages(tour.page, { sender: seeker, jobId: job.id, seekerId: seeker.id, bodies });
   await openJobChat(tour, t, job);
