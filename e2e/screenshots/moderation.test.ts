@@ -93,7 +93,7 @@ test('the longest names on the server’s pages', async ({ server, logins, start
   const job = await publishJob(employer, { title: padTitle('Shofer') });
   const tour = await startTour(undefined, logins.moderator);
   await tour.openUrl(`${server.apiUrl}/j/${job.id}`);
-  await tour.captureScreen('web-job-longest', FULL_PAGE);
+  await tour.captureScreen('web-job-longest');
   await tour.openUrl(`${server.apiUrl}/console/jobs/${job.id}`);
   await tour.captureScreen('console-job-longest', FULL_PAGE);
 });

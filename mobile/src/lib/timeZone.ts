@@ -31,7 +31,7 @@ function getTransitionMs(year: number, month: number): number {
 }
 
 /** Returns the offset of Europe/Tirane from UTC at `instant`. */
-function getUtcOffsetMs(instant: Instant): number {
+export function getUtcOffsetMs(instant: Instant): number {
   const date = new Date(instant);
   const year = date.getUTCFullYear();
   const isSummerTime =

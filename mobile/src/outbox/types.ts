@@ -2,6 +2,8 @@ import type { ApiErrorCode } from '../api/ApiError';
 import type { FieldError, JobCard, JobInput, TradeId } from '../api/schema';
 import type { ChatAddress, ChatHeading } from '../lib/chat';
 
+export type QueuedJobInput = JobInput & { trade_id: TradeId };
+
 export interface ApplicationPayload {
   /** Generated on the device. */
   applicationId: string;
@@ -14,7 +16,7 @@ export interface JobPayload {
   /** Generated on the device for a new job. */
   jobId: string;
   /** `media_keys` may hold local keys. Without a photo, the trade selects the cover in lists. */
-  input: JobInput & { trade_id: TradeId };
+  input: QueuedJobInput;
   /** When false, a new job becomes a draft and an existing job keeps its state. */
   shouldPublish: boolean;
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { JobInput } from '../../api/schema';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
 import { getCoverKey } from '../../lib/media';
+import type { QueuedJobInput } from '../../outbox/types';
 import { JobSummary } from '../job/JobSummary';
 
 interface JobInputSummaryProps {
   jobId: string;
-  input: JobInput;
+  input: QueuedJobInput;
   details: string;
 }
 

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JobInput } from '../../api/schema';
 import { JobInputSummary } from '../../components/employer/JobInputSummary';
 import { Button, Card, ResultScreen, type Action } from '../../components/ui';
 import { useOutboxItems } from '../../data/outbox';
@@ -11,10 +10,11 @@ import { useShareJob } from '../../hooks/usePublicPages';
 import { describeRateLimit, formatWaitingLabel } from '../../lib/outboxFormat';
 import { formatPayRange } from '../../lib/pay';
 import { useNotificationPrompt } from '../../notifications/permission';
+import type { QueuedJobInput } from '../../outbox/types';
 
 interface PublishResultProps {
   jobId: string;
-  input: JobInput;
+  input: QueuedJobInput;
 }
 
 /** Follows the job's outbox item until it is sent or refused. */

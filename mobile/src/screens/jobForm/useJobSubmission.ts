@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { JobInput } from '../../api/schema';
 import type { JobFormAction } from '../../components/jobForm/JobFormFooter';
 import type { OldLekSheetProps } from '../../components/jobForm/OldLekSheet';
 import { useEnqueueItem } from '../../data/outbox';
@@ -15,13 +14,13 @@ import {
 } from '../../lib/jobFormValues';
 import { convertFromOldLek } from '../../lib/oldLek';
 import type { PayRange } from '../../lib/pay';
-import type { Refusal } from '../../outbox/types';
+import type { QueuedJobInput, Refusal } from '../../outbox/types';
 import { showErrorToast } from '../../stores/toastStore';
 
 export interface AcceptedSubmission {
   action: JobFormAction;
   jobId: string;
-  input: JobInput;
+  input: QueuedJobInput;
   isWaiting: boolean;
 }
 
