@@ -60,6 +60,7 @@ test('a seeker’s screens offline', async ({ logins, startTour, t }) => {
   await tour.waitForText(t('interview.answer.confirmed'));
 
   await tour.network.setMode('offline');
+  await tour.waitForText(t('chat.noConnection'));
   await tour.fillField(t('chat.placeholder'), 'A duhet të sjell ndonjë dokument?');
   await tour.tapButton(t('chat.send'));
   await tour.waitForText(t('chat.status.waiting'));

@@ -25,9 +25,16 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Joins the non-empty `parts` with a middle dot: "Kafe Era · Tirana · 1.2 km". */
-export function joinDetails(parts: readonly (string | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+/** Short facts about one thing. Empty ones are omitted. */
+export type Details = readonly (string | undefined | false)[];
+
+export function listDetails(details: Details): string[] {
+  return details.flatMap((detail) => detail || []);
+}
+
+/** Joins `details` with a middle dot: "Kafe Era · Tirana · 1.2 km". */
+export function joinDetails(details: Details): string {
+  return listDetails(details).join(' · ');
 }
 
 /** Returns the first letter or digit of the first two words of `name`, in upper case. */

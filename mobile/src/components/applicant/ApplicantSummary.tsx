@@ -96,7 +96,7 @@ function CvHighlights({ cv }: { cv: CvSnapshot }): React.JSX.Element {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   experience: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
 });

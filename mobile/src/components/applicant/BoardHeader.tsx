@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job, StatusCounts } from '../../api/schema';
 import { countApplicants } from '../../lib/stageChanges';
-import { joinDetails } from '../../lib/text';
 import { HeaderIconButton, StackHeader, TextLink } from '../ui';
 
 interface BoardHeaderProps {
@@ -30,11 +29,11 @@ export function BoardHeader({
   return (
     <StackHeader
       title={job.title}
-      subtitle={joinDetails([
+      details={[
         job.state !== 'open' && t(`employerJobs.state.${job.state}`),
         counts && t('employerJobs.applicants', { count: countApplicants(counts) }),
         counts && t('employerJobs.hired', { hiredCount: counts.hired, openings: job.openings }),
-      ])}
+      ]}
       action={
         <>
           {onSelectPress && <TextLink label={t('applicants.select')} onPress={onSelectPress} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { InterviewInput } from '../../api/schema';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -13,6 +13,10 @@ import { getLocalIsoDate } from '../../lib/timeZone';
 import { SPACING } from '../../theme';
 import { Field, SelectField } from '../ui';
 
+// The two fields stack where these widths do not fit.
+const MIN_DATE_WIDTH = 182;
+const MIN_TIME_WIDTH = 98;
+
 type PickerMode = DateTimePickerProps['mode'];
 
 interface DateTimeFieldsProps {
@@ -23,6 +27,7 @@ interface DateTimeFieldsProps {
 export function DateTimeFields({ control }: DateTimeFieldsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { DateTimePicker } = useDependencies();
+  const { fontScale } = useWindowDimensions();
   const [pickerMode, setPickerMode] = useState<PickerMode>();
   const [today] = useState(() => getLocalIsoDate(Date.now()));
   const { field: date } = useController({ control, name: 'date', rules: { deps: 'time' } });
@@ -49,13 +54,13 @@ export function DateTimeFields({ control }: DateTimeFieldsProps): React.JSX.Elem
               `${formatWeekday(date.value, t)} ${formatShortDate(date.value, t)}`,
             )}
             onPress={() => togglePicker('date')}
-            style={styles.date}
+            style={{ flexGrow: 3, flexBasis: MIN_DATE_WIDTH * fontScale }}
           />
           <SelectField
             label={t('interview.form.time')}
             value={time.value}
             onPress={() => togglePicker('time')}
-            style={styles.time}
+            style={{ flexGrow: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}
           />
         </View>
       </Field>
@@ -76,6 +81,4 @@ export function DateTimeFields({ control }: DateTimeFieldsProps): React.JSX.Elem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  date: { flexGrow: 3, flexBasis: 200 },
-  time: { flexGrow: 1, flexBasis: 116 },
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
 import { useLocale } from '../../hooks/useLocale';
@@ -11,15 +11,19 @@ import {
   getJobTitle,
 } from '../../lib/jobFormat';
 import { formatPayRange } from '../../lib/pay';
-import { joinDetails } from '../../lib/text';
 import { RADIUS, SPACING } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
-import { Badge, BadgeGroup, Card, DetailLine, Skeleton, Text, Touchable } from '../ui';
+import { Badge, BadgeGroup, Card, DetailLine, DetailList, Skeleton, Text, Touchable } from '../ui';
 import type { JobItemProps } from './JobCard';
 import { JobThumbnail } from './JobCover';
 import { SaveJobButton } from './SaveJobButton';
 
-const THUMBNAIL_SIZE = 84;
+/** In a narrower window the thumbnail shrinks, to leave room for the text. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+
+function useThumbnailSize(): number {
+  return useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 60 : 84;
+}
 
 interface JobRowProps extends JobItemProps {
   /** For a list in which every job is of the same company. */
@@ -35,12 +39,13 @@ export const JobRow = memo(function JobRow({
 }: JobRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const locale = useLocale();
+  const thumbnailSize = useThumbnailSize();
   const color = job.state === 'open' ? 'text' : 'textMuted';
 
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => onPress(job)} style={styles.row}>
-        <JobThumbnail job={job} size={THUMBNAIL_SIZE} />
+        <JobThumbnail job={job} size={thumbnailSize} />
         <View style={styles.texts}>
           <Text
             variant="heading"
@@ -82,11 +87,7 @@ function JobRowStatus({ job }: { job: JobCard }): React.JSX.Element {
   const closingNotice = job.application ? undefined : formatClosingNotice(job, t);
 
   if (job.state !== 'closed' && !job.application && !closingNotice) {
-    return (
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
-        {joinDetails([t(`terms.jobType.${job.type}`), formatJobAge(job, t)])}
-      </Text>
-    );
+    return <DetailList details={[t(`terms.jobType.${job.type}`), formatJobAge(job, t)]} />;
   }
   return (
     <BadgeGroup>
@@ -98,9 +99,11 @@ function JobRowStatus({ job }: { job: JobCard }): React.JSX.Element {
 }
 
 export function JobRowSkeleton(): React.JSX.Element {
+  const thumbnailSize = useThumbnailSize();
+
   return (
     <Card isPadded={false} style={styles.row}>
-      <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={RADIUS.input} />
+      <Skeleton width={thumbnailSize} height={thumbnailSize} radius={RADIUS.input} />
       <View style={styles.skeletonLines}>
         <Skeleton width="75%" />
         <Skeleton width="90%" height={10} />

@@ -1,3 +1,5 @@
+import '../../../dev/testing/renderSetup';
+
 import { render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 

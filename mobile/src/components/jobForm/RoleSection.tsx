@@ -1,19 +1,32 @@
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TradeId } from '../../api/schema';
+import { useLocale } from '../../hooks/useLocale';
+import { getCityName } from '../../lib/cities';
 import type { JobFormValues } from '../../lib/jobFormValues';
 import { listJobTypeOptions } from '../../lib/jobOptions';
 import { suggestTradeId } from '../../lib/tradeSuggestion';
 import { SPACING } from '../../theme';
 import { ChipField, CityField, SingleSelectChips, TextField, TradeField } from '../ui';
 
+// The two fields stack where these widths do not fit.
+const MIN_TRADE_WIDTH = 226;
+const SELECT_FIELD_PADDING = 52;
+const CHARACTER_WIDTH = 9;
+
 /** The title, trade, city and type. */
 export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): React.JSX.Element {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<JobFormValues>();
-  const [tradeId, isTradeChosen] = useWatch({ control, name: ['tradeId', 'isTradeChosen'] });
+  const { fontScale } = useWindowDimensions();
+  const [tradeId, isTradeChosen, cityId] = useWatch({
+    control,
+    name: ['tradeId', 'isTradeChosen', 'cityId'],
+  });
+  const cityName = getCityName(cityId, useLocale());
+  const minCityWidth = SELECT_FIELD_PADDING + cityName.length * CHARACTER_WIDTH;
   const isTradeSuggested = !isTradeChosen && tradeId !== companyTradeId;
 
   function suggestTrade(title: string): void {
@@ -54,14 +67,18 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
           hint={isTradeSuggested ? t('jobForm.tradeSuggested') : undefined}
           value={tradeId}
           onChange={chooseTrade}
-          style={styles.trade}
+          style={{ flexGrow: 1, flexBasis: MIN_TRADE_WIDTH * fontScale }}
         />
         <Controller
           control={control}
           name="cityId"
           rules={{ deps: 'mapPoint' }}
           render={({ field }) => (
-            <CityField {...field} label={t('jobForm.city')} style={styles.city} />
+            <CityField
+              {...field}
+              label={t('jobForm.city')}
+              style={{ flexGrow: 1, flexBasis: minCityWidth * fontScale }}
+            />
           )}
         />
       </View>
@@ -78,9 +95,6 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
   );
 }
 
-// The two fields stack on a narrow screen, and for a long city name.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.lg },
-  trade: { flexGrow: 1, flexBasis: 226 },
-  city: { flexGrow: 1, minWidth: 118 },
 });

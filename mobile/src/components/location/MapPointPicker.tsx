@@ -47,7 +47,7 @@ export function MapPointPicker({
       <Screen>
         <StackHeader
           title={t('location.point.title')}
-          subtitle={getCityName(city.id, locale)}
+          details={[getCityName(city.id, locale)]}
           navigationIcon="close"
           onNavigationPress={onClose}
         />

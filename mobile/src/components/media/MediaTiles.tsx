@@ -72,7 +72,7 @@ export function MediaTile({
         style={[styles.tile, state.status === 'failed' && styles.failedTile]}
       >
         <UploadPreview mediaKey={mediaKey} state={state} />
-        {isCover && state.status !== 'failed' && (
+        {isCover && state.status === 'uploaded' && (
           <View style={styles.coverBadge}>
             <Text variant="tabLabel" numberOfLines={1} allowFontScaling={false}>
               {t('media.coverBadge')}

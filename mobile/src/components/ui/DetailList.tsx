@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { listDetails, type Details } from '../../lib/text';
 import { Text } from './Text';
 
 const SEPARATOR_WIDTH = 11;
@@ -8,11 +9,11 @@ const SEPARATOR_WIDTH = 11;
  * "Vlore · Seasonal · Meals" on as many lines as `details` need. Each detail starts with a
  * separator, and the first separator of each line lies outside the clipped container.
  */
-export function DetailList({ details }: { details: string[] }): React.JSX.Element {
+export function DetailList({ details }: { details: Details }): React.JSX.Element {
   return (
     <View style={styles.container}>
       <View style={styles.list}>
-        {details.map((detail) => (
+        {listDetails(details).map((detail) => (
           <View key={detail} style={styles.item}>
             <Text
               aria-hidden
@@ -37,6 +38,6 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   list: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH },
   item: { flexDirection: 'row', maxWidth: '100%' },
-  separator: { width: SEPARATOR_WIDTH },
+  separator: { flexShrink: 0, width: SEPARATOR_WIDTH },
   text: { flexShrink: 1 },
 });

@@ -1,3 +1,5 @@
+import '../../../dev/testing/renderSetup';
+
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 

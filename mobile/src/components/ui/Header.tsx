@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Details } from '../../lib/text';
 import { HEIGHT, SPACING, type IconName } from '../../theme';
 import type { Action } from './Button';
+import { DetailList } from './DetailList';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,7 +32,8 @@ export function TabHeader({ icon, title, action }: TabHeaderProps): React.JSX.El
 
 interface StackHeaderProps {
   title?: string;
-  subtitle?: string;
+  /** Shown under the title. */
+  details?: Details;
   /** `close` is for a form, and `back` for any other screen. */
   navigationIcon?: 'back' | 'close';
   /** The default returns to the previous screen. */
@@ -43,7 +46,7 @@ interface StackHeaderProps {
 
 export function StackHeader({
   title,
-  subtitle,
+  details,
   navigationIcon = 'back',
   onNavigationPress,
   leading,
@@ -63,15 +66,11 @@ export function StackHeader({
       {leading}
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={subtitle ? 1 : 2}>
+          <Text role="heading" variant="heading" numberOfLines={details ? 1 : 2}>
             {title}
           </Text>
         ) : null}
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
+        {details && <DetailList details={details} />}
       </View>
       {action}
     </View>

@@ -10,6 +10,7 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -25,7 +26,6 @@ import { AccessibilityLayer, useSheetStackEntry } from './AccessibilityLayer';
 import { createSheetContainer } from './sheetContainer';
 
 const MAX_HEIGHT_RATIO = 0.92;
-const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
 
 export const IsInSheetContext = createContext(false);
 
@@ -57,6 +57,9 @@ export function SheetModal({
   const sheetId = useSheetStackEntry(isOpen);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  // On a fractional pixel, scrolled content would show at the edges of the header and footer.
+  const maxHeight = Math.round((windowHeight - insets.top) * MAX_HEIGHT_RATIO);
+  const snapPoints = useMemo(() => (isTall ? [maxHeight] : undefined), [isTall, maxHeight]);
   const [container] = useState(createSheetContainer);
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling dismiss() on a modal that is not presented blocks its next present().
@@ -95,8 +98,8 @@ export function SheetModal({
       stackBehavior="push"
       topInset={insets.top}
       enableDynamicSizing={!isTall}
-      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      maxDynamicContentSize={(windowHeight - insets.top) * MAX_HEIGHT_RATIO}
+      snapPoints={snapPoints}
+      maxDynamicContentSize={maxHeight}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       containerComponent={container.Component}

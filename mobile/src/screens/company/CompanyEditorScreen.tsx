@@ -16,7 +16,7 @@ export function CompanyEditorScreen(): React.JSX.Element {
   if (companyQuery.data === undefined) {
     return (
       <Screen>
-        <StackHeader title={t('company.form.editTitle')} />
+        <StackHeader title={t('company.form.editTitle')} navigationIcon="close" />
         <QueryFallback query={companyQuery} skeleton={<FormSkeleton />} />
       </Screen>
     );

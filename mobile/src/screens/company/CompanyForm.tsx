@@ -47,7 +47,10 @@ export function CompanyForm({ company, onSave, onSaved }: CompanyFormProps): Rea
   return (
     <FormScreen
       header={
-        <StackHeader title={t(company ? 'company.form.editTitle' : 'company.form.setupTitle')} />
+        <StackHeader
+          title={t(company ? 'company.form.editTitle' : 'company.form.setupTitle')}
+          navigationIcon={company ? 'close' : 'back'}
+        />
       }
       footer={
         <Button

@@ -20,7 +20,7 @@ export function ReceivedApplicationsScreen({
 
   return (
     <Screen>
-      <StackHeader title={t('applicants.title')} subtitle={t('applicants.acrossJobs')} />
+      <StackHeader title={t('applicants.title')} details={[t('applicants.acrossJobs')]} />
       <StatusChips
         value={status}
         onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}

@@ -7,6 +7,8 @@ import { InterviewAnswer } from './InterviewAnswer';
 
 /** Just under the share of the window that the chat library allows a bubble. */
 const WIDTH_RATIO = 0.76;
+/** The two answers fit side by side from this width. */
+const MIN_WIDTH = 272;
 const MAX_WIDTH = 340;
 
 interface ChatInvitationProps {
@@ -19,11 +21,14 @@ export function ChatInvitation({
   interview,
   conversation,
 }: ChatInvitationProps): React.JSX.Element {
-  const width = Math.min(useWindowDimensions().width * WIDTH_RATIO, MAX_WIDTH);
+  const width = useWindowDimensions().width * WIDTH_RATIO;
   const canAnswer = conversation?.role === 'seeker' && conversation.state === 'open';
 
   return (
-    <InterviewCard interview={interview} style={{ width }}>
+    <InterviewCard
+      interview={interview}
+      style={{ width, minWidth: MIN_WIDTH, maxWidth: MAX_WIDTH }}
+    >
       {canAnswer ? (
         <InterviewAnswer interview={interview} />
       ) : (
