@@ -51,7 +51,8 @@ describe('ApplicantBoardScreen', () => {
   it('leaves withdrawn applications out of the total', async () => {
     await renderBoard([buildApplication()]);
 
-    expect(screen.getByText('6 applicants · 1 of 3 hired')).toBeOnTheScreen();
+    expect(screen.getByText('6 applicants')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3 hired')).toBeOnTheScreen();
   });
 
   it('shows the latest experience with its length', async () => {
