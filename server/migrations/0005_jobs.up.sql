@@ -1,6 +1,7 @@
 CREATE TYPE job_type AS ENUM ('full', 'part', 'seasonal');
 CREATE TYPE job_state AS ENUM ('open', 'draft', 'hidden', 'closed');
-CREATE TYPE close_reason AS ENUM ('manual', 'filled', 'expired');
+-- over_limit: a moderator restored the job while its company had the maximum of open jobs.
+CREATE TYPE close_reason AS ENUM ('manual', 'filled', 'expired', 'over_limit');
 CREATE TYPE report_reason AS ENUM (
   'scam', 'asks_for_money', 'discrimination', 'harassment', 'wrong_pay', 'already_filled', 'other'
 );

@@ -9,13 +9,18 @@ UPDATE jobs SET hidden_reason = NULL WHERE id = @id AND hidden_reason IS NOT NUL
 -- name: HideEmployerJobs :exec
 UPDATE jobs SET state = 'hidden' FROM companies WHERE companies.id = jobs.company_id AND companies.owner_id = @employer_id;
 
--- name: RestoreEmployerJobs :exec
--- Restores the jobs that nothing hides any more. Hiding keeps published_at and close_reason, which imply the previous state.
-UPDATE jobs
-SET state = CASE WHEN published_at IS NULL THEN 'draft' WHEN close_reason IS NULL THEN 'open' ELSE 'closed' END::job_state
-FROM companies JOIN users ON users.id = companies.owner_id
-WHERE companies.id = jobs.company_id AND users.id = @employer_id AND users.suspended_at IS NULL AND users.deleted_at IS NULL
-  AND jobs.state = 'hidden' AND jobs.hidden_reason IS NULL;
+-- name: RestoreEmployerJobs :many
+-- Restores the jobs that nothing hides any more, and returns the open ones, earliest expiry first.
+-- Hiding keeps published_at and close_reason, which imply the previous state.
+WITH restored AS (
+  UPDATE jobs
+  SET state = CASE WHEN published_at IS NULL THEN 'draft' WHEN close_reason IS NULL THEN 'open' ELSE 'closed' END::job_state
+  FROM companies JOIN users ON users.id = companies.owner_id
+  WHERE companies.id = jobs.company_id AND users.id = @employer_id AND users.suspended_at IS NULL AND users.deleted_at IS NULL
+    AND jobs.state = 'hidden' AND jobs.hidden_reason IS NULL
+  RETURNING jobs.id, jobs.state, jobs.expires_at
+)
+SELECT id FROM restored WHERE resolve_job_state(state, expires_at, @now) = 'open' ORDER BY expires_at;
 
 -- name: HideReportedMessage :execrows
 UPDATE messages SET hidden_at = @now::timestamptz

@@ -31,7 +31,7 @@ var descriptionByAction = map[db.ModeratorAction]actionDescription{
 	},
 	db.ModeratorActionRestoreJob: {
 		Label: "Restore job", Result: "Job restored", Icon: "briefcase", PathPrefix: "/console/jobs/",
-		Effect: "The job returns to its previous state, or to closed if it has expired.",
+		Effect: "The job returns to its previous state. It closes if it has expired, is filled, or exceeds the open job limit.",
 	},
 	db.ModeratorActionDismissJobReports: {
 		Label: "Dismiss reports", Result: "Reports dismissed", Icon: "flag", PathPrefix: "/console/jobs/",

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"zanat/server/internal/api"
 	"zanat/server/internal/apierror"
 	"zanat/server/internal/db"
@@ -60,10 +62,6 @@ func (s *Service) ReopenJob(ctx context.Context, request api.ReopenJobRequestObj
 }
 
 func startOpenPeriod(ctx context.Context, queries *db.Queries, job db.LockJobRow, now time.Time) error {
-	// Without the lock, concurrent requests would each count one job too few.
-	if err := queries.LockCompany(ctx, job.CompanyID); err != nil {
-		return err
-	}
 	err := queries.OpenJob(ctx, db.OpenJobParams{
 		ID:          job.ID,
 		PublishedAt: computePublishedAt(job.PublishedAt, now),
@@ -73,12 +71,19 @@ func startOpenPeriod(ctx context.Context, queries *db.Queries, job db.LockJobRow
 	if err != nil {
 		return err
 	}
-	openCount, err := queries.CountOpenJobs(ctx, db.CountOpenJobsParams{CompanyID: job.CompanyID, Now: now})
-	if err != nil {
+	isOverLimit, err := exceedsOpenJobLimit(ctx, queries, job.CompanyID, now)
+	if err != nil || !isOverLimit {
 		return err
 	}
-	if openCount > maxOpenJobsPerCompany {
-		return apierror.New(api.ErrorCodeOpenJobLimitReached, "a company has at most %d open jobs", maxOpenJobsPerCompany)
+	return apierror.New(api.ErrorCodeOpenJobLimitReached, "a company has at most %d open jobs", maxOpenJobsPerCompany)
+}
+
+// exceedsOpenJobLimit runs after a write that opened a job of companyID.
+func exceedsOpenJobLimit(ctx context.Context, queries *db.Queries, companyID uuid.UUID, now time.Time) (bool, error) {
+	// Without the lock, concurrent transactions would each count one job too few.
+	if err := queries.LockCompany(ctx, companyID); err != nil {
+		return false, err
 	}
-	return nil
+	openCount, err := queries.CountOpenJobs(ctx, db.CountOpenJobsParams{CompanyID: companyID, Now: now})
+	return openCount > maxOpenJobsPerCompany, err
 }

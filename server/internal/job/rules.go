@@ -79,10 +79,12 @@ func computePublishedAt(previous *time.Time, now time.Time) time.Time {
 	return now
 }
 
-// resolveCloseReason covers an expired job that the scheduled task has not closed yet.
+// resolveCloseReason covers an expired job that the scheduled task has not closed yet. The API has
+// no value for db.CloseReasonOverLimit, so such a job is closed without a reason.
 func resolveCloseReason(state db.JobState, storedReason *db.CloseReason) *api.CloseReason {
-	if state != db.JobStateClosed {
+	reason := lo.FromPtrOr(storedReason, db.CloseReasonExpired)
+	if state != db.JobStateClosed || reason == db.CloseReasonOverLimit {
 		return nil
 	}
-	return new(api.CloseReason(lo.FromPtrOr(storedReason, db.CloseReasonExpired)))
+	return new(api.CloseReason(reason))
 }

@@ -78,7 +78,7 @@ func applyAction(ctx context.Context, queries *db.Queries, decision Decision, no
 	case db.ModeratorActionSuspendAccount:
 		return suspendAccount(ctx, queries, id, now)
 	case db.ModeratorActionReinstateAccount:
-		return reinstateAccount(ctx, queries, id)
+		return reinstateAccount(ctx, queries, id, now)
 	default:
 		return 0, apierror.NewInvalidField("action", "enum")
 	}
@@ -107,15 +107,7 @@ func restoreJob(ctx context.Context, queries *db.Queries, id uuid.UUID, now time
 	if err != nil || rowCount == 0 {
 		return 0, err
 	}
-	if err := queries.RestoreEmployerJobs(ctx, hiddenJob.EmployerID); err != nil {
-		return 0, err
-	}
-	restoredJob, err := queries.LockJob(ctx, db.LockJobParams{ID: id, Now: now})
-	if err != nil {
-		return 0, err
-	}
-	// The owner may have filled the openings while the job was hidden.
-	return rowCount, job.EnforceOpenings(ctx, queries, restoredJob, now)
+	return rowCount, job.RestoreHidden(ctx, queries, hiddenJob.EmployerID, now)
 }
 
 func hideMessage(ctx context.Context, queries *db.Queries, id uuid.UUID, now time.Time) (int64, error) {
@@ -140,10 +132,10 @@ func suspendAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID, 
 	return rowCount, queries.HideEmployerJobs(ctx, userID)
 }
 
-func reinstateAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID) (int64, error) {
+func reinstateAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID, now time.Time) (int64, error) {
 	rowCount, err := queries.ReinstateUser(ctx, userID)
-	if err != nil {
+	if err != nil || rowCount == 0 {
 		return 0, err
 	}
-	return rowCount, queries.RestoreEmployerJobs(ctx, userID)
+	return rowCount, job.RestoreHidden(ctx, queries, userID, now)
 }

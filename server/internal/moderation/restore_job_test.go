@@ -53,3 +53,49 @@ func TestJobThatWasFilledWhileHiddenIsRestoredAsClosed(t *testing.T) {
 
 	require.Equal(t, new(api.CloseReasonFilled), fixture.Seeker.GetJob(t, fixture.Job.ID).CloseReason)
 }
+
+// startWithHiddenJobAtLimit gives the owner of the hidden job 50 open jobs.
+func startWithHiddenJobAtLimit(t *testing.T) (servertest.ApplicationFixture, servertest.Moderator) {
+	t.Helper()
+	fixture, moderator := startWithHiddenJob(t)
+	for range 50 {
+		fixture.Employer.PublishJob(t, api.JobInput{})
+	}
+	return fixture, moderator
+}
+
+func TestJobAboveOpenJobLimitIsRestoredAsClosed(t *testing.T) {
+	t.Parallel()
+	fixture, moderator := startWithHiddenJobAtLimit(t)
+
+	moderator.ApplyAction(t, db.ModeratorActionRestoreJob, fixture.Job.ID)
+
+	require.Equal(t, api.JobStateClosed, fixture.Employer.GetJob(t, fixture.Job.ID).State)
+}
+
+func restoreDuringSuspension(t *testing.T, fixture servertest.ApplicationFixture, moderator servertest.Moderator) {
+	t.Helper()
+	moderator.ApplyAction(t, db.ModeratorActionSuspendAccount, fixture.Employer.ID)
+	moderator.ApplyAction(t, db.ModeratorActionRestoreJob, fixture.Job.ID)
+	moderator.ApplyAction(t, db.ModeratorActionReinstateAccount, fixture.Employer.ID)
+}
+
+func TestReinstatementKeepsOpenJobLimit(t *testing.T) {
+	t.Parallel()
+	fixture, moderator := startWithHiddenJobAtLimit(t)
+
+	restoreDuringSuspension(t, fixture, moderator)
+
+	response := fixture.Server.SignIn(t, fixture.Employer.Phone).Send(t, "GET /me/hiring-summary", nil)
+	require.Equal(t, 50, servertest.Decode[api.HiringSummary](t, response).OpenJobCount)
+}
+
+func TestReinstatementClosesJobThatWasFilledWhileHidden(t *testing.T) {
+	t.Parallel()
+	fixture, moderator := startWithHiddenJob(t)
+	fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageHired)
+
+	restoreDuringSuspension(t, fixture, moderator)
+
+	require.Equal(t, new(api.CloseReasonFilled), fixture.Seeker.GetJob(t, fixture.Job.ID).CloseReason)
+}

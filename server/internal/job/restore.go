@@ -1,0 +1,44 @@
+package job
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"zanat/server/internal/db"
+)
+
+// RestoreHidden returns the jobs of employerID that nothing hides any more to their previous state.
+// While a job was hidden, its owner may have filled it or opened others, and it is then closed instead.
+func RestoreHidden(ctx context.Context, queries *db.Queries, employerID uuid.UUID, now time.Time) error {
+	openJobIDs, err := queries.RestoreEmployerJobs(ctx, db.RestoreEmployerJobsParams{EmployerID: employerID, Now: now})
+	if err != nil {
+		return err
+	}
+	for _, jobID := range openJobIDs {
+		if err := closeIfFilledOrOverLimit(ctx, queries, jobID, now); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func closeIfFilledOrOverLimit(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) error {
+	job, err := queries.LockJob(ctx, db.LockJobParams{ID: jobID, Now: now})
+	if err != nil {
+		return err
+	}
+	hiredCount, err := queries.CountJobHires(ctx, job.ID)
+	if err != nil {
+		return err
+	}
+	if hiredCount >= job.Openings {
+		return Close(ctx, queries, job, db.CloseReasonFilled, now)
+	}
+	isOverLimit, err := exceedsOpenJobLimit(ctx, queries, job.CompanyID, now)
+	if err != nil || !isOverLimit {
+		return err
+	}
+	return Close(ctx, queries, job, db.CloseReasonOverLimit, now)
+}
