@@ -54,9 +54,10 @@ func (s *Service) computeReplyStatistics(
 ) (map[uuid.UUID]*api.ReplyStatistics, error) {
 	now := s.clock.Now()
 	rows, err := s.database.ListReplyCounts(ctx, db.ListReplyCountsParams{
-		CompanyIDs: companyIDs,
-		Since:      now.Add(-statisticsPeriod),
-		DueBefore:  now.Add(-replyGracePeriod),
+		CompanyIDs:   companyIDs,
+		Since:        now.Add(-statisticsPeriod),
+		Now:          now,
+		GraceSeconds: replyGracePeriod.Seconds(),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list reply counts: %w", err)
