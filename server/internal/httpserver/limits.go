@@ -57,7 +57,8 @@ func limitPageRequest(next http.Handler) http.Handler {
 func limitTransfer(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		deadline := time.Now().Add(media.TransferTimeout)
-		if err := http.NewResponseController(writer).SetWriteDeadline(deadline); err != nil {
+		// The write deadline is later, so that the response to a timeout can still be sent.
+		if err := http.NewResponseController(writer).SetWriteDeadline(deadline.Add(writeTimeout)); err != nil {
 			writeError(writer, request, err)
 			return
 		}

@@ -18,15 +18,7 @@ const (
 
 // Serve listens on address until ctx is done, then waits for the requests in progress.
 func Serve(ctx context.Context, address string, handler http.Handler) error {
-	server := &http.Server{
-		Addr:              address,
-		Handler:           handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-	}
+	server := newServer(address, handler)
 	listenError := make(chan error, 1)
 	go func() { listenError <- server.ListenAndServe() }()
 
@@ -37,5 +29,17 @@ func Serve(ctx context.Context, address string, handler http.Handler) error {
 		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownContext)
+	}
+}
+
+func newServer(address string, handler http.Handler) *http.Server {
+	return &http.Server{
+		Addr:              address,
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
 	}
 }
