@@ -7,30 +7,22 @@ import (
 	"image/jpeg"
 	"io"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"zanat/server/dev/devconfig"
 	"zanat/server/dev/servertest"
 	"zanat/server/dev/testmedia"
 	"zanat/server/internal/api"
-	"zanat/server/internal/config"
 	"zanat/server/internal/media"
 )
 
-// buildVideo returns a 64×48 H.264 clip. Without ffmpeg it skips the test, or fails it in CI.
+// buildVideo returns a 64×48 H.264 clip.
 func buildVideo(t *testing.T, durationS float64, outputArguments ...string) []byte {
 	t.Helper()
-	settings, err := config.Load[config.Media](devconfig.GetEnvironment())
-	require.NoError(t, err)
-	if err := media.CheckVideoTools(settings); err != nil && os.Getenv("CI") != "true" {
-		t.Skip(err)
-	}
 	source := fmt.Sprintf("testsrc=size=64x48:rate=10:duration=%g", durationS)
 	arguments := append([]string{"-f", "lavfi", "-i", source, "-preset", "ultrafast"}, outputArguments...)
-	video, err := testmedia.EncodeVideo(t.Context(), settings.FFmpegPath, arguments...)
+	video, err := testmedia.EncodeVideo(t.Context(), media.RequireFFmpeg(t), arguments...)
 	require.NoError(t, err)
 	return video
 }

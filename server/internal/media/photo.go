@@ -30,10 +30,11 @@ const (
 type photoProcessor struct {
 	// pixelBudget bounds the decoded pixels in memory across all requests.
 	pixelBudget *semaphore.Weighted
+	decodeImage func(filePath string, options ...imaging.DecodeOption) (image.Image, error)
 }
 
 func newPhotoProcessor() photoProcessor {
-	return photoProcessor{pixelBudget: semaphore.NewWeighted(maxInputPixelCount)}
+	return photoProcessor{pixelBudget: semaphore.NewWeighted(maxInputPixelCount), decodeImage: imaging.Open}
 }
 
 // createVariants re-encodes the input upright. The JPEG encoder writes no metadata.
@@ -48,7 +49,7 @@ func (p photoProcessor) createVariants(ctx context.Context, directory workDirect
 	}
 	defer p.pixelBudget.Release(reservedPixelCount)
 
-	input, err := imaging.Open(directory.getInputPath(), imaging.AutoOrientation(true))
+	input, err := p.decodeImage(directory.getInputPath(), imaging.AutoOrientation(true))
 	if err != nil {
 		return apierror.New(api.ErrorCodeFileDamaged, "the image cannot be decoded: %v", err)
 	}
