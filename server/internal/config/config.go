@@ -2,13 +2,7 @@
 package config
 
 import (
-	"errors"
-	"fmt"
-	"reflect"
 	"strings"
-
-	"github.com/caarlos0/env/v11"
-	"github.com/go-playground/validator/v10"
 )
 
 // Database holds the settings of commands that only open PostgreSQL.
@@ -34,7 +28,12 @@ type Website struct {
 
 // BuildURL returns the public URL of path, which starts with a slash.
 func (w Website) BuildURL(path string) string {
-	return strings.TrimSuffix(w.PublicURL, "/") + path
+	return strings.TrimRight(w.PublicURL, "/") + path
+}
+
+// UsesHTTPS reports whether browsers reach the server over TLS.
+func (w Website) UsesHTTPS() bool {
+	return strings.HasPrefix(strings.ToLower(w.PublicURL), "https:")
 }
 
 // Server holds the settings that app.New needs.
@@ -66,32 +65,4 @@ type SMTP struct {
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD" validate:"required_with=Username"`
 	Sender   string `env:"SMTP_SENDER" validate:"required,email"`
-}
-
-// Load reads Settings from environment. The error names every variable that is missing or invalid.
-func Load[Settings any](environment map[string]string) (Settings, error) {
-	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: environment})
-	if err != nil {
-		return settings, err
-	}
-	return settings, validateSettings(settings)
-}
-
-func validateSettings(settings any) error {
-	validate := validator.New()
-	validate.RegisterTagNameFunc(func(field reflect.StructField) string { return field.Tag.Get("env") })
-
-	var violations validator.ValidationErrors
-	if err := validate.Struct(settings); !errors.As(err, &violations) {
-		return err
-	}
-	errs := make([]error, len(violations))
-	for index, violation := range violations {
-		rule := violation.Tag()
-		if violation.Param() != "" {
-			rule += "=" + violation.Param()
-		}
-		errs[index] = fmt.Errorf("environment variable %s violates the rule %q", violation.Field(), rule)
-	}
-	return errors.Join(errs...)
 }

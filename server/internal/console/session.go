@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"net/url"
 	"regexp"
-	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -100,7 +99,7 @@ func (c console) setCookie(writer http.ResponseWriter, token string, lifetime ti
 		Path:     rootPath,
 		MaxAge:   int(lifetime.Seconds()),
 		HttpOnly: true,
-		Secure:   strings.HasPrefix(c.Settings.PublicURL, "https:"),
+		Secure:   c.Settings.UsesHTTPS(),
 		SameSite: http.SameSiteLaxMode,
 	})
 }

@@ -5,8 +5,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
 	"net/http"
 	"net/url"
+	"strings"
 	"time"
 
 	"zanat/server/internal/config"
@@ -35,14 +37,17 @@ func (k *KannelSender) SendSms(ctx context.Context, phone, text string) error {
 	if err != nil {
 		return fmt.Errorf("build Kannel request: %w", err)
 	}
-	request.URL.RawQuery = url.Values{
+	query := request.URL.Query()
+	maps.Copy(query, url.Values{
 		"username": {k.settings.Username},
 		"password": {k.settings.Password},
 		"from":     {k.settings.Sender},
 		"to":       {phone},
 		"text":     {text},
 		"validity": {validityMinutes},
-	}.Encode()
+	})
+	request.URL.RawQuery = query.Encode()
+	request.URL.Path = strings.TrimRight(request.URL.Path, "/")
 
 	response, err := k.client.Do(request)
 	if err != nil {

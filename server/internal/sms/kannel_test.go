@@ -14,15 +14,15 @@ import (
 
 const phone = "+355692123456"
 
-func startGateway(t *testing.T, status int) (gateway *httptest.Server, queries <-chan url.Values) {
+func startGateway(t *testing.T, status int) (gateway *httptest.Server, requestURLs <-chan *url.URL) {
 	t.Helper()
-	receivedQueries := make(chan url.Values, 1)
+	receivedURLs := make(chan *url.URL, 1)
 	gateway = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		receivedQueries <- request.URL.Query()
+		receivedURLs <- request.URL
 		writer.WriteHeader(status)
 	}))
 	t.Cleanup(gateway.Close)
-	return gateway, receivedQueries
+	return gateway, receivedURLs
 }
 
 func newSender(gateway *httptest.Server) *sms.KannelSender {
@@ -31,7 +31,7 @@ func newSender(gateway *httptest.Server) *sms.KannelSender {
 
 func TestSenderPassesMessageAsQueryParameters(t *testing.T) {
 	t.Parallel()
-	gateway, queries := startGateway(t, http.StatusAccepted)
+	gateway, requestURLs := startGateway(t, http.StatusAccepted)
 	expected := url.Values{
 		"username": {"zanat"},
 		"password": {"secret&1"},
@@ -43,7 +43,7 @@ func TestSenderPassesMessageAsQueryParameters(t *testing.T) {
 
 	require.NoError(t, newSender(gateway).SendSms(t.Context(), phone, "Kodi: 123456"))
 
-	require.Equal(t, expected, <-queries)
+	require.Equal(t, expected, (<-requestURLs).Query())
 }
 
 func TestRefusalIsReportedWithItsStatus(t *testing.T) {
@@ -62,4 +62,24 @@ func TestConnectionErrorOmitsCredentialsAndMessage(t *testing.T) {
 
 	require.Error(t, err)
 	require.NotRegexp(t, "secret|692123456|Kodi", err.Error())
+}
+
+func TestTrailingSlashOfGatewayURLIsIgnored(t *testing.T) {
+	t.Parallel()
+	gateway, requestURLs := startGateway(t, http.StatusAccepted)
+	sender := sms.NewKannelSender(config.Kannel{URL: gateway.URL + "/cgi-bin/sendsms/"})
+
+	require.NoError(t, sender.SendSms(t.Context(), phone, "Kodi"))
+
+	require.Equal(t, "/cgi-bin/sendsms", (<-requestURLs).Path)
+}
+
+func TestGatewayURLKeepsItsParameters(t *testing.T) {
+	t.Parallel()
+	gateway, requestURLs := startGateway(t, http.StatusAccepted)
+	sender := sms.NewKannelSender(config.Kannel{URL: gateway.URL + "/cgi-bin/sendsms?smsc=carrier"})
+
+	require.NoError(t, sender.SendSms(t.Context(), phone, "Kodi"))
+
+	require.Equal(t, "carrier", (<-requestURLs).Query().Get("smsc"))
 }
