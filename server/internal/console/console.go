@@ -57,7 +57,6 @@ func MountRoutes(router chi.Router, options Options) {
 	router.Group(func(private chi.Router) {
 		private.Use(c.requireModerator)
 		private.Get(rootPath, site.Handle(c.showQueue))
-		private.Get("/console/", site.Handle(c.showQueue))
 		private.Get("/console/jobs/{id}", site.Handle(c.showJob))
 		private.Get("/console/messages/{id}", site.Handle(c.showMessage))
 		private.Get("/console/blocks", site.Handle(c.showBlocks))

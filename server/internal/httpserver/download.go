@@ -22,5 +22,4 @@ func mountDownloads(router chi.Router, authenticator session.Authenticator, serv
 	}
 	router = router.With(limitTransfer, resolveOptionalSession(authenticator), middleware.SetHeader("Cache-Control", "no-store"))
 	router.Get("/media/{key}", downloadMedia)
-	router.Head("/media/{key}", downloadMedia)
 }

@@ -39,6 +39,7 @@ func NewRouter(options Options) http.Handler {
 	router := chi.NewRouter()
 	router.Use(resolveClientIP(options.TrustedProxies), observeRequests(options.RecordRequest), recoverPanics)
 	router.Use(middleware.Compress(gzip.DefaultCompression), middleware.SetHeader("X-Content-Type-Options", "nosniff"))
+	router.Use(middleware.StripSlashes, middleware.GetHead)
 
 	router.NotFound(func(writer http.ResponseWriter, request *http.Request) {
 		writeError(writer, request, apierror.New(api.ErrorCodeNotFound, "no route matches the path"))
@@ -58,9 +59,7 @@ func NewRouter(options Options) http.Handler {
 }
 
 func mountProbes(router chi.Router, checkReadiness func(context.Context) error) {
-	reportAlive := func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusNoContent) }
-	router.Get("/healthz", reportAlive)
-	router.Head("/healthz", reportAlive)
+	router.Get("/healthz", func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusNoContent) })
 	router.With(limitRequest).Get("/readyz", func(writer http.ResponseWriter, request *http.Request) {
 		if err := checkReadiness(request.Context()); err != nil {
 			unavailable := apierror.New(api.ErrorCodeServiceUnavailable, "the database is unreachable")

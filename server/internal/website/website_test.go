@@ -1,6 +1,7 @@
 package website_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -27,4 +28,16 @@ func TestPagesAllowNoScript(t *testing.T) {
 
 	require.Contains(t, actual, "default-src 'none'")
 	require.NotContains(t, actual, "script-src")
+}
+
+func TestPageOpensWithTrailingSlash(t *testing.T) {
+	t.Parallel()
+
+	require.Equal(t, http.StatusOK, servertest.Start(t).OpenBrowser().GetPage(t, "/delete-account/").Status)
+}
+
+func TestPageAnswersHeadRequest(t *testing.T) {
+	t.Parallel()
+
+	require.Equal(t, http.StatusOK, servertest.Start(t).Anonymous.Send(t, "HEAD /privacy", nil).Status)
 }
