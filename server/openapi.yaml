@@ -976,8 +976,12 @@ components:
       type: object
       required: [title, employer, start_month]
       properties:
-        title: { type: string, minLength: 1, maxLength: 80, x-oapi-codegen-extra-tags: { validate: 'required,max=80' } }
-        employer: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { validate: max=80 } }
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+          x-oapi-codegen-extra-tags: { normalize: line, validate: 'required,max=80' }
+        employer: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { normalize: line, validate: max=80 } }
         start_month: { type: string, format: date, description: Stored as the first day of the month. }
         end_month: { type: string, format: date, description: Absent for a current job. }
 
@@ -989,7 +993,7 @@ components:
           type: string
           minLength: 1
           maxLength: 80
-          x-oapi-codegen-extra-tags: { validate: 'required,max=80' }
+          x-oapi-codegen-extra-tags: { normalize: line, validate: 'required,max=80' }
         birth_year:
           description: At most the current year minus 16.
           type: integer
@@ -1007,7 +1011,7 @@ components:
           type: array
           maxItems: 30
           items: { type: string, minLength: 1, maxLength: 40 }
-          x-oapi-codegen-extra-tags: { validate: 'max=30,dive,required,max=40' }
+          x-oapi-codegen-extra-tags: { normalize: line, validate: 'max=30,dive,required,max=40' }
         languages:
           description: At most one entry for each code.
           type: array
@@ -1029,7 +1033,11 @@ components:
       type: object
       required: [name, trade_id, city_id, about]
       properties:
-        name: { type: string, minLength: 2, maxLength: 80, x-oapi-codegen-extra-tags: { validate: 'min=2,max=80' } }
+        name:
+          type: string
+          minLength: 2
+          maxLength: 80
+          x-oapi-codegen-extra-tags: { normalize: line, validate: 'min=2,max=80' }
         trade_id: { allOf: [$ref: '#/components/schemas/TradeID'], x-oapi-codegen-extra-tags: { validate: trade_id } }
         city_id: { allOf: [$ref: '#/components/schemas/CityID'], x-oapi-codegen-extra-tags: { validate: city_id } }
         about: { type: string, maxLength: 2000, x-oapi-codegen-extra-tags: { validate: max=2000 } }
@@ -1113,7 +1121,7 @@ components:
       type: object
       required: [title, area, negotiable, description, requirements, benefits, media_keys]
       properties:
-        title: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { validate: max=80 } }
+        title: { type: string, maxLength: 80, x-oapi-codegen-extra-tags: { normalize: line, validate: max=80 } }
         trade_id:
           allOf: [$ref: '#/components/schemas/TradeID']
           x-oapi-codegen-extra-tags: { validate: 'omitnil,trade_id' }
@@ -1123,7 +1131,7 @@ components:
         city_id:
           allOf: [$ref: '#/components/schemas/CityID']
           x-oapi-codegen-extra-tags: { validate: 'omitnil,city_id' }
-        area: { type: string, maxLength: 60, x-oapi-codegen-extra-tags: { validate: max=60 } }
+        area: { type: string, maxLength: 60, x-oapi-codegen-extra-tags: { normalize: line, validate: max=60 } }
         lat:
           description: With `lng`, a map point within 50 km of the city's centre.
           type: number
@@ -1268,7 +1276,7 @@ components:
       type: object
       required: [query, trade_ids, city_ids, types, benefits]
       properties:
-        query: { type: string, maxLength: 100, x-oapi-codegen-extra-tags: { validate: max=100 } }
+        query: { type: string, maxLength: 100, x-oapi-codegen-extra-tags: { normalize: line, validate: max=100 } }
         trade_ids:
           type: array
           uniqueItems: true
@@ -1476,7 +1484,11 @@ components:
       required: [starts_at, location]
       properties:
         starts_at: { type: string, format: date-time, description: Within the next 365 days. }
-        location: { type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: { validate: 'required,max=120' } }
+        location:
+          type: string
+          minLength: 1
+          maxLength: 120
+          x-oapi-codegen-extra-tags: { normalize: line, validate: 'required,max=120' }
 
     InterviewAnswer: { type: string, enum: [confirmed, declined] }
 

@@ -6,25 +6,23 @@ import (
 	"time"
 	"unicode/utf8"
 
-	"golang.org/x/text/unicode/norm"
-
 	"zanat/server/internal/apierror"
 )
 
 // normalizeValue normalizes every string and time reachable from value, and turns each omitted
-// array into an empty one, which SQL does not read as NULL.
-func normalizeValue(value reflect.Value, fieldName string) error {
+// array into an empty one, which SQL does not read as NULL. field is the struct field that holds value.
+func normalizeValue(value reflect.Value, field reflect.StructField) error {
 	switch value.Kind() {
 	case reflect.String:
-		return normalizeString(value, fieldName)
+		return normalizeString(value, field)
 	case reflect.Pointer:
-		return normalizeValue(value.Elem(), fieldName)
+		return normalizeValue(value.Elem(), field)
 	case reflect.Slice:
 		if value.IsNil() {
 			value.Set(reflect.MakeSlice(value.Type(), 0, 0))
 		}
 		for index := range value.Len() {
-			if err := normalizeValue(value.Index(index), fieldName); err != nil {
+			if err := normalizeValue(value.Index(index), field); err != nil {
 				return err
 			}
 		}
@@ -45,7 +43,7 @@ func normalizeStruct(value reflect.Value) error {
 		if !field.IsExported() {
 			continue
 		}
-		if err := normalizeValue(fieldValue, getJSONName(field)); err != nil {
+		if err := normalizeValue(fieldValue, field); err != nil {
 			return err
 		}
 	}
@@ -53,16 +51,19 @@ func normalizeStruct(value reflect.Value) error {
 }
 
 // normalizeString refuses text that PostgreSQL cannot store, which would otherwise fail later with
-// a 500 that the app's outbox retries forever.
-func normalizeString(value reflect.Value, fieldName string) error {
+// a 500 that the app's outbox retries forever. The tag normalize:"line" collapses all white space.
+func normalizeString(value reflect.Value, field reflect.StructField) error {
 	text := value.String()
 	if strings.ContainsRune(text, 0) {
-		return apierror.NewInvalidField(fieldName, "no_nul_character")
+		return apierror.NewInvalidField(getJSONName(field), "no_nul_character")
 	}
 	if !utf8.ValidString(text) {
-		return apierror.NewInvalidField(fieldName, "utf8")
+		return apierror.NewInvalidField(getJSONName(field), "utf8")
 	}
-	text = strings.ReplaceAll(text, "\r\n", "\n")
-	value.SetString(norm.NFC.String(strings.TrimSpace(text)))
+	text = NormalizeText(text)
+	if field.Tag.Get("normalize") == "line" {
+		text = strings.Join(strings.Fields(text), " ")
+	}
+	value.SetString(text)
 	return nil
 }

@@ -29,3 +29,22 @@ func TestParsePhoneRefusesOtherNumbers(t *testing.T) {
 		assert.False(t, isValid, input)
 	}
 }
+
+func TestParseCodeIgnoresSeparators(t *testing.T) {
+	t.Parallel()
+
+	for _, input := range []string{"012345", " 012 345\n", "012-345", "012345.", "\u200e012345"} {
+		actual, isValid := validation.ParseCode(input)
+		assert.True(t, isValid, input)
+		assert.Equal(t, "012345", actual, input)
+	}
+}
+
+func TestParseCodeNeedsSixDigits(t *testing.T) {
+	t.Parallel()
+
+	for _, input := range []string{"", "12345", "1234567", "O12345"} {
+		_, isValid := validation.ParseCode(input)
+		assert.False(t, isValid, input)
+	}
+}

@@ -38,7 +38,7 @@ func newValidator() *validator.Validate {
 // CheckInput trims and normalizes every string in the struct that pointer refers to, then checks
 // the struct's validate tags.
 func CheckInput(pointer any) error {
-	if err := normalizeValue(reflect.ValueOf(pointer), ""); err != nil {
+	if err := normalizeValue(reflect.ValueOf(pointer), reflect.StructField{}); err != nil {
 		return err
 	}
 	var violations validator.ValidationErrors

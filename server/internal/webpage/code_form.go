@@ -3,7 +3,6 @@ package webpage
 import (
 	"math"
 	"net/http"
-	"regexp"
 	"strings"
 
 	"zanat/server/internal/api"
@@ -11,8 +10,6 @@ import (
 	"zanat/server/internal/auth"
 	"zanat/server/internal/validation"
 )
-
-var codePattern = regexp.MustCompile(`^[0-9]{6}$`)
 
 // CodeForm is the state of the two-step form that proves control of a phone number.
 type CodeForm struct {
@@ -34,19 +31,19 @@ func (f CodeForm) FormatPhone() string {
 // that the user can act on is reported in ErrorText and not as an error.
 func SubmitCodeForm(request *http.Request, authService *auth.Service, locale api.Locale) (CodeForm, error) {
 	typedPhone := request.PostFormValue("phone")
-	phone, isValid := validation.ParsePhone(typedPhone)
-	if !isValid {
+	phone, isPhoneValid := validation.ParsePhone(typedPhone)
+	if !isPhoneValid {
 		errorText := Translate(locale, "form.invalidPhone")
 		return CodeForm{Phone: typedPhone, ErrorText: errorText, Status: http.StatusUnprocessableEntity}, nil
 	}
 	form := CodeForm{Phone: phone, IsCodeStep: true, Status: http.StatusOK}
-	code := strings.Join(strings.Fields(request.PostFormValue("code")), "")
+	code, isCodeValid := validation.ParseCode(request.PostFormValue("code"))
 
 	var err error
 	switch {
 	case !request.PostForm.Has("code"):
 		err = authService.SendCode(request.Context(), phone, locale)
-	case !codePattern.MatchString(code):
+	case !isCodeValid:
 		form.ErrorText, form.Status = Translate(locale, "form.invalidCode"), http.StatusUnprocessableEntity
 	default:
 		err = authService.ConsumeCode(request.Context(), phone, code)
