@@ -9,7 +9,8 @@ SELECT jsonb_build_object(
   'jobs', ARRAY(
     SELECT to_jsonb(item) FROM (
       SELECT jobs.id, title, jobs.trade_id, type, jobs.city_id, area, lat, lng, pay_min, pay_max, negotiable, description,
-             requirements, openings, benefits, state, hidden_reason, jobs.created_at, published_at, expires_at
+             requirements, openings, benefits, hidden_reason, jobs.created_at, published_at, expires_at,
+             resolve_job_state(state, expires_at, sqlc.arg(now)::timestamptz) AS state
       FROM jobs JOIN companies ON companies.id = jobs.company_id
       WHERE companies.owner_id = @user_id ORDER BY jobs.created_at
     ) AS item

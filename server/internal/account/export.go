@@ -11,6 +11,7 @@ import (
 
 	"zanat/server/internal/api"
 	"zanat/server/internal/auth"
+	"zanat/server/internal/db"
 	"zanat/server/internal/profile"
 	"zanat/server/internal/session"
 )
@@ -40,7 +41,7 @@ func (s *Service) loadExport(ctx context.Context, userID uuid.UUID) (api.DataExp
 		return api.DataExport{}, err
 	}
 
-	otherFields, err := s.database.ExportUserData(ctx, userID)
+	otherFields, err := s.database.ExportUserData(ctx, db.ExportUserDataParams{UserID: userID, Now: export.ExportedAt})
 	if err != nil {
 		return api.DataExport{}, err
 	}

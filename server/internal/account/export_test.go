@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/servertest"
+	"zanat/server/internal/clock"
 )
 
 func TestSeekerExportHoldsTheirData(t *testing.T) {
@@ -44,4 +45,13 @@ func TestExportHoldsNothingOfOtherUser(t *testing.T) {
 	for _, value := range append(fixture.SeekerValues, fixture.SeekerMessage.Body) {
 		require.NotContains(t, string(response.Body), value)
 	}
+}
+
+func TestExpiredJobIsExportedAsClosed(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+
+	fixture.Server.Clock.Advance(30 * clock.Day)
+
+	require.Equal(t, "closed", fixture.Employer.ExportData(t).Jobs[0]["state"])
 }
