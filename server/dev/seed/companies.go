@@ -3,10 +3,8 @@ package seed
 import (
 	"context"
 	"fmt"
-	"io/fs"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
 )
@@ -39,13 +37,7 @@ type seededJob struct {
 }
 
 func (s *seeder) createCompanies(ctx context.Context) {
-	var records []companyRecord
-	for _, path := range lo.Must(fs.Glob(dataFiles, "data/companies/*.json")) {
-		var fileRecords []companyRecord
-		s.readDataFile(path, &fileRecords)
-		records = append(records, fileRecords...)
-	}
-	for index, record := range records {
+	for index, record := range readCompanyRecords() {
 		phone := fmt.Sprintf("+355690001%03d", index)
 		if record.Company.Name == testCompanyName {
 			phone = EmployerPhone

@@ -28,8 +28,7 @@ type reportRecord struct {
 
 // createReports fills the console's queue. It adds one scam job, old enough to rank low in the feed.
 func (s *seeder) createReports(ctx context.Context) {
-	var data reportData
-	s.readDataFile("data/reports.json", &data)
+	data := mustReadDataFile[reportData]("data/reports.json")
 	employer := s.createAccount(ctx, scamEmployerPhone, api.RoleEmployer)
 	s.call(ctx, employer, "PUT /me/company", data.ScamCompany.Company, nil)
 	for _, job := range data.ScamCompany.Jobs {

@@ -19,11 +19,9 @@ type SampleJob struct {
 // ListSampleJobs returns the demo jobs, as Albanian text for generated data.
 func ListSampleJobs() []SampleJob {
 	var samples []SampleJob
-	for _, path := range lo.Must(fs.Glob(dataFiles, "data/companies/*.json")) {
-		for _, record := range mustReadRecords[companyRecord](path) {
-			for _, job := range record.Jobs {
-				samples = append(samples, SampleJob{JobInput: job.Job, Company: record.Company})
-			}
+	for _, record := range readCompanyRecords() {
+		for _, job := range record.Jobs {
+			samples = append(samples, SampleJob{JobInput: job.Job, Company: record.Company})
 		}
 	}
 	return samples
@@ -31,12 +29,17 @@ func ListSampleJobs() []SampleJob {
 
 // ListSampleProfiles returns the demo CVs.
 func ListSampleProfiles() []api.SeekerProfile {
-	seekers := mustReadRecords[seededSeeker]("data/seekers.json")
+	seekers := mustReadDataFile[[]seededSeeker]("data/seekers.json")
 	return lo.Map(seekers, func(seeker seededSeeker, _ int) api.SeekerProfile { return seeker.Profile })
 }
 
-func mustReadRecords[Record any](path string) []Record {
-	var records []Record
-	lo.Must0(json.Unmarshal(lo.Must(dataFiles.ReadFile(path)), &records))
-	return records
+func readCompanyRecords() []companyRecord {
+	paths := lo.Must(fs.Glob(dataFiles, "data/companies/*.json"))
+	return lo.FlatMap(paths, func(path string, _ int) []companyRecord { return mustReadDataFile[[]companyRecord](path) })
+}
+
+func mustReadDataFile[Content any](path string) Content {
+	var content Content
+	lo.Must0(json.Unmarshal(lo.Must(dataFiles.ReadFile(path)), &content), path)
+	return content
 }

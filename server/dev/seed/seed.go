@@ -5,7 +5,6 @@ package seed
 import (
 	"context"
 	"embed"
-	"encoding/json"
 	"fmt"
 	"net/http/httptest"
 	"time"
@@ -76,7 +75,7 @@ func Run(ctx context.Context, settings config.Server) error {
 	}
 	for _, runStep := range steps {
 		if runStep(ctx); s.err != nil {
-			return fmt.Errorf("seed the database: %w", s.err)
+			return fmt.Errorf("seed the database (drop it before the next start, since it is partly filled): %w", s.err)
 		}
 	}
 	s.clock.Set(time.Now())
@@ -115,14 +114,4 @@ func (s *seeder) createAccount(ctx context.Context, phone string, role api.Role)
 	}
 	s.call(ctx, created, "PATCH /me", api.UserUpdate{Roles: &[]api.Role{role}}, nil)
 	return created
-}
-
-func (s *seeder) readDataFile(path string, result any) {
-	if s.err != nil {
-		return
-	}
-	var content []byte
-	if content, s.err = dataFiles.ReadFile(path); s.err == nil {
-		s.err = json.Unmarshal(content, result)
-	}
 }

@@ -15,7 +15,7 @@ type seededSeeker struct {
 }
 
 func (s *seeder) createSeekers(ctx context.Context) {
-	s.readDataFile("data/seekers.json", &s.seekers)
+	s.seekers = mustReadDataFile[[]seededSeeker]("data/seekers.json")
 	for index := range s.seekers {
 		phone := fmt.Sprintf("+355690002%03d", index)
 		if index == 0 {
