@@ -9,6 +9,8 @@ import (
 
 	"zanat/server/dev/servertest"
 	"zanat/server/internal/api"
+	"zanat/server/internal/clock"
+	"zanat/server/internal/realtime"
 )
 
 func deleteEmployer(t *testing.T, employer servertest.User) {
@@ -95,4 +97,23 @@ func TestApplicantSeesThatDeletionClosedJob(t *testing.T) {
 
 	events := fixture.Seeker.GetApplication(t, fixture.Application.ID).Events
 	require.Equal(t, api.ApplicationEventKindJobClosed, events[len(events)-1].Kind)
+}
+
+func TestDeletionClosesSocket(t *testing.T) {
+	t.Parallel()
+	user := servertest.Start(t).CreateUser(t)
+	socket := user.OpenSocket(t)
+
+	user.Send(t, "DELETE /me", nil).RequireSuccess(t)
+
+	require.Equal(t, realtime.StatusUnauthenticated, socket.WaitForClose(t))
+}
+
+func TestExpiredJobDoesNotPreventDeletion(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+
+	fixture.Server.Clock.Advance(30 * clock.Day)
+
+	fixture.Employer.Send(t, "DELETE /me", nil).RequireSuccess(t)
 }

@@ -2,9 +2,11 @@ package account_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -100,4 +102,18 @@ func TestFailingErasureDoesNotStopThatOfAnotherUser(t *testing.T) {
 	require.Error(t, server.TryTasks(t))
 
 	require.Empty(t, server.DumpDatabase(t)["sessions"])
+}
+
+func TestOnlyKeptTablesReferToDeletedSeeker(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithPersonalData(t)
+	fixture.Seeker.SendBlock(t, fixture.Employer.ID).RequireSuccess(t)
+	expected := []string{"applications", "conversations", "messages", "recent_erasures", "reports", "uploads", "users"}
+
+	fixture.Seeker.Send(t, "DELETE /me", nil).RequireSuccess(t)
+
+	actual := lo.PickBy(fixture.Server.DumpDatabase(t), func(_, content string) bool {
+		return strings.Contains(content, fixture.Seeker.ID.String())
+	})
+	require.ElementsMatch(t, expected, lo.Keys(actual))
 }

@@ -5,8 +5,10 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/servertest"
@@ -88,15 +90,41 @@ func TestIDOfAnotherApplicationIsRefused(t *testing.T) {
 	sendApplicationInput(t, fixture.Server.CreateSeeker(t), fixture.Job.ID, input).RequireProblem(t, api.ErrorCodeIDConflict)
 }
 
-func TestNoteLimitIsFiveHundredCodePoints(t *testing.T) {
+func TestNoteOfFiveHundredCodePointsIsAccepted(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithApplication(t)
-	seeker := fixture.Server.CreateSeeker(t)
-	longestInput := api.ApplicationInput{ID: uuid.New(), Note: strings.Repeat("🙂", 500)}
-	oversizedInput := api.ApplicationInput{ID: uuid.New(), Note: strings.Repeat("a", 501)}
+	input := api.ApplicationInput{ID: uuid.New(), Note: strings.Repeat("🙂", 500)}
 
-	sendApplicationInput(t, seeker, fixture.Job.ID, oversizedInput).RequireInvalidField(t, "note")
-	sendApplicationInput(t, seeker, fixture.Job.ID, longestInput).RequireSuccess(t)
+	sendApplicationInput(t, fixture.Server.CreateSeeker(t), fixture.Job.ID, input).RequireSuccess(t)
+}
+
+func TestLongerNoteIsRefused(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	input := api.ApplicationInput{ID: uuid.New(), Note: strings.Repeat("a", 501)}
+
+	sendApplicationInput(t, fixture.Server.CreateSeeker(t), fixture.Job.ID, input).RequireInvalidField(t, "note")
+}
+
+func TestSnapshotHoldsWholeCv(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	seeker := fixture.Server.CreateUser(t)
+	startMonth := types.Date{Time: time.Date(2025, time.May, 1, 0, 0, 0, 0, time.UTC)}
+	expected := &api.CvSnapshot{
+		FullName:    "Arbër Çela",
+		BirthYear:   new(2002),
+		CityID:      servertest.CityVlore,
+		PhotoKey:    new(seeker.UploadPhoto(t)),
+		Experiences: []api.Experience{{Title: "Barist", Employer: "Kafe Era", StartMonth: startMonth}},
+		Skills:      []string{"Arkë"},
+		Languages:   []api.Language{{Code: api.LanguageCodeIt, Level: api.LanguageLevelFluent}},
+	}
+	seeker.Send(t, "PUT /me/profile", expected).RequireSuccess(t)
+
+	application := seeker.ApplyToJob(t, fixture.Job.ID)
+
+	require.Equal(t, expected, fixture.Employer.GetApplication(t, application.ID).CvSnapshot)
 }
 
 func TestSnapshotIgnoresLaterProfileChanges(t *testing.T) {

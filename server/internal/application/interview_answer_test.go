@@ -79,3 +79,18 @@ func TestAnswerAfterStartIsRefused(t *testing.T) {
 
 	response.RequireProblem(t, api.ErrorCodeInterviewOutdated)
 }
+
+func TestContactRestrictionRefusesAnswer(t *testing.T) {
+	t.Parallel()
+	for expectedCode, restrictContact := range contactRestrictions {
+		t.Run(string(expectedCode), func(t *testing.T) {
+			t.Parallel()
+			fixture := servertest.StartWithInterview(t)
+			restrictContact(t, fixture)
+
+			response := fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed)
+
+			response.RequireProblem(t, expectedCode)
+		})
+	}
+}

@@ -74,3 +74,9 @@ func postponeInterview(t *testing.T, fixture servertest.InterviewFixture) api.In
 	t.Helper()
 	return fixture.Employer.ScheduleInterview(t, fixture.Application.ID, fixture.Interview.StartsAt.Add(clock.Day))
 }
+
+func hideInvitation(t *testing.T, fixture servertest.InterviewFixture) {
+	t.Helper()
+	fixture.Seeker.ReportMessage(t, fixture.Interview.ID)
+	fixture.Server.CreateModerator(t).ApplyAction(t, db.ModeratorActionHideMessage, fixture.Interview.ID)
+}

@@ -84,7 +84,7 @@ func TestStartedInterviewHasNoReminder(t *testing.T) {
 
 func TestInactiveInterviewHasNoReminder(t *testing.T) {
 	t.Parallel()
-	actions := map[string]interviewAction{"declined": declineInterview, "seeker deletion": deleteSeeker}
+	actions := map[string]interviewAction{"declined": declineInterview, "seeker deletion": deleteSeeker, "hidden": hideInvitation}
 	maps.Copy(actions, cancellingActions)
 	for code, restrictContact := range contactRestrictions {
 		actions[string(code)] = restrictContact

@@ -9,7 +9,6 @@ import (
 	"zanat/server/dev/servertest"
 	"zanat/server/internal/api"
 	"zanat/server/internal/clock"
-	"zanat/server/internal/db"
 )
 
 func TestInvitationMovesApplicationToInterview(t *testing.T) {
@@ -92,19 +91,17 @@ func TestRefusedInvitationKeepsStage(t *testing.T) {
 	require.Equal(t, api.StageApplied, fixture.Employer.GetApplication(t, fixture.Application.ID).Stage)
 }
 
-func TestContactRestrictionRefusesInvitationAndAnswer(t *testing.T) {
+func TestContactRestrictionRefusesInvitation(t *testing.T) {
 	t.Parallel()
 	for expectedCode, restrictContact := range contactRestrictions {
 		t.Run(string(expectedCode), func(t *testing.T) {
 			t.Parallel()
 			fixture := servertest.StartWithInterview(t)
-
 			restrictContact(t, fixture)
 
-			fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day)).
-				RequireProblem(t, expectedCode)
-			fixture.Seeker.SendInterviewAnswer(t, fixture.Interview.ID, api.InterviewAnswerConfirmed).
-				RequireProblem(t, expectedCode)
+			response := fixture.Employer.SendInvitation(t, fixture.Application.ID, servertest.StartTime.Add(clock.Day))
+
+			response.RequireProblem(t, expectedCode)
 		})
 	}
 }
@@ -168,9 +165,8 @@ func TestHiringKeepsStatusOfPastInterview(t *testing.T) {
 func TestHiddenInvitationHasNoLocation(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithInterview(t)
-	fixture.Seeker.ReportMessage(t, fixture.Interview.ID)
 
-	fixture.Server.CreateModerator(t).ApplyAction(t, db.ModeratorActionHideMessage, fixture.Interview.ID)
+	hideInvitation(t, fixture)
 
 	require.Empty(t, fixture.Seeker.GetApplication(t, fixture.Application.ID).Interview.Location)
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/servertest"
@@ -152,4 +153,26 @@ func TestBulkChangeRefusesApplicationToAnotherJob(t *testing.T) {
 	response := sendBulkChange(t, otherEmployer, otherJob.ID, []uuid.UUID{fixture.Application.ID}, api.StageRejected)
 
 	response.RequireProblem(t, api.ErrorCodeNotFound)
+}
+
+func TestClosedJobKeepsBoardUsable(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+
+	fixture.Employer.SendJobAction(t, fixture.Job.ID, "close").RequireSuccess(t)
+
+	fixture.Employer.SendStageChange(t, fixture.Application.ID, api.StageHired).RequireSuccess(t)
+}
+
+func TestSeekerIsNotifiedOfEachStage(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithApplication(t)
+	expected := []api.Stage{api.StageShortlisted, api.StageInterview, api.StageHired, api.StageRejected}
+
+	for _, stage := range expected {
+		fixture.Employer.ChangeStage(t, fixture.Application.ID, stage)
+	}
+
+	payloads := fixture.Server.ListNotifications(t, fixture.Seeker, api.NotificationKindStageChange)
+	require.Equal(t, expected, lo.Map(payloads, func(payload api.NotificationPayload, _ int) api.Stage { return *payload.Stage }))
 }

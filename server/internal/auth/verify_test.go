@@ -165,3 +165,40 @@ func TestConcurrentGuessesStopAtFive(t *testing.T) {
 
 	require.Equal(t, map[int]int{http.StatusBadRequest: 4, http.StatusTooManyRequests: 16}, actual)
 }
+
+func TestLockInvalidatesCode(t *testing.T) {
+	t.Parallel()
+	server, code := startWithCode(t)
+	verifyWrongCodes(t, server, 5)
+
+	// The clock cannot end the lock without also expiring the code.
+	server.ExecuteSQL(t, "UPDATE sign_in_codes SET locked_until = NULL")
+
+	verifyCode(t, server, code).RequireProblem(t, api.ErrorCodeCodeExpired)
+}
+
+func TestLockHoldsOnAnotherReplica(t *testing.T) {
+	t.Parallel()
+	server, code := startWithCode(t)
+
+	verifyWrongCodes(t, server, 5)
+
+	verifyCode(t, server.StartReplica(t), code).RequireProblem(t, api.ErrorCodeSignInLocked)
+}
+
+func TestLockSetsRetryAfterHeader(t *testing.T) {
+	t.Parallel()
+	server, _ := startWithCode(t)
+
+	require.Equal(t, "600", verifyWrongCodes(t, server, 5).Header.Get("Retry-After"))
+}
+
+func TestFirstSignInStoresLocale(t *testing.T) {
+	t.Parallel()
+	server, code := startWithCode(t)
+	input := api.CodeVerification{Phone: phone, Code: code, Locale: new(api.LocaleEn)}
+
+	actual := servertest.Decode[api.Session](t, server.Anonymous.Send(t, "POST /auth/verify", input)).User
+
+	require.Equal(t, api.LocaleEn, actual.Locale)
+}

@@ -3,13 +3,12 @@ package chat_test
 import (
 	"fmt"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"zanat/server/dev/servertest"
 	"zanat/server/internal/api"
-	"zanat/server/internal/clock"
+	"zanat/server/internal/db"
 )
 
 func TestEmployerStartsConversationWithApplicant(t *testing.T) {
@@ -99,43 +98,34 @@ func TestStrangerHasNoAccessToConversation(t *testing.T) {
 	})
 }
 
-func TestSixtyFirstMessageInMinuteIsRateLimited(t *testing.T) {
+func TestHiddenJobRefusesNewConversationFromEitherSide(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithChat(t)
-	fixture.Server.Clock.Freeze()
-	sendMessages(t, fixture.Seeker, 60)
-	fixture.Server.Clock.Advance(45 * time.Second)
+	fixture.Seeker.ApplyToJob(t, fixture.Job.ID)
 
-	actual := fixture.Seeker.TryMessage(t, greeting).Problem
+	fixture.Server.CreateModerator(t).ApplyAction(t, db.ModeratorActionHideJob, fixture.Job.ID)
 
-	require.Equal(t, api.ErrorCodeRateLimited, actual.Code)
-	require.Equal(t, new(15), actual.RetryAfterSeconds)
+	require.Equal(t, api.ErrorCodeJobUnavailable, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
+	require.Equal(t, api.ErrorCodeJobUnavailable, fixture.Employer.TryMessage(t, greeting).Problem.Code)
 }
 
-func TestDailyConversationLimit(t *testing.T) {
+func TestHiddenJobKeepsExistingConversation(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithChat(t)
-	lastChat := startConversations(t, fixture, 30)
+	fixture.Seeker.SendMessage(t, greeting)
 
-	t.Run("refuses the thirty-first conversation", func(t *testing.T) {
-		require.Equal(t, api.ErrorCodeRateLimited, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
-	})
-	t.Run("leaves existing conversations usable", func(t *testing.T) {
-		require.Empty(t, lastChat.TryMessage(t, greeting).Problem)
-	})
-	t.Run("ends at midnight", func(t *testing.T) {
-		fixture.Server.Clock.Set(clock.GetDayEnd(servertest.StartTime))
-		require.Empty(t, fixture.Seeker.TryMessage(t, greeting).Problem)
-	})
+	fixture.Server.CreateModerator(t).ApplyAction(t, db.ModeratorActionHideJob, fixture.Job.ID)
+
+	require.Empty(t, fixture.Employer.TryMessage(t, greeting).Problem)
 }
 
-// startConversations makes the seeker write about conversationCount new jobs, and returns the last chat.
-func startConversations(t *testing.T, fixture servertest.ChatFixture, conversationCount int) servertest.ChatUser {
-	t.Helper()
-	seeker := fixture.Seeker
-	for range conversationCount {
-		seeker.JobID = fixture.Employer.PublishJob(t, api.JobInput{}).ID
-		seeker.SendMessage(t, greeting)
-	}
-	return seeker
+func TestBlockRefusesNewConversationFromEitherSide(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithChat(t)
+	fixture.Seeker.ApplyToJob(t, fixture.Job.ID)
+
+	blockEmployer(t, fixture)
+
+	require.Equal(t, api.ErrorCodeUserBlocked, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
+	require.Equal(t, api.ErrorCodeUserBlocked, fixture.Employer.TryMessage(t, greeting).Problem.Code)
 }

@@ -28,7 +28,7 @@ func TestAcknowledgementCarriesStoredIDAndTime(t *testing.T) {
 	require.WithinDuration(t, fixture.Server.Clock.Now(), actual.SentAt, 0)
 }
 
-func TestResendAfterLostAcknowledgementStoresAndNotifiesOnce(t *testing.T) {
+func TestResendAfterLostAcknowledgementStoresOneMessage(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithChat(t)
 	frame := apiclient.BuildMessageFrame(fixture.Job.ID, fixture.Seeker.ID, greeting)
@@ -39,6 +39,16 @@ func TestResendAfterLostAcknowledgementStoresAndNotifiesOnce(t *testing.T) {
 
 	require.Equal(t, expected, actual)
 	require.Len(t, fixture.Employer.ListMessages(t, ""), 1)
+}
+
+func TestResendNotifiesOnce(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithChat(t)
+	frame := apiclient.BuildMessageFrame(fixture.Job.ID, fixture.Seeker.ID, greeting)
+
+	fixture.Seeker.Socket.SendMessage(t, frame)
+	fixture.Seeker.Socket.SendMessage(t, frame)
+
 	require.Len(t, fixture.Server.ListNotifications(t, fixture.Employer.User, api.NotificationKindMessage), 1)
 }
 

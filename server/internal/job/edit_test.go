@@ -45,6 +45,7 @@ func TestInvalidDraftIsRefusedWithItsField(t *testing.T) {
 		"long title":            {api.JobInput{Title: strings.Repeat("ë", 81)}, "title"},
 		"long area":             {api.JobInput{Area: strings.Repeat("a", 61)}, "area"},
 		"long description":      {api.JobInput{Description: strings.Repeat("a", 5001)}, "description"},
+		"long requirements":     {api.JobInput{Requirements: strings.Repeat("a", 5001)}, "requirements"},
 		"no openings":           {api.JobInput{Openings: new(0)}, "openings"},
 		"too many openings":     {api.JobInput{Openings: new(100)}, "openings"},
 		"unknown city":          {api.JobInput{CityID: new(999)}, "city_id"},

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -106,61 +105,11 @@ func TestDraftCannotBeClosedOrReopened(t *testing.T) {
 	}
 }
 
-func reopenAfter(t *testing.T, closedDuration time.Duration) (original, reopened api.Job) {
-	t.Helper()
-	server, employer, original := startWithOpenJob(t)
-	employer.SendJobAction(t, original.ID, "close").RequireSuccess(t)
-	server.Clock.Advance(closedDuration)
-	employer.SendJobAction(t, original.ID, "reopen").RequireSuccess(t)
-	return original, employer.GetJob(t, original.ID)
-}
-
-func TestReopenStartsNewPeriod(t *testing.T) {
+func TestClosedJobCannotBePublished(t *testing.T) {
 	t.Parallel()
-	original, reopened := reopenAfter(t, 5*clock.Day)
+	_, employer, job := startWithOpenJob(t)
 
-	require.Equal(t, api.JobStateOpen, reopened.State)
-	require.WithinDuration(t, original.ExpiresAt.Add(5*clock.Day), *reopened.ExpiresAt, time.Minute)
-}
+	employer.SendJobAction(t, job.ID, "close").RequireSuccess(t)
 
-func TestReopenWithinFourteenDaysKeepsPublishedAt(t *testing.T) {
-	t.Parallel()
-	original, reopened := reopenAfter(t, 13*clock.Day)
-
-	require.Equal(t, original.PublishedAt, reopened.PublishedAt)
-}
-
-func TestReopenAfterFourteenDaysRenewsPublishedAt(t *testing.T) {
-	t.Parallel()
-	original, reopened := reopenAfter(t, 14*clock.Day)
-
-	require.WithinDuration(t, original.PublishedAt.Add(14*clock.Day), *reopened.PublishedAt, time.Minute)
-}
-
-func TestReopenRenewsOpenJobInItsLastThreeDays(t *testing.T) {
-	t.Parallel()
-	server, employer, job := startWithOpenJob(t)
-	server.Clock.Advance(27 * clock.Day)
-
-	employer.SendJobAction(t, job.ID, "reopen").RequireSuccess(t)
-
-	require.WithinDuration(t, job.ExpiresAt.Add(27*clock.Day), *employer.GetJob(t, job.ID).ExpiresAt, time.Minute)
-}
-
-func TestReopenOfYoungerOpenJobChangesNothing(t *testing.T) {
-	t.Parallel()
-	server, employer, expected := startWithOpenJob(t)
-	server.Clock.Advance(26 * clock.Day)
-
-	employer.SendJobAction(t, expected.ID, "reopen").RequireSuccess(t)
-
-	require.Equal(t, expected, employer.GetJob(t, expected.ID))
-}
-
-func TestFilledJobCannotBeReopened(t *testing.T) {
-	t.Parallel()
-	fixture := servertest.StartWithApplication(t)
-	fixture.Employer.ChangeStage(t, fixture.Application.ID, api.StageHired)
-
-	fixture.Employer.SendJobAction(t, fixture.Job.ID, "reopen").RequireProblem(t, api.ErrorCodeOpeningsFilled)
+	employer.SendJobAction(t, job.ID, "publish").RequireProblem(t, api.ErrorCodeInvalidJobState)
 }

@@ -74,3 +74,22 @@ func TestConversationWithoutReportOrBlockStaysOpen(t *testing.T) {
 
 	require.Equal(t, api.ConversationStateOpen, getConversation(t, fixture, fixture.Seeker).State)
 }
+
+func TestUnreportedMessageCannotBeHidden(t *testing.T) {
+	t.Parallel()
+	fixture, moderator, message := startWithMessage(t)
+
+	moderator.ApplyAction(t, db.ModeratorActionHideMessage, message.ID)
+
+	require.Equal(t, message.Body, getConversation(t, fixture, fixture.Seeker).LastMessage.Body)
+}
+
+func TestHidingMessageResolvesItsReports(t *testing.T) {
+	t.Parallel()
+	fixture, moderator, message := startWithMessage(t)
+	fixture.Seeker.ReportMessage(t, message.ID)
+
+	moderator.ApplyAction(t, db.ModeratorActionHideMessage, message.ID)
+
+	require.NotNil(t, fixture.Seeker.ExportData(t).Reports[0]["resolved_at"])
+}

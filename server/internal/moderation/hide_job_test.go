@@ -124,3 +124,12 @@ func TestStageNotificationOmitsTitleOfHiddenJob(t *testing.T) {
 
 	require.Nil(t, fixture.Server.ListNotifications(t, fixture.Seeker, api.NotificationKindStageChange)[0].JobTitle)
 }
+
+func TestHiddenJobStaysSavedWithoutCover(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithPersonalData(t)
+
+	fixture.Server.CreateModerator(t).ApplyAction(t, db.ModeratorActionHideJob, fixture.Job.ID)
+
+	require.Nil(t, fixture.Seeker.ListJobCards(t, "/me/saved-jobs").Items[0].CoverKey)
+}

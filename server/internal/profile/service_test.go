@@ -109,3 +109,13 @@ func TestInvalidProfileIsRefusedWithItsField(t *testing.T) {
 		})
 	}
 }
+
+func TestAgeOfSixteenIsAccepted(t *testing.T) {
+	t.Parallel()
+	profile := servertest.BuildProfile()
+	profile.BirthYear = new(servertest.StartTime.Year() - 16)
+
+	actual := servertest.Start(t).CreateUser(t).SaveProfile(t, profile)
+
+	require.Equal(t, profile.BirthYear, actual.BirthYear)
+}

@@ -23,12 +23,26 @@ func addTestSocket(t *testing.T, sockets *registry, userID uuid.UUID) (*socket, 
 	return added, ctx
 }
 
-func TestSlowClientIsDisconnectedAndDelaysNoOtherSocket(t *testing.T) {
+func TestSlowClientIsDisconnected(t *testing.T) {
 	t.Parallel()
 	var sockets registry
 	sockets.acceptSockets()
 	userID := uuid.New()
 	_, slowContext := addTestSocket(t, &sockets, userID)
+
+	for range maxQueuedSignalCount + 1 {
+		sockets.dispatchSignal(&Signal{Type: SignalPushQueued, UserIDs: []uuid.UUID{userID}})
+	}
+
+	require.ErrorIs(t, context.Cause(slowContext), errSlowClient)
+}
+
+func TestSlowClientAffectsNoOtherSocket(t *testing.T) {
+	t.Parallel()
+	var sockets registry
+	sockets.acceptSockets()
+	userID := uuid.New()
+	addTestSocket(t, &sockets, userID)
 	fastSocket, fastContext := addTestSocket(t, &sockets, userID)
 
 	for range maxQueuedSignalCount + 1 {
@@ -36,7 +50,6 @@ func TestSlowClientIsDisconnectedAndDelaysNoOtherSocket(t *testing.T) {
 		<-fastSocket.signals
 	}
 
-	require.ErrorIs(t, context.Cause(slowContext), errSlowClient)
 	require.NoError(t, fastContext.Err())
 }
 
