@@ -7,6 +7,7 @@ import (
 	"github.com/samber/lo"
 
 	"zanat/server/internal/api"
+	"zanat/server/internal/clock"
 	"zanat/server/internal/db"
 )
 
@@ -95,11 +96,11 @@ func composeText(payload api.NotificationPayload, locale db.Locale) (title, body
 	startsAt := lo.FromPtr(payload.Interview).StartsAt
 	replacer := strings.NewReplacer(
 		"{count}", strconv.Itoa(lo.FromPtr(payload.Count)),
-		"{date}", formatDate(startsAt, locale),
+		"{date}", clock.FormatDate(startsAt, api.Locale(locale)),
 		"{job}", lo.FromPtrOr(payload.JobTitle, hiddenJobTitleByLocale[locale]),
 		"{preview}", lo.FromPtr(payload.MessagePreview),
 		"{sender}", lo.FromPtr(payload.SenderName),
-		"{time}", formatTime(startsAt),
+		"{time}", clock.FormatTime(startsAt),
 	)
 	return replacer.Replace(selected.title), replacer.Replace(selected.body)
 }

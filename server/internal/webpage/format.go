@@ -72,8 +72,7 @@ func getTradeName(locale api.Locale, tradeID int) string {
 }
 
 func formatDate(locale api.Locale, instant time.Time) string {
-	_, month, day := instant.In(clock.AlbaniaZone).Date()
-	return fmt.Sprintf("%d\u00a0%s", day, strings.Fields(Translate(locale, "monthNames"))[month-1])
+	return strings.ReplaceAll(clock.FormatDate(instant, locale), " ", "\u00a0")
 }
 
 func getInitials(name string) string {
