@@ -62,17 +62,13 @@ func applyAction(ctx context.Context, queries *db.Queries, decision Decision, no
 	case db.ModeratorActionRestoreJob:
 		return restoreJob(ctx, queries, id, now)
 	case db.ModeratorActionDismissJobReports:
-		return queries.ResolveReports(ctx, db.ResolveReportsParams{TargetKind: db.ReportTargetKindJob, TargetID: id, Now: now})
+		return resolveReports(ctx, queries, db.ReportTargetKindJob, id, now)
 	case db.ModeratorActionHideMessage:
 		return hideMessage(ctx, queries, id, now)
 	case db.ModeratorActionRestoreMessage:
 		return queries.RestoreMessage(ctx, id)
 	case db.ModeratorActionDismissMessageReports:
-		return queries.ResolveReports(ctx, db.ResolveReportsParams{
-			TargetKind: db.ReportTargetKindMessage,
-			TargetID:   id,
-			Now:        now,
-		})
+		return resolveReports(ctx, queries, db.ReportTargetKindMessage, id, now)
 	case db.ModeratorActionCloseConversation:
 		return queries.CloseReportedOrBlockedConversation(ctx, db.CloseReportedOrBlockedConversationParams{ID: id, Now: now})
 	case db.ModeratorActionSuspendAccount:
@@ -84,13 +80,18 @@ func applyAction(ctx context.Context, queries *db.Queries, decision Decision, no
 	}
 }
 
+func resolveReports(
+	ctx context.Context, queries *db.Queries, kind db.ReportTargetKind, targetID uuid.UUID, now time.Time,
+) (int64, error) {
+	return queries.ResolveReports(ctx, db.ResolveReportsParams{TargetKind: kind, TargetID: targetID, Now: now})
+}
+
 func hideJob(ctx context.Context, queries *db.Queries, id uuid.UUID, reason db.ReportReason, now time.Time) (int64, error) {
 	jobCount, err := queries.HideJob(ctx, db.HideJobParams{ID: id, Reason: reason})
 	if err != nil {
 		return 0, err
 	}
-	params := db.ResolveReportsParams{TargetKind: db.ReportTargetKindJob, TargetID: id, Now: now}
-	reportCount, err := queries.ResolveReports(ctx, params)
+	reportCount, err := resolveReports(ctx, queries, db.ReportTargetKindJob, id, now)
 	return jobCount + reportCount, err
 }
 
@@ -115,8 +116,7 @@ func hideMessage(ctx context.Context, queries *db.Queries, id uuid.UUID, now tim
 	if err != nil {
 		return 0, err
 	}
-	params := db.ResolveReportsParams{TargetKind: db.ReportTargetKindMessage, TargetID: id, Now: now}
-	reportCount, err := queries.ResolveReports(ctx, params)
+	reportCount, err := resolveReports(ctx, queries, db.ReportTargetKindMessage, id, now)
 	return messageCount + reportCount, err
 }
 
