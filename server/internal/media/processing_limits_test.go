@@ -105,8 +105,8 @@ func TestWaitingVideoStartsAfterOthersTimeOut(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		videos := startHangingVideos(t, 3)
 
-		<-videos.results
-		<-videos.results
+		require.Error(t, <-videos.results)
+		require.Error(t, <-videos.results)
 		synctest.Wait()
 
 		require.EqualValues(t, 3, videos.startCount.Load())
