@@ -5,7 +5,8 @@ info:
   description: |
     The contract between the Zanat app and its server.
 
-    Text is trimmed and normalized to NFC before validation, and lengths count Unicode code points.
+    Before validation, text is trimmed, normalized to NFC and stripped of invisible characters, and a
+    property tagged `normalize: line` has its white space collapsed. Lengths count Unicode code points.
     Pay is monthly, in new Albanian lek (ALL). A list returns 20 items a page; pass `next_cursor`
     as `cursor` for the following page. Errors are RFC 9457 problem details.
 security:
