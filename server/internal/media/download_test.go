@@ -60,3 +60,12 @@ func TestReplicaServesMediaUploadedToAnother(t *testing.T) {
 
 	fixture.server.StartReplica(t).Anonymous.DownloadMedia(t, fixture.key).RequireSuccess(t)
 }
+
+func TestHeadRequestGetsContentType(t *testing.T) {
+	t.Parallel()
+	user := servertest.Start(t).CreateUser(t)
+
+	actual := user.Send(t, "HEAD /media/"+user.UploadPhoto(t), nil)
+
+	require.Equal(t, "image/jpeg", actual.Header.Get("Content-Type"))
+}
