@@ -24,7 +24,7 @@ const (
 )
 
 // The age limits of list_feed_partitions, the end of freshness, and an age beyond it.
-var ageLimitsInHours = []time.Duration{2, 16, 96, 336, 576}
+var ageLimitsInHours = []time.Duration{1, 8, 72, 336, 576}
 
 // seekerCase holds every input of one seeker's ranking.
 type seekerCase struct {
@@ -117,7 +117,7 @@ func requestRanking(t *testing.T, server *servertest.Server, seeker seekerCase) 
 		user.SendJobAction(t, job.ID, "views").RequireSuccess(t)
 	}
 	for _, employerID := range seeker.blockedEmployerIDs {
-		user.Send(t, fmt.Sprintf("PUT /me/blocks/%s", employerID), nil).RequireSuccess(t)
+		user.SendBlock(t, employerID).RequireSuccess(t)
 	}
 	query := url.Values{}
 	if seeker.position != nil {
