@@ -21,7 +21,6 @@ JOIN alerts ON alerts.active AND alerts.created_at <= jobs.published_at AND aler
 WHERE jobs.id = @job_id
   AND match_job(jobs, @now::timestamptz, alerts.text_query, alerts.trade_ids, alerts.city_ids, alerts.types,
                 alerts.benefits, alerts.min_pay, alerts.radius_km, alerts.lat, alerts.lng)
-  AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = alerts.user_id AND blocked_id = companies.owner_id)
 FOR KEY SHARE OF alerts;
 
 -- name: ClaimDueAlerts :many
