@@ -40,13 +40,35 @@ func findMatches(ctx context.Context, queries *db.Queries, filter jobFilter, cur
 	return matchPage{keys: keys, totalCount: maxTotalCount, isCapped: true}, err
 }
 
+// listUnorderedKeys returns every match, or any maxTotalCount+1 of them.
 func listUnorderedKeys(ctx context.Context, queries *db.Queries, filter jobFilter) ([]pagination.Key, error) {
 	if err := queries.PlanUnorderedSearch(ctx, filter.TextQuery != nil); err != nil {
 		return nil, err
 	}
-	filter.RowLimit = maxTotalCount + 1
-	rows, err := queries.ListUnorderedMatchKeys(ctx, filter)
-	return lo.Map(rows, func(row db.ListUnorderedMatchKeysRow, _ int) pagination.Key { return pagination.Key(row) }), err
+	var keys []pagination.Key
+	for _, segment := range listSearchSegments(filter) {
+		filter.SearchSegment, filter.RowLimit = segment, maxTotalCount+1-len(keys)
+		rows, err := queries.ListUnorderedMatchKeys(ctx, filter)
+		if err != nil {
+			return nil, err
+		}
+		for _, row := range rows {
+			keys = append(keys, pagination.Key(row))
+		}
+		if len(keys) > maxTotalCount {
+			break
+		}
+	}
+	return keys, nil
+}
+
+// listSearchSegments returns the values of jobs.search_segment to read in turn, the smallest segment
+// first. Only the text index has segments, so any other search reads all jobs at once, with nil.
+func listSearchSegments(filter jobFilter) []*int {
+	if filter.TextQuery == nil {
+		return []*int{nil}
+	}
+	return []*int{new(0), new(1), new(2)}
 }
 
 func listNewestKeys(ctx context.Context, queries *db.Queries, filter jobFilter, cursor pagination.Key) ([]pagination.Key, error) {

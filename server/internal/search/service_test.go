@@ -61,6 +61,10 @@ func TestEachFilterSelectsItsJobs(t *testing.T) {
 		"radius_km=50&lat=41.327&lng=19.819":    {durres, tirana},
 		"radius_km=5&lat=41.372&lng=19.819":     {tirana},
 		"radius_km=5&lat=41.373&lng=19.819":     {},
+		"radius_km=5&lat=41.327&lng=19.878":     {tirana},
+		"radius_km=5&lat=41.327&lng=19.880":     {},
+		"radius_km=5&lat=41.367&lng=19.870":     {},
+		"radius_km=50&lat=90&lng=180":           {},
 	} {
 		assert.Equal(t, expected, seeker.ListJobIDs(t, "/jobs?"+parameters), parameters)
 	}
