@@ -2,9 +2,7 @@ package alert_test
 
 import (
 	"testing"
-	"time"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -12,49 +10,6 @@ import (
 	"zanat/server/internal/api"
 	"zanat/server/internal/clock"
 )
-
-// fixture is a seeker with one alert for "barista", created at the first midnight of the test.
-type fixture struct {
-	server   *servertest.Server
-	employer servertest.User
-	seeker   servertest.User
-	alert    api.Alert
-}
-
-func newFixture(t *testing.T) fixture {
-	t.Helper()
-	f := fixture{server: servertest.Start(t)}
-	f.setHour(0)
-	f.employer, f.seeker = f.server.CreateEmployer(t), f.server.CreateSeeker(t)
-	f.alert = f.seeker.CreateAlert(t, api.AlertInput{Query: "barista"})
-	return f
-}
-
-// setHour moves the clock to an hour in Albania. Hours from 24 are on the following days.
-func (f fixture) setHour(hour int) {
-	f.server.Clock.Set(time.Date(2030, time.June, 3, hour, 0, 0, 0, clock.AlbaniaZone))
-}
-
-func (f fixture) publishMatchingJob(t *testing.T) api.Job {
-	t.Helper()
-	return f.employer.PublishJob(t, api.JobInput{Title: "Bariste", CityID: new(servertest.CityTirana)})
-}
-
-func (f fixture) publishAtHours(t *testing.T, hours ...int) {
-	t.Helper()
-	for _, hour := range hours {
-		f.setHour(hour)
-		f.publishMatchingJob(t)
-		f.server.RunTasks(t)
-	}
-}
-
-// listJobCounts runs the tasks and returns the number of jobs in each of the seeker's notifications.
-func (f fixture) listJobCounts(t *testing.T) []int {
-	t.Helper()
-	payloads := f.server.ListNotifications(t, f.seeker, api.NotificationKindAlertMatch)
-	return lo.Map(payloads, func(payload api.NotificationPayload, _ int) int { return *payload.Count })
-}
 
 func TestAlertMatchesByEveryFilter(t *testing.T) {
 	t.Parallel()
@@ -68,6 +23,7 @@ func TestAlertMatchesByEveryFilter(t *testing.T) {
 		"role and city":    {api.AlertInput{Query: "barista", CityIDs: []int{servertest.CityTirana}}, 1},
 		"city in the text": {api.AlertInput{Query: "barista, Tirana"}, 1},
 		"inside radius":    {api.AlertInput{RadiusKm: radiusKm, Lat: new(41.3), Lng: new(19.8)}, 1},
+		"its type":         {api.AlertInput{Types: []api.JobType{api.JobTypePart, api.JobTypeFull}}, 1},
 		"outside radius":   {api.AlertInput{RadiusKm: radiusKm, Lat: new(41.3), Lng: new(19.5)}, 0},
 		"other text":       {api.AlertInput{Query: "barista, Vlora"}, 0},
 		"other city":       {api.AlertInput{CityIDs: []int{servertest.CityVlore}}, 0},
@@ -117,6 +73,7 @@ func TestAlertIgnoresOwnJob(t *testing.T) {
 func TestAlertIgnoresBlockedCompany(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
+	// A seeker can block only an employer who has published a job.
 	f.employer.PublishJob(t, api.JobInput{Title: "Shofer"})
 	f.seeker.SendBlock(t, f.employer.ID).RequireSuccess(t)
 
@@ -133,16 +90,6 @@ func TestReopenedJobDoesNotNotifyAgain(t *testing.T) {
 	f.server.Clock.Advance(31 * clock.Day)
 
 	f.employer.SendJobAction(t, job.ID, "reopen").RequireSuccess(t)
-
-	require.Equal(t, []int{1}, f.listJobCounts(t))
-}
-
-func TestAlertCompiledByEarlierReleaseMatchesByCurrentRules(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	f.server.ExecuteSQL(t, "UPDATE alerts SET text_query = 'barista'")
-
-	f.employer.PublishJob(t, api.JobInput{Title: "Banakiere"})
 
 	require.Equal(t, []int{1}, f.listJobCounts(t))
 }

@@ -58,10 +58,13 @@ func (s *Service) SaveAlert(ctx context.Context, request api.SaveAlertRequestObj
 			return err
 		}
 		alertCount, err := queries.CountAlerts(ctx, params.UserID)
+		if err != nil {
+			return err
+		}
 		if alertCount > maxAlertsPerUser {
 			return apierror.New(api.ErrorCodeAlertLimitReached, "a user has at most %d alerts", maxAlertsPerUser)
 		}
-		return err
+		return nil
 	})
 	if err != nil {
 		return nil, fmt.Errorf("save alert %s: %w", request.AlertID, err)

@@ -7,9 +7,6 @@ import (
 	"zanat/server/referencedata"
 )
 
-// A shorter word or stem is one edit away from too many real words.
-const minCorrectableLength = 5
-
 // lexicon holds the words that search knows: roles, other job vocabulary and cities.
 type lexicon struct {
 	// synonymsByStem maps each stem to all stems of the same meaning, itself included.
@@ -76,19 +73,6 @@ func (l lexicon) listCompletions(word string) []string {
 	var stems []string
 	for stem := range l.synonymsByStem {
 		if strings.HasPrefix(stem, word) {
-			stems = append(stems, stem)
-		}
-	}
-	return stems
-}
-
-func (l lexicon) listCorrections(word string) []string {
-	if len(word) < minCorrectableLength {
-		return nil
-	}
-	var stems []string
-	for _, edit := range listSingleEdits(word) {
-		if stem := l.stemByForm[edit]; len(stem) >= minCorrectableLength {
 			stems = append(stems, stem)
 		}
 	}

@@ -78,25 +78,3 @@ func listStemVariants(stem string) []string {
 	}
 	return []string{parts[1] + "e" + parts[2], parts[1] + parts[2]}
 }
-
-// listSingleEdits returns every string that is one insertion, deletion, substitution or
-// transposition away from word.
-func listSingleEdits(word string) []string {
-	var edits []string
-	for index := range len(word) + 1 {
-		head, tail := word[:index], word[index:]
-		for letter := 'a'; letter <= 'z'; letter++ {
-			edits = append(edits, head+string(letter)+tail)
-			if len(tail) > 0 {
-				edits = append(edits, head+string(letter)+tail[1:])
-			}
-		}
-		if len(tail) > 0 {
-			edits = append(edits, head+tail[1:])
-		}
-		if len(tail) > 1 {
-			edits = append(edits, head+tail[1:2]+tail[:1]+tail[2:])
-		}
-	}
-	return edits
-}
