@@ -1,9 +1,11 @@
 -- The words of an open job. It is empty in every other state.
 ALTER TABLE jobs ADD COLUMN search_vector tsvector NOT NULL DEFAULT '';
 
--- A GIN index lists every match before it returns the first, whatever the LIMIT. So the jobs are divided at
--- random into segments of 1/9, 2/9 and 6/9, each with its own index, and a search reads only as many as it needs.
-ALTER TABLE jobs ADD COLUMN search_segment int NOT NULL DEFAULT width_bucket(random() * 9, ARRAY[1, 3]);
+-- A GIN index lists every match before it returns the first, whatever the LIMIT. So the jobs are divided into
+-- segments of 1/9, 2/9 and 6/9, each with its own index, and a search reads only as many as it needs.
+-- Of every 450 new jobs, 50, 100 and 300 consecutive ones share a segment, and so do most jobs in a table page.
+CREATE SEQUENCE job_numbers;
+ALTER TABLE jobs ADD COLUMN search_segment int NOT NULL DEFAULT width_bucket(nextval('job_numbers') % 450, ARRAY[50, 150]);
 
 -- Every scan reads the whole pending list, so its limit is 64 kB instead of the default 4 MB.
 CREATE INDEX jobs_text_0_idx ON jobs USING gin (search_vector) WITH (gin_pending_list_limit = 64)
@@ -35,15 +37,15 @@ BEGIN
   RETURN strip(to_tsvector('simple', document));
 END $$;
 
--- No typed word contains '#', so only a query for the whole trade matches the trade's lexeme.
+-- The trade and the city are stored by id. No typed word contains '#', so only BuildTextQuery refers to them.
 CREATE FUNCTION set_job_search_vector() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.search_vector := '';
   IF NEW.state = 'open' THEN
-    SELECT split_search_words(concat_ws(' ', NEW.title, companies.name, cities.name_sq, NEW.area, NEW.description))
-           || array_to_tsvector(ARRAY['#trade' || NEW.trade_id])
+    SELECT split_search_words(concat_ws(' ', NEW.title, companies.name, NEW.area, NEW.description))
+           || array_to_tsvector(ARRAY['#trade' || NEW.trade_id, '#city' || NEW.city_id])
     INTO NEW.search_vector
-    FROM companies, cities WHERE companies.id = NEW.company_id AND cities.id = NEW.city_id;
+    FROM companies WHERE companies.id = NEW.company_id;
   END IF;
   RETURN NEW;
 END $$;

@@ -25,8 +25,8 @@ func listStemGroups() [][]string {
 	for _, group := range referencedata.VocabularyGroups {
 		groups = append(groups, group.Terms)
 	}
-	for _, city := range referencedata.Cities {
-		for _, word := range splitWords(city.NameSq) {
+	for _, cityName := range cityNames {
+		for _, word := range cityName.words {
 			if !isFillerWord(word) {
 				groups = append(groups, listStemVariants(strings.TrimSuffix(word, "e")))
 			}

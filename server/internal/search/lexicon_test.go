@@ -14,9 +14,7 @@ import (
 
 // matchesWord evaluates the clause of one query word against one word of a job, as PostgreSQL does.
 func matchesWord(queryWord, jobWord string) bool {
-	return slices.ContainsFunc(defaultLexicon.expandWord(splitWords(queryWord)[0]), func(stem string) bool {
-		return strings.HasPrefix(splitWords(jobWord)[0], stem)
-	})
+	return hasAnyPrefix(splitWords(jobWord)[0], defaultLexicon.expandWord(splitWords(queryWord)[0]))
 }
 
 func assertFormsMatchEachOther(t *testing.T, paradigms []string) {

@@ -16,14 +16,15 @@ import (
 )
 
 // createDriverJobs publishes one job and copies it in SQL, which the limit per company does not
-// restrict. Groups of 7 copies share a published_at.
+// restrict. Groups of 7 copies share a published_at, and every search segment has a third of them.
 func createDriverJobs(t *testing.T, server *servertest.Server, jobCount int) {
 	t.Helper()
 	server.CreateEmployer(t).PublishJob(t, api.JobInput{Title: "Shofer"})
 	server.ExecuteSQL(t, `
 		INSERT INTO jobs
 		SELECT copy.* FROM jobs, generate_series(2, $1) AS number, jsonb_populate_record(jobs, jsonb_build_object(
-			'id', gen_random_uuid(), 'published_at', jobs.published_at - number / 7 * interval '1 minute')) AS copy`, jobCount)
+			'id', gen_random_uuid(), 'search_segment', number % 3,
+			'published_at', jobs.published_at - number / 7 * interval '1 minute')) AS copy`, jobCount)
 }
 
 func TestEachFilterSelectsItsJobs(t *testing.T) {

@@ -78,3 +78,7 @@ func listStemVariants(stem string) []string {
 	}
 	return []string{parts[1] + "e" + parts[2], parts[1] + parts[2]}
 }
+
+func hasAnyPrefix(word string, prefixes []string) bool {
+	return slices.ContainsFunc(prefixes, func(prefix string) bool { return strings.HasPrefix(word, prefix) })
+}
