@@ -32,9 +32,14 @@ function createDatabaseUrl(): string {
   return url.href;
 }
 
-async function isReady(apiUrl: string): Promise<boolean> {
-  const response = await fetch(`${apiUrl}/readyz`).catch(() => undefined);
-  return response?.ok ?? false;
+/** The two listeners start independently. The control listener has no route for this check. */
+async function isServerReady({ apiUrl, controlUrl }: ServerProcess): Promise<boolean> {
+  try {
+    await fetch(controlUrl);
+    return (await fetch(`${apiUrl}/readyz`)).ok;
+  } catch {
+    return false;
+  }
 }
 
 /** Starts the dev server on free ports, with a new database and media directory. */
@@ -47,6 +52,7 @@ export async function startServerProcess(options: ServerOptions = {}): Promise<S
       ...process.env,
       DATABASE_URL: createDatabaseUrl(),
       HTTP_ADDRESS: apiAddress,
+      METRICS_ADDRESS: '127.0.0.1:0',
       MEDIA_BUCKET_URL: pathToFileURL(mediaDirectory).href,
       DEV_CONTROL_ADDRESS: controlAddress,
       DEV_SEED: String(options.isSeeded ?? false),
@@ -64,14 +70,18 @@ export async function startServerProcess(options: ServerOptions = {}): Promise<S
     await rm(mediaDirectory, { recursive: true });
   }
 
-  const apiUrl = `http://${apiAddress}`;
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await isReady(apiUrl))) {
-    if (child.exitCode !== null || Date.now() > deadline) {
+  const server = { apiUrl: `http://${apiAddress}`, controlUrl: `http://${controlAddress}`, stop };
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (!(await isServerReady(server))) {
+    if (child.exitCode !== null || Date.now() > deadlineMs) {
       await stop();
+      // Another process can bind a free port while the server migrates its database.
+      if (output.includes('address already in use')) {
+        return startServerProcess(options);
+      }
       throw new Error(`the dev server did not become ready:\n${output}`);
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { apiUrl, controlUrl: `http://${controlAddress}`, stop };
+  return server;
 }
