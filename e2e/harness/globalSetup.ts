@@ -1,5 +1,6 @@
 import { exec } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 
 import { PREVIEW_BUILD_DIRECTORY, PREVIEW_DIRECTORY, SERVER_DIRECTORY } from './paths';
@@ -12,7 +13,8 @@ async function buildPreview(): Promise<void> {
   if (process.env.SKIP_PREVIEW_BUILD && existsSync(PREVIEW_BUILD_DIRECTORY)) {
     return;
   }
-  await runCommand('npm run build -- --no-minify', {
+  // Metro's default is a single worker on 2 cores.
+  await runCommand(`npm run build -- --no-minify --max-workers ${availableParallelism()}`, {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
