@@ -1,11 +1,13 @@
 import {
-  createEmployer,
-  createSeeker,
+  createJobFixture,
   expect,
+  getCard,
+  getVisibleText,
+  openChat,
+  openChatFromJob,
   openSetting,
-  publishJob,
   selectMenuAction,
-  startChatInApp,
+  submitMessage,
   submitReportForm,
   test,
 } from '../harness';
@@ -17,15 +19,15 @@ test('a blocked company leaves the feed until it is unblocked', async ({
   openApp,
 }) => {
   const server = await startServer();
-  const job = await publishJob(await createEmployer(server));
-  const page = await openApp(await createSeeker(server));
-  const jobCard = page.getByRole('button').filter({ hasText: job.title });
+  const { seeker, job } = await createJobFixture(server);
+  const page = await openApp(seeker);
+  const jobCard = getCard(page, job.title);
   await jobCard.click();
 
   await selectMenuAction(page, 'Block this company');
   await page.getByRole('button', { name: 'Block', exact: true }).click();
 
-  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  await expect(page.getByText('No jobs match yet')).toBeVisible();
   await expect(jobCard).toBeHidden();
 
   await openSetting(page, 'Blocked');
@@ -37,10 +39,9 @@ test('a blocked company leaves the feed until it is unblocked', async ({
   await expect(jobCard).toBeVisible();
 });
 
-test('a block after a job’s report leaves that job', async ({ server, openApp }) => {
-  const job = await publishJob(await createEmployer(server));
-  const page = await openApp(await createSeeker(server));
-  await page.goto(`/j/${job.id}`);
+test('a block after a job’s report returns to the tabs', async ({ server, openApp }) => {
+  const { seeker, job } = await createJobFixture(server);
+  const page = await openApp(seeker, { path: `/j/${job.id}` });
   await selectMenuAction(page, 'Report this job');
   await submitReportForm(page);
 
@@ -52,21 +53,19 @@ test('a block after a job’s report leaves that job', async ({ server, openApp 
 
 test('a block after a report stops the chat until it is undone', async ({ server, openApp }) => {
   const text = 'Do të të shkruaj çdo orë.';
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const job = await publishJob(employer);
-  const [seekerPage, employerPage] = await Promise.all([openApp(seeker), openApp(employer)]);
-  await startChatInApp(seekerPage, job.id, text);
-  await employerPage.getByRole('tab', { name: 'Inbox' }).click();
-  await employerPage.getByText(text).click();
+  const { employer, seeker, job } = await createJobFixture(server);
+  const [seekerPage, employerPage] = await Promise.all([
+    openApp(seeker, { path: `/j/${job.id}` }),
+    openApp(employer),
+  ]);
+  await openChatFromJob(seekerPage);
+  await submitMessage(seekerPage, text);
+  await openChat(employerPage, 'Elira Hoxha');
   await employerPage.getByPlaceholder('Write a message').waitFor();
 
-  await employerPage
-    .getByText(text)
-    .filter({ visible: true })
-    .click({ delay: LONG_PRESS_DURATION_MS });
+  await getVisibleText(employerPage, text).click({ delay: LONG_PRESS_DURATION_MS });
   await employerPage.getByRole('button', { name: 'Report this message' }).click();
-  await employerPage.getByRole('radio', { name: 'It harasses or threatens' }).click();
-  await employerPage.getByRole('button', { name: 'Send report' }).click();
+  await submitReportForm(employerPage, 'It harasses or threatens');
   await employerPage.getByRole('button', { name: 'Block this person' }).click();
   await employerPage.getByRole('button', { name: 'Block', exact: true }).click();
 

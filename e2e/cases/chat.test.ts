@@ -1,47 +1,28 @@
-import type { Page } from '@playwright/test';
-
 import {
   advanceClock,
   applyToJob,
-  createEmployer,
-  createSeeker,
+  createJobFixture,
   expect,
+  getVisibleText,
   listPushes,
   openChat,
-  publishJob,
+  openChatFromJob,
   runDueTasks,
   sendMessages,
   submitMessage,
   test,
-  type ServerProcess,
 } from '../harness';
 
 const QUESTION = 'Kur mund të filloj?';
 const REPLY = 'Që të hënën.';
 
-async function createChatFixture(server: ServerProcess) {
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const job = await publishJob(employer);
-  return { employer, seeker, job, address: { jobId: job.id, seekerId: seeker.id } };
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-async function startChatFromJob(page: Page, jobId: string) {
-  await page.goto(`/j/${jobId}`);
-  await page.getByRole('button', { name: 'Message Kafe Era' }).click();
-  await expect(page.getByText('Start the conversation')).toBeVisible();
-}
-
 test('acceptance check 10: an offline message waits and is delivered on reconnect', async ({
   server,
   openApp,
 }) => {
-  const { employer, seeker, job } = await createChatFixture(server);
-  const page = await openApp(seeker);
-  await startChatFromJob(page, job.id);
+  const { employer, seeker, job } = await createJobFixture(server);
+  const page = await openApp(seeker, { path: `/j/${job.id}` });
+  await openChatFromJob(page);
 
   await page.context().setOffline(true);
   await submitMessage(page, QUESTION);
@@ -55,7 +36,7 @@ test('acceptance check 10: an offline message waits and is delivered on reconnec
 });
 
 test('an employer writes to an applicant, who reads and replies', async ({ server, openApp }) => {
-  const { employer, seeker, job } = await createChatFixture(server);
+  const { employer, seeker, job } = await createJobFixture(server);
   await applyToJob(seeker, job.id);
   const [employerPage, seekerPage] = await Promise.all([openApp(employer), openApp(seeker)]);
 
@@ -86,7 +67,7 @@ test('a lost acknowledgement gives one bubble and one notification', async ({
   server,
   openApp,
 }) => {
-  const { employer, seeker, job } = await createChatFixture(server);
+  const { employer, seeker, job } = await createJobFixture(server);
   const page = await openApp(seeker);
   let acknowledgementCount = 0;
   await page.routeWebSocket(/\/ws$/, (socket) => {
@@ -100,7 +81,8 @@ test('a lost acknowledgement gives one bubble and one notification', async ({
       }
     });
   });
-  await startChatFromJob(page, job.id);
+  await page.goto(`/j/${job.id}`);
+  await openChatFromJob(page);
 
   await submitMessage(page, QUESTION);
   await expect.poll(() => acknowledgementCount).toBe(2);
@@ -113,20 +95,26 @@ test('a lost acknowledgement gives one bubble and one notification', async ({
 test('120 messages that arrived while away scroll back without a gap', async ({
   startServer,
   openApp,
-  page: blankPage,
+  page: senderPage,
 }) => {
   const server = await startServer();
-  const { employer, seeker, address } = await createChatFixture(server);
+  const { employer, seeker, job } = await createJobFixture(server);
   const page = await openApp(employer);
   const expected = Array.from({ length: 121 }, (_, index) => `Mesazhi ${index + 1}`);
   const sendRange = (start: number, end: number) =>
-    sendMessages(blankPage, { ...address, sender: seeker, bodies: expected.slice(start, end) });
+    sendMessages(senderPage, {
+      jobId: job.id,
+      seekerId: seeker.id,
+      sender: seeker,
+      bodies: expected.slice(start, end),
+    });
   await sendRange(0, 1);
   await openChat(page, 'Elira Hoxha');
   await expect(getVisibleText(page, 'Mesazhi 1')).toBeVisible();
 
   await page.context().setOffline(true);
   for (const start of [1, 61]) {
+    // The server accepts 60 messages a minute from one user.
     await advanceClock(server, 60);
     await sendRange(start, start + 60);
   }

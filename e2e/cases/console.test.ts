@@ -6,19 +6,23 @@ import type { Job } from '../../mobile/src/api/schema';
 import {
   applyConsoleAction,
   createEmployer,
+  createJobFixture,
   createSeeker,
   expect,
+  getCard,
+  openChat,
+  openChatFromJob,
   openConsole,
   publishJob,
   selectMenuAction,
-  startChatInApp,
+  submitMessage,
   submitReportForm,
   test,
 } from '../harness';
 
 /** Checks the titles in the feed, in search and on the company's page. */
 async function expectListedJobs(page: Page, jobs: [Job, ...Job[]]): Promise<void> {
-  const jobCards = page.getByRole('button').filter({ hasText: 'Paketues' });
+  const jobCards = getCard(page, 'Paketues');
   const expected = jobs.map((job) => new RegExp(job.title));
   await expect(jobCards).toHaveText(expected);
 
@@ -27,7 +31,7 @@ async function expectListedJobs(page: Page, jobs: [Job, ...Job[]]): Promise<void
   await expect(jobCards).toHaveText(expected);
 
   await jobCards.first().click();
-  await page.getByRole('button').filter({ hasText: jobs[0].company.name }).click();
+  await getCard(page, jobs[0].company.name).click();
   await expect(jobCards).toHaveText(expected);
 }
 
@@ -58,17 +62,20 @@ test('a reported job that is hidden leaves every list until it is restored', asy
 });
 
 test('both sides see that a reported conversation is closed', async ({
-  server,
+  startServer,
   openApp,
   openPage,
 }) => {
+  const server = await startServer();
   const text = 'Më dërgo numrin e kartës.';
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const job = await publishJob(employer);
-  const [seekerPage, employerPage] = await Promise.all([openApp(seeker), openApp(employer)]);
-  await startChatInApp(seekerPage, job.id, text);
-  await employerPage.getByText('Inbox', { exact: true }).click();
-  await employerPage.getByText(text).last().click();
+  const { employer, seeker, job } = await createJobFixture(server);
+  const [seekerPage, employerPage] = await Promise.all([
+    openApp(seeker, { path: `/j/${job.id}` }),
+    openApp(employer),
+  ]);
+  await openChatFromJob(seekerPage);
+  await submitMessage(seekerPage, text);
+  await openChat(employerPage, 'Elira Hoxha');
   await selectMenuAction(employerPage, 'Report a message');
   await employerPage.getByRole('dialog').getByText(text).click();
   await submitReportForm(employerPage);
@@ -83,7 +90,8 @@ test('both sides see that a reported conversation is closed', async ({
   await expect(employerPage.getByText(expected)).toBeVisible();
 });
 
-test('markup in a title appears as text', async ({ server, openPage }) => {
+test('markup in a title appears as text', async ({ startServer, openPage }) => {
+  const server = await startServer();
   const job = await publishJob(await createEmployer(server), { title: '<b>Barist</b> & kamarier' });
   const seeker = await createSeeker(server);
   await seeker.api.POST('/reports', {

@@ -4,6 +4,9 @@ import {
   expect,
   fillJobForm,
   generatePhoneNumber,
+  getCard,
+  openApplicant,
+  openInterviewForm,
   selectOption,
   test,
 } from '../harness';
@@ -18,7 +21,6 @@ test('a new employer posts a job and hires the seeker who applies', async ({
 }) => {
   const server = await startServer();
   const employerPage = await openSignedOutApp(server);
-  const employerJobCard = employerPage.getByRole('button').filter({ hasText: TITLE });
 
   await test.step('the employer signs up', async () => {
     await completeSignIn(employerPage, server, generatePhoneNumber());
@@ -37,7 +39,7 @@ test('a new employer posts a job and hires the seeker who applies', async ({
   });
 
   const seekerPage = await openApp(await createSeeker(server, { full_name: 'Elira Hoxha' }));
-  const seekerJobCard = seekerPage.getByRole('button').filter({ hasText: TITLE });
+  const seekerJobCard = getCard(seekerPage, TITLE);
 
   await test.step('the seeker applies from the feed', async () => {
     await seekerJobCard.click();
@@ -48,11 +50,9 @@ test('a new employer posts a job and hires the seeker who applies', async ({
   });
 
   await test.step('the employer reads the CV and moves the applicant to interview', async () => {
-    await employerJobCard.click();
-    await employerPage.getByText('Elira Hoxha').click();
+    await openApplicant(employerPage, TITLE, 'Elira Hoxha');
     await expect(employerPage.getByText(NOTE)).toBeVisible();
-    await employerPage.getByRole('button', { name: 'Change stage' }).click();
-    await employerPage.getByRole('button', { name: 'Move to interview' }).click();
+    await openInterviewForm(employerPage);
     await employerPage.getByRole('button', { name: 'Move without a time' }).click();
     await expect(employerPage.getByText('Elira Hoxha moved to interview')).toBeVisible();
   });
@@ -72,6 +72,6 @@ test('a new employer posts a job and hires the seeker who applies', async ({
     await employerPage.getByRole('button', { name: 'Back' }).click();
     await expect(employerPage.getByRole('radio', { name: 'Hired 1' })).toBeVisible();
     await employerPage.getByRole('button', { name: 'Back' }).click();
-    await expect(employerJobCard).toContainText('All openings filled');
+    await expect(getCard(employerPage, TITLE)).toContainText('All openings filled');
   });
 });

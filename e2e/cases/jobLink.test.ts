@@ -1,19 +1,16 @@
-import { completeSignIn, createEmployer, createSeeker, expect, publishJob, test } from '../harness';
+import { completeSignIn, createJobFixture, expect, test } from '../harness';
 
 test('a job link opens that job', async ({ server, openApp }) => {
-  const job = await publishJob(await createEmployer(server));
-  const page = await openApp(await createSeeker(server));
+  const { seeker, job } = await createJobFixture(server);
 
-  await page.goto(`/j/${job.id}`);
+  const page = await openApp(seeker, { path: `/j/${job.id}` });
 
   await expect(page.getByText(job.description)).toBeVisible();
 });
 
 test('a job link opens that job after a sign-in', async ({ server, openSignedOutApp }) => {
-  const job = await publishJob(await createEmployer(server));
-  const seeker = await createSeeker(server);
-  const page = await openSignedOutApp(server);
-  await page.goto(`/j/${job.id}`);
+  const { seeker, job } = await createJobFixture(server);
+  const page = await openSignedOutApp(server, { path: `/j/${job.id}` });
 
   await completeSignIn(page, server, seeker.session.user.phone);
 

@@ -7,6 +7,7 @@ import {
   expectImageWidth,
   fillJobForm,
   getArtworkPath,
+  getCard,
   pickFiles,
   publishJob,
   test,
@@ -43,7 +44,7 @@ test('a seeker sees the photos and plays the video of a published job', async ({
 
   const page = await openApp(await createSeeker(server));
 
-  const feedCard = page.getByRole('button').filter({ hasText: TITLE });
+  const feedCard = getCard(page, TITLE);
   await expectImageWidth(feedCard, CARD_WIDTH_PX);
   await feedCard.click();
   await expectImageWidth(page.getByRole('button', { name: 'Open photo 1' }), ARTWORK_WIDTH_PX);
@@ -67,7 +68,7 @@ test('a photo picked offline is published after a restart', async ({ server, ope
   await page.context().setOffline(false);
   await page.goto('');
 
-  const jobCard = page.getByRole('button').filter({ hasText: TITLE }).filter({ hasText: 'Open' });
+  const jobCard = getCard(page, TITLE).filter({ hasText: 'Open' });
   await expectImageWidth(jobCard, SQUARE_WIDTH_PX);
 });
 
@@ -85,12 +86,9 @@ test('an employer sees the photo on an applicant’s CV', async ({ server, openA
   await applyToJob(seeker, job.id);
 
   const page = await openApp(employer);
-  await page.getByRole('button').filter({ hasText: job.title }).click();
+  await getCard(page, job.title).click();
 
-  await expectImageWidth(
-    page.getByRole('button').filter({ hasText: 'Elira Hoxha' }),
-    SQUARE_WIDTH_PX,
-  );
+  await expectImageWidth(getCard(page, 'Elira Hoxha'), SQUARE_WIDTH_PX);
 });
 
 test('a seeker sees the company’s logo on its job', async ({ startServer, openApp }) => {
@@ -107,5 +105,5 @@ test('a seeker sees the company’s logo on its job', async ({ startServer, open
 
   const page = await openApp(await createSeeker(server));
 
-  await expectImageWidth(page.getByRole('button').filter({ hasText: job.title }), SQUARE_WIDTH_PX);
+  await expectImageWidth(getCard(page, job.title), SQUARE_WIDTH_PX);
 });

@@ -1,21 +1,17 @@
 import {
   applyToJob,
+  closeJob,
   completeSignIn,
-  createEmployer,
+  createJobFixture,
   createSeeker,
   expect,
   getNotification,
-  publishJob,
+  openApplicant,
+  openInterviewForm,
   sendMessages,
   setNotificationPermission,
   test,
-  type ServerProcess,
 } from '../harness';
-
-async function createJobFixture(server: ServerProcess) {
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  return { employer, seeker, job: await publishJob(employer) };
-}
 
 test('acceptance check 9: a move to interview updates My applications and notifies', async ({
   server,
@@ -29,10 +25,8 @@ test('acceptance check 9: a move to interview updates My applications and notifi
   await seekerPage.getByRole('tab', { name: 'My jobs' }).click();
   await expect(applicationCard).toContainText('Applied');
 
-  await employerPage.getByText(job.title).click();
-  await employerPage.getByText('Elira Hoxha').click();
-  await employerPage.getByRole('button', { name: 'Change stage' }).click();
-  await employerPage.getByRole('button', { name: 'Move to interview' }).click();
+  await openApplicant(employerPage, job.title, 'Elira Hoxha');
+  await openInterviewForm(employerPage);
   await employerPage.getByRole('button', { name: 'Move without a time' }).click();
 
   await expect(applicationCard).toContainText('Interview');
@@ -83,14 +77,13 @@ test('the first application explains notifications and asks for them', async ({
   openApp,
 }) => {
   const { employer, seeker, job } = await createJobFixture(server);
-  const page = await openApp(seeker);
+  const page = await openApp(seeker, { path: `/j/${job.id}` });
   await setNotificationPermission(page, 'requestable');
-  await page.goto(`/j/${job.id}`);
   await page.getByRole('button', { name: 'Apply', exact: true }).click();
   await page.getByRole('button', { name: 'Send application' }).click();
 
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
-  await employer.api.POST('/jobs/{job_id}/close', { params: { path: { job_id: job.id } } });
+  await closeJob(employer, job.id);
 
   await expect(getNotification(page, 'Job closed')).toBeVisible();
 });

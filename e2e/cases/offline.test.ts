@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 import {
   applyToJob,
-  createEmployer,
-  createSeeker,
+  createJobFixture,
   expect,
+  getCard,
+  getVisibleText,
   openChat,
-  publishJob,
+  readData,
   sendMessages,
   submitMessage,
   test,
@@ -14,7 +15,7 @@ import {
 } from '../harness';
 
 /** The preview's own files need the network, so only the API is unreachable while it loads. */
-async function restartOffline(page: Page, server: ServerProcess) {
+async function restartOffline(page: Page, server: ServerProcess): Promise<void> {
   let isRestarting = true;
   await page.route(`${server.apiUrl}/**`, (route) =>
     isRestarting ? route.abort() : route.continue(),
@@ -29,25 +30,20 @@ async function restartOffline(page: Page, server: ServerProcess) {
   isRestarting = false;
 }
 
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 test('what the seeker has seen is readable after a restart without a connection', async ({
   startServer,
   openApp,
 }) => {
   const server = await startServer();
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const job = await publishJob(employer);
+  const { employer, seeker, job } = await createJobFixture(server);
   await applyToJob(seeker, job.id);
   await seeker.api.PUT('/me/saved-jobs/{job_id}', { params: { path: { job_id: job.id } } });
   const page = await openApp(seeker);
   const bodies = Array.from({ length: 50 }, (_, index) => `Mesazhi ${index + 1}`);
   await sendMessages(page, { sender: employer, jobId: job.id, seekerId: seeker.id, bodies });
-  const jobCard = page.getByRole('button').filter({ hasText: job.title });
+  const jobCard = getCard(page, job.title);
 
-  async function readEveryScreen() {
+  async function expectScreenContents(): Promise<void> {
     await jobCard.click();
     await expect(page.getByText(job.description)).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
@@ -65,19 +61,18 @@ test('what the seeker has seen is readable after a restart without a connection'
     await expect(getVisibleText(page, 'Mesazhi 1')).toBeAttached();
   }
 
-  await test.step('online', readEveryScreen);
+  await test.step('online', expectScreenContents);
   await restartOffline(page, server);
-  await test.step('offline', readEveryScreen);
+  await test.step('offline', expectScreenContents);
 });
 
 test('a first message queued offline survives a restart and is sent later', async ({
   server,
   openApp,
 }) => {
-  const job = await publishJob(await createEmployer(server));
-  const page = await openApp(await createSeeker(server));
+  const { employer, seeker, job } = await createJobFixture(server);
+  const page = await openApp(seeker, { path: `/j/${job.id}` });
   const inboxRow = page.getByRole('button', { name: 'You: Mirëdita!' });
-  await page.goto(`/j/${job.id}`);
   await expect(page.getByText(job.description)).toBeVisible();
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Message Kafe Era' }).click();
@@ -96,4 +91,9 @@ test('a first message queued offline survives a restart and is sent later', asyn
   await page.context().setOffline(false);
 
   await expect(inboxRow).not.toContainText('Waiting for connection');
+  await expect
+    .poll(() =>
+      readData(employer.api.GET('/conversations', { params: { query: { role: 'employer' } } })),
+    )
+    .toMatchObject({ items: [{ last_message: { body: 'Mirëdita!' } }] });
 });

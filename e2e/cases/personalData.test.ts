@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import {
   applyToJob,
-  createEmployer,
+  createJobFixture,
   createSeeker,
   expect,
+  getCard,
   openSetting,
-  publishJob,
   test,
 } from '../harness';
 
@@ -14,8 +14,7 @@ test('the employer sees "Deleted user" after an applicant deletes their account'
   server,
   openApp,
 }) => {
-  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
-  const job = await publishJob(employer);
+  const { employer, seeker, job } = await createJobFixture(server);
   await applyToJob(seeker, job.id);
   const seekerPage = await openApp(seeker);
   await openSetting(seekerPage, 'Delete account');
@@ -25,7 +24,7 @@ test('the employer sees "Deleted user" after an applicant deletes their account'
 
   await expect(seekerPage.getByLabel('Phone number')).toBeVisible();
   const employerPage = await openApp(employer);
-  await employerPage.getByRole('button').filter({ hasText: job.title }).click();
+  await getCard(employerPage, job.title).click();
   await expect(employerPage.getByText('Deleted user')).toBeVisible();
 });
 

@@ -3,6 +3,7 @@ import {
   createSeeker,
   expect,
   fillJobForm,
+  getCard,
   readData,
   selectOption,
   test,
@@ -22,9 +23,9 @@ test('acceptance check 3: a first job appears as open and in a seeker’s feed',
   await employerPage.getByRole('button', { name: 'Publish' }).click();
   await employerPage.getByRole('button', { name: 'Go to your jobs' }).click();
 
-  await expect(employerPage.getByRole('button').filter({ hasText: TITLE })).toContainText('Open');
+  await expect(getCard(employerPage, TITLE)).toContainText('Open');
   const seekerPage = await openApp(await createSeeker(server));
-  const feedCard = seekerPage.getByRole('button').filter({ hasText: TITLE });
+  const feedCard = getCard(seekerPage, TITLE);
   await expect(feedCard).toContainText('Durres');
   await expect(feedCard).toContainText('60,000–80,000');
 });
@@ -45,7 +46,7 @@ test('acceptance check 4: a minimum above the maximum blocks publishing', async 
 
 test('a job published offline opens when the connection returns', async ({ server, openApp }) => {
   const page = await openApp(await createEmployer(server));
-  const jobCard = page.getByRole('button').filter({ hasText: TITLE });
+  const jobCard = getCard(page, TITLE);
   await fillJobForm(page, { title: TITLE });
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Publish' }).click();

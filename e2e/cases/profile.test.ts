@@ -7,16 +7,17 @@ import {
   expect,
   generatePhoneNumber,
   readData,
+  selectOption,
   signInUser,
   test,
   TRADE_IDS,
 } from '../harness';
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function saveEditor(page: Page) {
+async function saveEditor(page: Page): Promise<void> {
   await pressButton(page, 'Save');
   await page.getByRole('button', { name: 'CV as PDF' }).waitFor();
 }
@@ -29,8 +30,7 @@ test('a new number ends with a saved CV', async ({ server, openSignedOutApp }) =
     await completeSignIn(page, server, phone);
     await pressButton(page, 'Continue');
     await page.getByLabel('Full name').fill('Elira Çela');
-    await pressButton(page, /^City/);
-    await page.getByRole('radio', { name: 'Durres' }).click();
+    await selectOption(page, 'City', 'Durres');
     await page.getByRole('checkbox', { name: 'Barista' }).click();
     await pressButton(page, 'See jobs');
     await page.getByRole('tab', { name: 'Profile' }).click();

@@ -1,4 +1,4 @@
-import { createEmployer, createSeeker, expect, getSmsCode, publishJob, test } from '../harness';
+import { createEmployer, createSeeker, expect, fillCodeForm, publishJob, test } from '../harness';
 
 test('a shared job links to the app without JavaScript', async ({ server, openPage }) => {
   const job = await publishJob(await createEmployer(server));
@@ -15,7 +15,7 @@ test('a shared job links to the app without JavaScript', async ({ server, openPa
   );
 });
 
-test('the content security policy admits the stylesheet', async ({ server, openPage }) => {
+test('the content security policy allows the stylesheet', async ({ server, openPage }) => {
   const page = await openPage({ baseURL: `${server.apiUrl}/terms` });
 
   await expect(page.locator('body')).toHaveCSS('font-family', /^Inter/);
@@ -41,16 +41,11 @@ test('the chosen language carries over to the next page', async ({ server, openP
 
 test('a user deletes their account on the web', async ({ server, openPage }) => {
   const seeker = await createSeeker(server);
-  const { phone } = seeker.session.user;
   const page = await openPage({ baseURL: `${server.apiUrl}/delete-account` });
-  const codeField = page.getByLabel('Code from the SMS');
 
-  await page.getByLabel('Phone number').fill(phone.replace('+355', '0'));
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  await codeField.waitFor();
-  await codeField.fill(await getSmsCode(server, phone));
+  await fillCodeForm(page, server, seeker.session.user.phone);
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
-  await expect(seeker.api.GET('/me')).rejects.toThrow('401');
+  await expect(seeker.api.GET('/me')).rejects.toThrow('responded with 401');
 });

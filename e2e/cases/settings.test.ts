@@ -4,6 +4,7 @@ test('the chosen language survives a restart', async ({ server, openApp }) => {
   const page = await openApp(await createSeeker(server));
   await openSetting(page, 'Language');
   await page.getByRole('radio', { name: 'Shqip' }).click();
+  await page.getByRole('heading', { name: 'Cilësimet' }).waitFor();
 
   await page.reload();
 

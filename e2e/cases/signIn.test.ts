@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { MINUTE_MS } from '../../mobile/src/lib/timeZone';
 import {
   completeSignIn,
   createSeeker,
@@ -12,7 +13,7 @@ import {
 
 const LOCK_MESSAGE = /wrong 5 times\.\s+Try again in (9|10)\smin/;
 
-async function enterFiveWrongCodes(page: Page, server: ServerProcess) {
+async function enterFiveWrongCodes(page: Page, server: ServerProcess): Promise<void> {
   const code = await requestCodeInApp(page, server, generatePhoneNumber());
   const wrongCode = code === '000000' ? '111111' : '000000';
   const codeInput = page.getByLabel('6-digit code');
@@ -38,11 +39,21 @@ test('acceptance check 2: five wrong codes lock the input for 10 minutes', async
   openSignedOutApp,
 }) => {
   const page = await openSignedOutApp(server);
+  const codeInput = page.getByLabel('6-digit code');
+  const lockTimeMs = Date.now();
+  await page.clock.setFixedTime(lockTimeMs);
 
   await enterFiveWrongCodes(page, server);
 
   await expect(page.getByRole('alert')).toHaveText(LOCK_MESSAGE);
-  await expect(page.getByLabel('6-digit code')).not.toBeEditable();
+  await expect(codeInput).not.toBeEditable();
+
+  await page.clock.setFixedTime(lockTimeMs + 9 * MINUTE_MS);
+  await expect(page.getByRole('alert')).toHaveText(/Try again in (1\smin|\d+\ss)/);
+  await expect(codeInput).not.toBeEditable();
+
+  await page.clock.setFixedTime(lockTimeMs + 10 * MINUTE_MS);
+  await expect(codeInput).toBeEditable();
 });
 
 test('the lock survives a restart', async ({ server, openSignedOutApp }) => {

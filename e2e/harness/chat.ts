@@ -60,6 +60,12 @@ export async function openChat(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).click();
 }
 
+/** Opens a seeker's new conversation about the job whose details are visible. */
+export async function openChatFromJob(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Message / }).click();
+  await page.getByText('Start the conversation').waitFor();
+}
+
 export async function submitMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();

@@ -10,15 +10,20 @@ import { createContextOptions, observeAppErrors } from './app';
 import { startServerProcess, type ServerOptions, type ServerProcess } from './serverProcess';
 import type { TestUser } from './users';
 
+interface PageOptions extends BrowserContextOptions {
+  /** The link that launches the app, relative to `baseURL`. */
+  path?: string;
+}
+
 interface TestFixtures {
   /** Starts a server that only this test uses. */
   startServer: (options?: ServerOptions) => Promise<ServerProcess>;
   /** Opens the app as `user`, in a browser context of its own. */
-  openApp: (user: TestUser, options?: BrowserContextOptions) => Promise<Page>;
+  openApp: (user: TestUser, options?: PageOptions) => Promise<Page>;
   /** Opens the app as a fresh installation. */
-  openSignedOutApp: (server: ServerProcess, options?: BrowserContextOptions) => Promise<Page>;
+  openSignedOutApp: (server: ServerProcess, options?: PageOptions) => Promise<Page>;
   /** Opens `options.baseURL`. The test fails if the page throws or logs an error. */
-  openPage: (options: BrowserContextOptions) => Promise<Page>;
+  openPage: (options: PageOptions) => Promise<Page>;
 }
 
 interface WorkerFixtures {
@@ -49,12 +54,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   openPage: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
-    await use(async (options) => {
-      const context = await browser.newContext(options);
+    await use(async ({ path = '', ...contextOptions }) => {
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
       observeAppErrors(context, (text) => errors.push(text));
       const page = await context.newPage();
-      await page.goto('');
+      await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
