@@ -23,7 +23,7 @@ CREATE TABLE applications (
   UNIQUE (job_id, seeker_id)
 );
 CREATE INDEX ON applications (job_id, status, created_at, id) INCLUDE (viewed_at);
-CREATE INDEX ON applications (company_id, status, created_at, id) INCLUDE (answered_at, withdrawn_at);
+CREATE INDEX ON applications (company_id, status, created_at, id) INCLUDE (answered_at);
 CREATE INDEX ON applications (seeker_id, created_at, id);
 CREATE INDEX ON applications (job_id) WHERE NOT is_announced;
 CREATE INDEX ON applications (cv_photo_key) WHERE cv_photo_key IS NOT NULL;

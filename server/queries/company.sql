@@ -26,8 +26,7 @@ SELECT count(*)::int FROM applications WHERE company_id = @company_id AND status
 SELECT id FROM companies ORDER BY id;
 
 -- name: ListReplyCounts :many
--- An application is due once it is answered, or has waited grace_seconds. A withdrawal ends the
--- wait, because the employer can no longer answer.
+-- An application is due once it is answered or older than due_before.
 SELECT company_id,
        count(*)::int AS due_count,
        count(answered_at)::int AS answered_count,
@@ -36,8 +35,7 @@ SELECT company_id,
 FROM applications
 WHERE company_id = ANY (@company_ids::uuid[])
   AND created_at >= @since
-  AND (answered_at IS NOT NULL
-       OR coalesce(withdrawn_at, sqlc.arg(now)::timestamptz) - created_at > make_interval(secs => sqlc.arg(grace_seconds)::float8))
+  AND (answered_at IS NOT NULL OR created_at < @due_before)
 GROUP BY company_id;
 
 -- name: UpdateReplyBadges :exec

@@ -54,10 +54,9 @@ func (s *Service) computeReplyStatistics(
 ) (map[uuid.UUID]*api.ReplyStatistics, error) {
 	now := s.clock.Now()
 	rows, err := s.database.ListReplyCounts(ctx, db.ListReplyCountsParams{
-		CompanyIDs:   companyIDs,
-		Since:        now.Add(-statisticsPeriod),
-		Now:          now,
-		GraceSeconds: replyGracePeriod.Seconds(),
+		CompanyIDs: companyIDs,
+		Since:      now.Add(-statisticsPeriod),
+		DueBefore:  now.Add(-replyGracePeriod),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list reply counts: %w", err)
