@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getOutlineIcon, Icon } from '../components/ui';
 import { createStylesHook, useColors } from '../hooks/useColors';
-import { FONT_FAMILIES, TYPOGRAPHY, type IconName } from '../theme';
+import { FONT_FAMILIES, SPACING, TYPOGRAPHY, type IconName } from '../theme';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -43,7 +43,7 @@ export function createTabOptions(title: string, icon: IconName): BottomTabNaviga
 
 const useStyles = createStylesHook((colors) => ({
   // The tab bar's default weight would make Android look for another file of the font family.
-  label: { ...TYPOGRAPHY.tabLabel, fontWeight: 'normal' },
+  label: { ...TYPOGRAPHY.tabLabel, fontWeight: 'normal', marginHorizontal: -SPACING.xs },
   // The border separates the badge from the focused icon, which has the same color.
   badge: {
     top: -5,

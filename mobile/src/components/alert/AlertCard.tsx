@@ -49,7 +49,7 @@ export function AlertCard({
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <DetailList details={details} />
+            <DetailList details={details} maxLineCount={2} />
           </View>
         </Touchable>
         <Switch

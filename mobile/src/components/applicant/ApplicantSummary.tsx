@@ -13,10 +13,10 @@ import { getCityName } from '../../lib/cities';
 import { formatLanguage } from '../../lib/cvFormat';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import { isNewApplication } from '../../lib/stageChanges';
-import { capitalizeText, joinDetails } from '../../lib/text';
+import { capitalizeText } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { SeekerAvatar } from '../media/Avatars';
-import { Badge, BadgeGroup, DetailLine, Icon, Text } from '../ui';
+import { Badge, BadgeGroup, DetailLine, DetailList, Icon, Text } from '../ui';
 
 const AVATAR_SIZE = 48;
 const MAX_LANGUAGE_BADGES = 3;
@@ -46,12 +46,12 @@ export function ApplicantSummary({
             </Text>
             {isNewApplication(application) && <Badge tone="accent" label={t('applicants.new')} />}
           </View>
-          <Text variant="caption" color="textMuted">
-            {joinDetails([
+          <DetailList
+            details={[
               cv && getCityName(cv.city_id, locale),
               capitalizeText(formatRelativeTime(application.created_at, t)),
-            ])}
-          </Text>
+            ]}
+          />
         </View>
         {trailing}
       </View>

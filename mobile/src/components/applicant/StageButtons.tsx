@@ -60,5 +60,5 @@ export function StageButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  mainButton: { flex: 1 },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

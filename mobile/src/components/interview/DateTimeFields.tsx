@@ -54,7 +54,7 @@ export function DateTimeFields({ control }: DateTimeFieldsProps): React.JSX.Elem
               `${formatWeekday(date.value, t)} ${formatShortDate(date.value, t)}`,
             )}
             onPress={() => togglePicker('date')}
-            style={{ flexGrow: 3, flexBasis: MIN_DATE_WIDTH * fontScale }}
+            style={{ flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}
           />
           <SelectField
             label={t('interview.form.time')}

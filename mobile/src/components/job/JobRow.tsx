@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLocale } from '../../hooks/useLocale';
 import {
   formatClosingNotice,
@@ -18,12 +19,8 @@ import type { JobItemProps } from './JobCard';
 import { JobThumbnail } from './JobCover';
 import { SaveJobButton } from './SaveJobButton';
 
-/** In a narrower window the thumbnail shrinks, to leave room for the text. */
-const MIN_REGULAR_WINDOW_WIDTH = 360;
-
-function useThumbnailSize(): number {
-  return useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 60 : 84;
-}
+const THUMBNAIL_SIZE = 84;
+const NARROW_THUMBNAIL_SIZE = 60;
 
 interface JobRowProps extends JobItemProps {
   /** For a list in which every job is of the same company. */
@@ -39,13 +36,15 @@ export const JobRow = memo(function JobRow({
 }: JobRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const locale = useLocale();
-  const thumbnailSize = useThumbnailSize();
+  const isNarrow = useIsNarrowWindow();
+  const companyName = isCompanyHidden ? '' : job.company.name;
+  const location = formatJobLocation(job, locale, t);
   const color = job.state === 'open' ? 'text' : 'textMuted';
 
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => onPress(job)} style={styles.row}>
-        <JobThumbnail job={job} size={thumbnailSize} />
+        <JobThumbnail job={job} size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <Text
             variant="heading"
@@ -55,10 +54,11 @@ export const JobRow = memo(function JobRow({
           >
             {getJobTitle(job, t)}
           </Text>
-          <DetailLine
-            name={isCompanyHidden ? '' : job.company.name}
-            details={formatJobLocation(job, locale, t)}
-          />
+          {isNarrow ? (
+            <DetailList details={[companyName, location]} />
+          ) : (
+            <DetailLine name={companyName} details={location} />
+          )}
           {job.state !== 'hidden' && (
             <>
               <Text variant="bodyStrong" color={color}>
@@ -99,7 +99,7 @@ function JobRowStatus({ job }: { job: JobCard }): React.JSX.Element {
 }
 
 export function JobRowSkeleton(): React.JSX.Element {
-  const thumbnailSize = useThumbnailSize();
+  const thumbnailSize = useIsNarrowWindow() ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
 
   return (
     <Card isPadded={false} style={styles.row}>

@@ -2,6 +2,7 @@ import { Controller, useController, useFormContext, useFormState } from 'react-h
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { JobFormValues } from '../../lib/jobFormValues';
 import { reformatPayInput } from '../../lib/pay';
 import { SPACING } from '../../theme';
@@ -44,6 +45,7 @@ function PayAmountField({ name }: { name: 'payMin' | 'payMax' }): React.JSX.Elem
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name, rules: PAY_RULES });
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <TextField
@@ -51,7 +53,8 @@ function PayAmountField({ name }: { name: 'payMin' | 'payMax' }): React.JSX.Elem
       label={t(`jobForm.${name}`)}
       isLabelHidden
       placeholder={t(`jobForm.${name}Placeholder`)}
-      suffix={t('format.currency')}
+      // The label names the currency too, and the digits need the room.
+      suffix={isNarrow ? undefined : t('format.currency')}
       value={value}
       isInvalid={fieldState.invalid}
       inputMode="numeric"

@@ -67,7 +67,7 @@ export function RoleSection({ companyTradeId }: { companyTradeId: TradeId }): Re
           hint={isTradeSuggested ? t('jobForm.tradeSuggested') : undefined}
           value={tradeId}
           onChange={chooseTrade}
-          style={{ flexGrow: 1, flexBasis: MIN_TRADE_WIDTH * fontScale }}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TRADE_WIDTH * fontScale }}
         />
         <Controller
           control={control}

@@ -5,11 +5,17 @@ import { Text } from './Text';
 
 const SEPARATOR_WIDTH = 11;
 
+interface DetailListProps {
+  details: Details;
+  /** The lines that one detail may take before it is truncated. */
+  maxLineCount?: number;
+}
+
 /**
  * "Vlore · Seasonal · Meals" on as many lines as `details` need. Each detail starts with a
  * separator, and the first separator of each line lies outside the clipped container.
  */
-export function DetailList({ details }: { details: Details }): React.JSX.Element {
+export function DetailList({ details, maxLineCount = 1 }: DetailListProps): React.JSX.Element {
   return (
     <View style={styles.container}>
       <View style={styles.list}>
@@ -24,7 +30,12 @@ export function DetailList({ details }: { details: Details }): React.JSX.Element
             >
               ·
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.text}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={maxLineCount}
+              style={styles.text}
+            >
               {detail}
             </Text>
           </View>

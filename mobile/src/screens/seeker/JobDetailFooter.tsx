@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { JobCard } from '../../api/schema';
 import { TONE_BY_STATUS } from '../../components/application/ApplicationStatusBadge';
@@ -13,20 +13,17 @@ import { useSession } from '../../context/SessionContext';
 import { useQueuedApplication } from '../../data/applications';
 import { useProfile } from '../../data/profile';
 import { useToggleSavedJob } from '../../data/savedJobs';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { formatWaitingLabel } from '../../lib/outboxFormat';
-
-/** A narrower window, at a font scale of 1, has no room for the label of the message button. */
-const MIN_LABELED_FOOTER_WIDTH = 360;
 
 export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element {
   const { t } = useTranslation();
   const { user, activeRole } = useSession();
   const toggleSavedJob = useToggleSavedJob();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const queuedItem = useQueuedApplication(job.id);
   // An application's status is wider than the Apply button.
-  const hasRoomForLabel =
-    !job.application && !queuedItem && width / fontScale >= MIN_LABELED_FOOTER_WIDTH;
+  const hasRoomForLabel = !job.application && !queuedItem && !isNarrow;
   const isOwnJob = job.employer_id === user.id;
   const ownJobMessage = t(job.state === 'hidden' ? 'job.ownHiddenJob' : 'job.ownJob');
 
