@@ -4,6 +4,7 @@ import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fak
 import { buildCompany, buildJobCard, buildPage, buildUser } from '../../../dev/testing/fixtures';
 import { pressButton, typeText } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
+import { setOnline } from '../../../dev/testing/renderSetup';
 import type { Company } from '../../api/schema';
 import { CompanyEditorScreen } from './CompanyEditorScreen';
 import { CompanyProfileScreen } from './CompanyProfileScreen';
@@ -76,8 +77,9 @@ describe('CompanyEditorScreen', () => {
 
 describe('OwnCompanyScreen', () => {
   it('opens Settings even when the company cannot be loaded', async () => {
-    apiServer.isReachable = false;
+    setOnline(apiServer, false);
     const { getCurrentRoute } = await renderScreen(OwnCompanyScreen, { user: employer });
+    await screen.findByRole('button', { name: 'Try again' });
 
     await pressButton('Settings');
 
