@@ -3,11 +3,9 @@ import {
   expect,
   getCard,
   getVisibleText,
-  openChat,
-  openChatFromJob,
+  openChatPages,
   openSetting,
   selectMenuAction,
-  submitMessage,
   submitReportForm,
   test,
 } from '../harness';
@@ -53,15 +51,7 @@ test('a block after a job’s report returns to the tabs', async ({ server, open
 
 test('a block after a report stops the chat until it is undone', async ({ server, openApp }) => {
   const text = 'Do të të shkruaj çdo orë.';
-  const { employer, seeker, job } = await createJobFixture(server);
-  const [seekerPage, employerPage] = await Promise.all([
-    openApp(seeker, { path: `/j/${job.id}` }),
-    openApp(employer),
-  ]);
-  await openChatFromJob(seekerPage);
-  await submitMessage(seekerPage, text);
-  await openChat(employerPage, 'Elira Hoxha');
-  await employerPage.getByPlaceholder('Write a message').waitFor();
+  const { seekerPage, employerPage } = await openChatPages(openApp, server, text);
 
   await getVisibleText(employerPage, text).click({ delay: LONG_PRESS_DURATION_MS });
   await employerPage.getByRole('button', { name: 'Report this message' }).click();

@@ -6,16 +6,13 @@ import type { Job } from '../../mobile/src/api/schema';
 import {
   applyConsoleAction,
   createEmployer,
-  createJobFixture,
   createSeeker,
   expect,
   getCard,
-  openChat,
-  openChatFromJob,
+  openChatPages,
   openConsole,
   publishJob,
   selectMenuAction,
-  submitMessage,
   submitReportForm,
   test,
 } from '../harness';
@@ -68,14 +65,7 @@ test('both sides see that a reported conversation is closed', async ({
 }) => {
   const server = await startServer();
   const text = 'Më dërgo numrin e kartës.';
-  const { employer, seeker, job } = await createJobFixture(server);
-  const [seekerPage, employerPage] = await Promise.all([
-    openApp(seeker, { path: `/j/${job.id}` }),
-    openApp(employer),
-  ]);
-  await openChatFromJob(seekerPage);
-  await submitMessage(seekerPage, text);
-  await openChat(employerPage, 'Elira Hoxha');
+  const { seekerPage, employerPage } = await openChatPages(openApp, server, text);
   await selectMenuAction(employerPage, 'Report a message');
   await employerPage.getByRole('dialog').getByText(text).click();
   await submitReportForm(employerPage);

@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { ClientFrame, ServerEvent } from '../../mobile/src/api/schema';
+import type { OpenApp } from './fixtures';
+import { createJobFixture } from './jobs';
+import type { ServerProcess } from './serverProcess';
 import type { TestUser } from './users';
 
 interface MessageOptions {
@@ -69,4 +72,20 @@ export async function openChatFromJob(page: Page): Promise<void> {
 export async function submitMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** Opens both sides of a new conversation, in which a new seeker has sent `text`. */
+export async function openChatPages(
+  openApp: OpenApp,
+  server: ServerProcess,
+  text: string,
+): Promise<{ seekerPage: Page; employerPage: Page }> {
+  const { employer, seeker, job } = await createJobFixture(server);
+  const seekerPage = await openApp(seeker, { path: `/j/${job.id}` });
+  const employerPage = await openApp(employer);
+  await openChatFromJob(seekerPage);
+  await submitMessage(seekerPage, text);
+  await openChat(employerPage, 'Elira Hoxha');
+  await employerPage.getByRole('textbox', { name: 'Write a message' }).waitFor();
+  return { seekerPage, employerPage };
 }

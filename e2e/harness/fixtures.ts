@@ -15,11 +15,13 @@ interface PageOptions extends BrowserContextOptions {
   path?: string;
 }
 
+export type OpenApp = (user: TestUser, options?: PageOptions) => Promise<Page>;
+
 interface TestFixtures {
   /** Starts a server that only this test uses. */
   startServer: (options?: ServerOptions) => Promise<ServerProcess>;
   /** Opens the app as `user`, in a browser context of its own. */
-  openApp: (user: TestUser, options?: PageOptions) => Promise<Page>;
+  openApp: OpenApp;
   /** Opens the app as a fresh installation. */
   openSignedOutApp: (server: ServerProcess, options?: PageOptions) => Promise<Page>;
   /** Opens `options.baseURL`. The test fails if the page throws or logs an error. */

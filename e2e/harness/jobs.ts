@@ -12,7 +12,7 @@ interface JobFixture {
 }
 
 /** Creates a publishable draft. Its trade and city default to the company's. */
-export function createDraftJob(employer: TestUser, job: Partial<JobInput> = {}): Promise<Job> {
+function createDraftJob(employer: TestUser, job: Partial<JobInput> = {}): Promise<Job> {
   return readData(
     employer.api.PUT('/jobs/{job_id}', {
       params: { path: { job_id: randomUUID() } },
