@@ -1,4 +1,4 @@
-import type { Application } from '../api/schema';
+import type { Application, JobCard } from '../api/schema';
 
 /** The stages of a successful application, in order. */
 export const PROGRESS_STAGES = ['applied', 'shortlisted', 'interview', 'hired'] as const;
@@ -25,4 +25,9 @@ export function isApplicationPending({ status }: Pick<Application, 'status'>): b
 /** Whether the job was closed or hidden while the application awaits a decision. */
 export function isPendingOnClosedJob(application: Application): boolean {
   return isApplicationPending(application) && application.job.state !== 'open';
+}
+
+/** A hire usually closes the job. For the person hired, it keeps its colors and its chat. */
+export function getDisplayedJob({ job, status }: Application): JobCard {
+  return status === 'hired' && job.state === 'closed' ? { ...job, state: 'open' } : job;
 }

@@ -46,14 +46,15 @@ func LoadWritableConversation(
 
 // checkCanStart expects the caller to be seekerID or the employer of conversationJob.
 func checkCanStart(ctx context.Context, queries *db.Queries, conversationJob db.LockJobRow, seekerID uuid.UUID) error {
-	if session.GetUserID(ctx) == seekerID {
-		return job.CheckOpenToSeeker(ctx, queries, conversationJob, seekerID)
-	}
 	application, err := queries.GetApplicationByJobAndSeeker(ctx, db.GetApplicationByJobAndSeekerParams{
 		JobID:    conversationJob.ID,
 		SeekerID: seekerID,
 	})
+	// A hire usually closes the job, and the hired seeker must still reach the employer.
+	isHired := err == nil && application.Stage == db.StageHired
 	switch {
+	case session.GetUserID(ctx) == seekerID && !isHired:
+		return job.CheckOpenToSeeker(ctx, queries, conversationJob, seekerID)
 	case err != nil:
 		return err
 	case application.WithdrawnAt != nil:

@@ -67,6 +67,16 @@ func TestClosedJobRefusesNewConversation(t *testing.T) {
 	require.Equal(t, api.ErrorCodeJobClosed, fixture.Seeker.TryMessage(t, greeting).Problem.Code)
 }
 
+func TestHiredSeekerStartsConversationOnClosedJob(t *testing.T) {
+	t.Parallel()
+	fixture := servertest.StartWithChat(t)
+	application := fixture.Seeker.ApplyToJob(t, fixture.Job.ID)
+	fixture.Employer.ChangeStage(t, application.ID, api.StageHired)
+	fixture.Employer.SendJobAction(t, fixture.Job.ID, "close").RequireSuccess(t)
+
+	require.Empty(t, fixture.Seeker.TryMessage(t, greeting).Problem)
+}
+
 func TestClosedJobKeepsExistingConversation(t *testing.T) {
 	t.Parallel()
 	fixture := servertest.StartWithChat(t)

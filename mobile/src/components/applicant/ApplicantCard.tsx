@@ -46,6 +46,11 @@ export function ApplicantCard({
           </StageButtons>
         </View>
       )}
+      {application.status === 'hired' && application.seeker_name !== undefined && (
+        <View style={styles.buttons}>
+          <MessageApplicantButton application={application} variant="labeled" />
+        </View>
+      )}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Application, Interview } from '../../api/schema';
-import { isPendingOnClosedJob } from '../../lib/applicationProgress';
+import { getDisplayedJob, isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { formatDay, formatRelativeTime } from '../../lib/dateFormat';
 import { getDisplayedStatus } from '../../lib/interview';
 import { capitalizeText } from '../../lib/text';
@@ -39,7 +39,7 @@ export function ApplicationCard({
     <Card isPadded={false}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <JobSummary
-          job={job}
+          job={getDisplayedJob(application)}
           companyName={job.company.name}
           details={age}
           trailing={<ApplicationStatusBadge status={status} />}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Application } from '../../api/schema';
-import { isPendingOnClosedJob } from '../../lib/applicationProgress';
+import { getDisplayedJob, isPendingOnClosedJob } from '../../lib/applicationProgress';
+import { MessageEmployerButton } from '../chat/MessageButtons';
 import { JobWithCompany } from '../job/JobSummary';
 import { Banner, Card, Chevron, RowSkeleton, Skeleton, Text } from '../ui';
 import { TONE_BY_STATUS } from './ApplicationStatusBadge';
@@ -19,13 +20,14 @@ export function ApplicationOverview({
   onJobPress,
 }: ApplicationOverviewProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { job, status } = application;
+  const { status } = application;
+  const job = getDisplayedJob(application);
   const isJobHidden = job.state === 'hidden';
 
   return (
     <>
-      <Card onPress={onJobPress}>
-        <JobWithCompany job={job} trailing={<Chevron />} />
+      <Card onPress={isJobHidden ? undefined : onJobPress}>
+        <JobWithCompany job={job} trailing={!isJobHidden && <Chevron />} />
       </Card>
       {isPendingOnClosedJob(application) && (
         <Banner
@@ -40,9 +42,14 @@ export function ApplicationOverview({
           <Text variant="title" color={TONE_BY_STATUS[status]}>
             {t(`terms.applicationStatus.${status}`)}
           </Text>
-          <Text color="textMuted">{t(`application.statusMessage.${status}`)}</Text>
+          {!isJobHidden && (
+            <Text color="textMuted">{t(`application.statusMessage.${status}`)}</Text>
+          )}
         </View>
         <StageBar application={application} />
+        {status === 'hired' && !isJobHidden && (
+          <MessageEmployerButton job={job} variant="labeled" />
+        )}
       </Card>
     </>
   );

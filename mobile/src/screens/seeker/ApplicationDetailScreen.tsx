@@ -26,7 +26,7 @@ import { useApplication, useWithdrawApplication } from '../../data/applications'
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSheet } from '../../hooks/useSheet';
-import { isApplicationPending } from '../../lib/applicationProgress';
+import { getDisplayedJob, isApplicationPending } from '../../lib/applicationProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { InterviewAnswer } from '../interview/InterviewAnswer';
@@ -36,7 +36,7 @@ export function ApplicationDetailScreen({
 }: RootScreenProps<'ApplicationDetail'>): React.JSX.Element {
   const { t } = useTranslation();
   const applicationQuery = useApplication(route.params.applicationId);
-  const job = applicationQuery.data?.job;
+  const job = applicationQuery.data && getDisplayedJob(applicationQuery.data);
   useRefetchOnFocus(applicationQuery);
 
   return (

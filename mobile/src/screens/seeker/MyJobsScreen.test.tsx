@@ -113,6 +113,14 @@ describe('Application detail', () => {
     expect(screen.getByText('This job has closed')).toBeOnTheScreen();
   });
 
+  it('lets a hired seeker message the employer after the job has closed', async () => {
+    const job = buildJobCard({ state: 'closed' });
+
+    await renderApplication(buildApplication({ job, stage: 'hired' }));
+
+    expect(screen.getByText('Message')).toBeOnTheScreen();
+  });
+
   it('withdraws after a confirmation', async () => {
     const application = buildApplication();
     apiServer.respondWith('POST /applications/{application_id}/withdraw', {
