@@ -42,7 +42,10 @@ export function createInterviewFormSchema(
     .object({
       date: z.string(),
       time: z.string(),
-      location: createTextSchema(MAX_LOCATION_LENGTH, t).min(1, t('validation.required')),
+      location: createTextSchema(MAX_LOCATION_LENGTH, t).min(
+        1,
+        t('interview.form.locationRequired'),
+      ),
     })
     .transform(({ date, time, location }, context) => {
       function refuseTime(message: string): never {

@@ -5,7 +5,7 @@ import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
 import { WaitingStatus } from '../outbox/WaitingStatus';
-import { Badge, Button, Card, IconText, Text } from '../ui';
+import { Banner, Button, Card, Text } from '../ui';
 
 interface QueuedApplicationCardProps {
   item: OutboxItem<'application'>;
@@ -21,42 +21,51 @@ export function QueuedApplicationCard({
 }: QueuedApplicationCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { job, note } = item.payload;
+  const summary = <JobSummary job={job} companyName={job.company.name} />;
 
   if (!item.refusal) {
     return (
       <Card>
-        <JobSummary job={job} companyName={job.company.name} />
+        {summary}
         <WaitingStatus item={item} />
       </Card>
     );
   }
+  const { code } = item.refusal;
+  const canResend = code !== 'job_closed' && code !== 'job_unavailable';
   return (
     <Card>
-      <JobSummary
-        job={job}
-        companyName={job.company.name}
-        trailing={<Badge tone="danger" label={t('application.notSent')} />}
-      />
-      <IconText
+      {summary}
+      <Banner
+        tone="danger"
         icon="alert-circle"
-        variant="label"
-        color="danger"
-        text={t(`errors.${item.refusal.code}`)}
+        title={t('application.notSent')}
+        message={t(`errors.${code}`)}
       />
       {note !== '' && (
-        <Text selectable variant="caption" color="textMuted">
-          {note}
-        </Text>
+        <View>
+          <Text variant="label">{t('application.note')}</Text>
+          <Text selectable color="textMuted">
+            {note}
+          </Text>
+        </View>
       )}
       <View style={styles.buttons}>
-        <Button label={t('common.dismiss')} variant="secondary" size="small" onPress={onDismiss} />
         <Button
-          label={t('application.review')}
-          variant="tinted"
+          label={t('common.dismiss')}
+          variant="secondary"
           size="small"
-          onPress={onEdit}
-          style={styles.mainButton}
+          onPress={onDismiss}
+          style={!canResend && styles.mainButton}
         />
+        {canResend && (
+          <Button
+            label={t('application.review')}
+            size="small"
+            onPress={onEdit}
+            style={styles.mainButton}
+          />
+        )}
       </View>
     </Card>
   );

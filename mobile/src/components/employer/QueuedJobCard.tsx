@@ -59,9 +59,7 @@ export function QueuedJobCard({
       <Banner
         tone="danger"
         icon="alert-circle"
-        title={t(
-          shouldPublish ? 'employerJobs.queued.notPublished' : 'employerJobs.queued.notSaved',
-        )}
+        title={t(shouldPublish ? 'employerJobs.queued.notPublished' : 'common.notSaved')}
         message={t(`errors.${item.refusal.code}`)}
       />
       <View style={styles.buttons}>

@@ -20,12 +20,16 @@ export function isUnavailableError(error: unknown): boolean {
 
 interface QueryFallbackProps {
   query: UseQueryResult;
-  /** Skeletons in the shape of the content. A screen with a CoverScreenSkeleton omits them. */
+  /** A screen with a CoverScreenSkeleton omits it. */
   skeleton?: ReactNode;
+  /** Names what failed to load, where the header does not. */
+  errorTitle?: string;
 }
 
-interface QueryStateProps<Data> extends QueryFallbackProps {
+interface QueryStateProps<Data> {
   query: UseQueryResult<Data>;
+  /** Skeletons in the shape of the content. */
+  skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -47,7 +51,11 @@ export function QueryState<Data>({
 }
 
 /** The unavailable, error or loading state alone, for a screen whose content has its own layout. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JSX.Element {
+export function QueryFallback({
+  query,
+  skeleton,
+  errorTitle,
+}: QueryFallbackProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -63,7 +71,9 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): React.JS
       );
     }
     if (query.isError) {
-      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+      return (
+        <ErrorState title={errorTitle} error={query.error} onRetry={() => void query.refetch()} />
+      );
     }
     return <SkeletonGroup style={styles.skeleton}>{skeleton}</SkeletonGroup>;
   }

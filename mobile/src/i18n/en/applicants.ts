@@ -8,6 +8,7 @@ export const applicants = {
   firstJob: 'First job',
   select: 'Select',
   selectAll: 'Select all',
+  deselectAll: 'Deselect all',
   selected_one: '{{count}} selected',
   selected_other: '{{count}} selected',
   selectionLimit: 'You can move up to {{limit}} applicants at a time.',

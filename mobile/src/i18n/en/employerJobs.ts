@@ -40,7 +40,6 @@ export const employerJobs = {
   },
   queued: {
     notPublished: 'Not published',
-    notSaved: 'Not saved',
     edit: 'Edit and resend',
     discard: 'Discard',
     discardTitle: 'Discard what wasn’t sent?',

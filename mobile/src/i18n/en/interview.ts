@@ -28,6 +28,8 @@ export const interview = {
     time: 'Time',
     timeZoneHint: 'Local time in Albania',
     location: 'Location',
+    locationPlaceholder: 'Address or meeting point',
+    locationRequired: 'Enter where the interview is.',
     send: 'Send invitation',
     skip: 'Move without a time',
     sent: 'Invitation sent',

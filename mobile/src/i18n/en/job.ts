@@ -22,5 +22,6 @@ export const job = {
   ownJob: 'This is your job, as job seekers see it.',
   ownHiddenJob: 'Job seekers can’t see this job.',
   seekerRoleRequired: 'Switch to job seeker in Settings to apply.',
+  loadFailed: 'We couldn’t load this job',
   detailsFailed: 'We couldn’t load the description',
 };

@@ -18,7 +18,7 @@ export const safety = {
       already_filled: 'The job is already filled',
       other: 'Something else',
     },
-    note: 'Details',
+    note: 'Details (optional)',
     notePlaceholder: 'Tell us what happened',
     send: 'Send report',
     dailyLimit: 'You’ve reached the daily limit for reports. Try again tomorrow.',

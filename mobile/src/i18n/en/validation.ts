@@ -1,5 +1,4 @@
 export const validation = {
-  required: 'Fill this in.',
   tooLong: 'Use at most {{maxLength}} characters.',
   phone: {
     empty: 'Enter your phone number.',

@@ -10,6 +10,7 @@ export const applicants: typeof en = {
   firstJob: 'Puna e parë',
   select: 'Zgjidh',
   selectAll: 'Zgjidh të gjithë',
+  deselectAll: 'Hiq zgjedhjen',
   selected_one: '{{count}} i zgjedhur',
   selected_other: '{{count}} të zgjedhur',
   selectionLimit: 'Mund të kalosh deri në {{limit}} kandidatë njëherësh.',

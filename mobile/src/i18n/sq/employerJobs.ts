@@ -48,7 +48,6 @@ export const employerJobs: typeof en = {
   },
   queued: {
     notPublished: 'Nuk u publikua',
-    notSaved: 'Nuk u ruajt',
     edit: 'Ndrysho dhe ridërgo',
     discard: 'Hiqe',
     discardTitle: 'Të hiqet ajo që nuk u dërgua?',

@@ -30,6 +30,8 @@ export const interview: typeof en = {
     time: 'Ora',
     timeZoneHint: 'Sipas orës së Shqipërisë',
     location: 'Vendi',
+    locationPlaceholder: 'Adresa ose pika e takimit',
+    locationRequired: 'Shkruaj vendin e intervistës.',
     send: 'Dërgo ftesën',
     skip: 'Kalo pa caktuar orë',
     sent: 'Ftesa u dërgua',

@@ -24,5 +24,6 @@ export const job: typeof en = {
   ownJob: 'Kjo është puna jote, siç e shohin punëkërkuesit.',
   ownHiddenJob: 'Punëkërkuesit nuk e shohin këtë punë.',
   seekerRoleRequired: 'Për të aplikuar, kalo te punëkërkuesi nga Cilësimet.',
+  loadFailed: 'Nuk e ngarkuam dot këtë punë',
   detailsFailed: 'Nuk e ngarkuam dot përshkrimin',
 };

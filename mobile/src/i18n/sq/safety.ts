@@ -20,7 +20,7 @@ export const safety: typeof en = {
       already_filled: 'Vendi është plotësuar',
       other: 'Diçka tjetër',
     },
-    note: 'Detaje',
+    note: 'Detaje (jo të detyrueshme)',
     notePlaceholder: 'Na trego çfarë ndodhi',
     send: 'Dërgo raportimin',
     dailyLimit: 'Ke arritur kufirin ditor të raportimeve. Provo përsëri nesër.',

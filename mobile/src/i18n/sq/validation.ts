@@ -1,7 +1,6 @@
 import type { validation as en } from '../en/validation';
 
 export const validation: typeof en = {
-  required: 'Plotëso këtë fushë.',
   tooLong: 'Shkruaj deri në {{maxLength}} karaktere.',
   phone: {
     empty: 'Shkruaj numrin e telefonit.',

@@ -69,7 +69,13 @@ export function ApplicantBoardScreen({
           title={t('applicants.selected', { count: selection.applications.length })}
           navigationIcon="close"
           onNavigationPress={selection.stop}
-          action={<TextLink label={t('applicants.selectAll')} onPress={selection.selectAll} />}
+          action={
+            selection.canSelectMore ? (
+              <TextLink label={t('applicants.selectAll')} onPress={selection.selectAll} />
+            ) : (
+              <TextLink label={t('applicants.deselectAll')} onPress={selection.deselectAll} />
+            )
+          }
         />
       ) : (
         <BoardHeader

@@ -12,10 +12,13 @@ const MAX_SELECTED_COUNT = 100;
 interface ApplicantSelection {
   isActive: boolean;
   applications: Application[];
+  /** False when every application is selected, or the limit is reached. */
+  canSelectMore: boolean;
   start: () => void;
   stop: () => void;
   toggleApplication: (application: Application) => void;
   selectAll: () => void;
+  deselectAll: () => void;
 }
 
 /** A selection among `listedApplications`. One that leaves the list leaves the selection too. */
@@ -38,9 +41,11 @@ export function useApplicantSelection(listedApplications: Application[]): Applic
   return {
     isActive,
     applications,
+    canSelectMore: applications.length < Math.min(listedApplications.length, MAX_SELECTED_COUNT),
     start: () => setSelectedIds([]),
     stop: () => setSelectedIds(null),
     toggleApplication: (application) => selectApplications(toggleValue(applications, application)),
     selectAll: () => selectApplications(listedApplications),
+    deselectAll: () => selectApplications([]),
   };
 }

@@ -98,6 +98,7 @@ function InterviewForm({
         control={control}
         name="location"
         label={t('interview.form.location')}
+        placeholder={t('interview.form.locationPlaceholder')}
         icon="location-outline"
         autoComplete="off"
         returnKeyType="done"

@@ -37,18 +37,19 @@ export function PublishResult({ jobId, input }: PublishResultProps): React.JSX.E
   );
 
   if (queuedJob?.refusal) {
+    const mustCloseJob = queuedJob.refusal.code === 'open_job_limit_reached';
+    const editAction: Action = {
+      label: t('employerJobs.queued.edit'),
+      onPress: () => navigation.dispatch(StackActions.replace('JobForm', { mode: 'edit', jobId })),
+    };
     return (
       <ResultScreen
         tone="danger"
         icon="alert"
         title={t('employerJobs.queued.notPublished')}
         message={t(`errors.${queuedJob.refusal.code}`)}
-        primaryAction={{
-          label: t('employerJobs.queued.edit'),
-          onPress: () =>
-            navigation.dispatch(StackActions.replace('JobForm', { mode: 'edit', jobId })),
-        }}
-        secondaryAction={goToJobsAction}
+        primaryAction={mustCloseJob ? goToJobsAction : editAction}
+        secondaryAction={mustCloseJob ? editAction : goToJobsAction}
       >
         <Card>{summary}</Card>
       </ResultScreen>

@@ -34,7 +34,9 @@ export function ProfileEditorLayout({
       header={<StackHeader title={title} navigationIcon="close" />}
       footer={
         <>
-          {saveError && <ErrorBanner message={getErrorMessage(saveError, t)} />}
+          {saveError && (
+            <ErrorBanner title={t('common.notSaved')} message={getErrorMessage(saveError, t)} />
+          )}
           <Button
             label={submitLabel ?? t('common.save')}
             isSubmitting={isSaving}

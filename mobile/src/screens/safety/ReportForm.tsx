@@ -92,7 +92,6 @@ export function ReportForm({
         name="note"
         label={t('safety.report.note')}
         placeholder={t('safety.report.notePlaceholder')}
-        hint={t('common.optional')}
         characterLimit={MAX_REPORT_NOTE_LENGTH}
         multiline
       />

@@ -83,7 +83,7 @@ describe('ReportScreen', () => {
   async function submitReport(text: string) {
     await renderScreen(ReportScreen, { params });
     await fireEventAsync.press(screen.getByRole('radio', { name: 'It asks for money' }));
-    await typeText('Details', text);
+    await typeText('Details (optional)', text);
     await pressButton('Send report');
   }
 

@@ -40,6 +40,8 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
   const firstPage = searchQuery.data?.pages[0];
   const isSearching = searchQuery.isPending || searchQuery.isPlaceholderData;
   const resultCount = firstPage && formatResultCount(firstPage, t);
+  // The empty state and the error state have actions of their own.
+  const isSummaryShown = isSearching || Boolean(firstPage?.items.length);
   useAnnouncement(isSearching ? undefined : resultCount);
 
   const openResult = useCallback(
@@ -52,26 +54,28 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
 
   return (
     <>
-      <View style={styles.summary}>
-        <Text variant="bodyStrong" color={isSearching ? 'textMuted' : 'text'}>
-          {isSearching ? t('search.searching') : resultCount}
-        </Text>
-        {hasActiveAlert ? (
-          <IconText
-            icon="checkmark-circle"
-            variant="label"
-            color="success"
-            text={t('alerts.isActive')}
-          />
-        ) : (
-          <TextLink
-            icon="notifications-outline"
-            label={t('alerts.saveSearch')}
-            isDisabled={isCreating}
-            onPress={() => createAlert(filter)}
-          />
-        )}
-      </View>
+      {isSummaryShown && (
+        <View style={styles.summary}>
+          <Text variant="bodyStrong" color={isSearching ? 'textMuted' : 'text'}>
+            {isSearching ? t('search.searching') : resultCount}
+          </Text>
+          {hasActiveAlert ? (
+            <IconText
+              icon="checkmark-circle"
+              variant="label"
+              color="success"
+              text={t('alerts.isActive')}
+            />
+          ) : (
+            <TextLink
+              icon="notifications-outline"
+              label={t('alerts.saveSearch')}
+              isDisabled={isCreating}
+              onPress={() => createAlert(filter)}
+            />
+          )}
+        </View>
+      )}
       <PaginatedList
         // Each search starts at the top.
         key={serializeFilter(filter)}

@@ -33,6 +33,7 @@ const COVER_HEIGHT_BELOW_STATUS_BAR = 208;
 
 export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>): React.JSX.Element {
   const { jobId } = route.params;
+  const { t } = useTranslation();
   const jobQuery = useJob(jobId);
   const cachedCard = useCachedJobCard(jobId);
   const coverHeight = useSafeAreaInsets().top + COVER_HEIGHT_BELOW_STATUS_BAR;
@@ -47,7 +48,7 @@ export function JobDetailScreen({ route }: RootScreenProps<'JobDetail'>): React.
     return (
       <Screen>
         <StackHeader />
-        <QueryFallback query={jobQuery} />
+        <QueryFallback query={jobQuery} errorTitle={t('job.loadFailed')} />
       </Screen>
     );
   }
