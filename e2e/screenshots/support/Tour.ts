@@ -122,7 +122,7 @@ export class Tour {
     await this.closeSheet();
   }
 
-  /** Captures the toast that contains `message`, then waits until it no longer covers the screen. */
+  /** Captures the toast that contains `message`, then waits until it is gone. */
   async captureToast(name: string, message: string): Promise<void> {
     const toast = this.page.getByRole('alert').filter({ hasText: message });
     await toast.waitFor();

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage } from '../../hooks/useAnnouncement';
@@ -9,8 +10,11 @@ import { hideToast, useToastStore, type ToastTone } from '../../stores/toastStor
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
+/** Keeps the toast above a tab bar or a ScreenFooter with its main button. */
+const FOOTER_CLEARANCE = HEIGHT.control + 3 * SPACING.md;
 
 const ICON_BY_TONE: Record<ToastTone, IconName> = {
   success: 'checkmark-circle',
@@ -19,8 +23,8 @@ const ICON_BY_TONE: Record<ToastTone, IconName> = {
 };
 
 /**
- * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. It is over
- * the header, clear of the keyboard, the tab bar, a screen's filters and its main button.
+ * Shows the toast of `showToast`. Render it once, after the navigator and the sheets. A tap
+ * dismisses it.
  */
 export function ToastHost(): React.JSX.Element {
   const toast = useToastStore((state) => state.toast);
@@ -37,22 +41,25 @@ export function ToastHost(): React.JSX.Element {
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: insets.top }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+    >
       {toast && (
-        <Animated.View
-          accessible
-          role="alert"
-          entering={FadeInUp}
-          exiting={FadeOut}
-          style={[styles.toast, { backgroundColor: colors.tones[toast.tone].foreground }]}
-        >
-          <Icon name={ICON_BY_TONE[toast.tone]} color="onAccent" />
-          <Text variant="bodyStrong" color="onAccent" style={styles.message}>
-            {toast.message}
-          </Text>
+        <Animated.View entering={FadeInDown} exiting={FadeOut}>
+          <Touchable
+            role="alert"
+            onPress={hideToast}
+            style={[styles.toast, { backgroundColor: colors.tones[toast.tone].foreground }]}
+          >
+            <Icon name={ICON_BY_TONE[toast.tone]} color="onAccent" />
+            <Text variant="bodyStrong" color="onAccent" style={styles.message}>
+              {toast.message}
+            </Text>
+          </Touchable>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -61,7 +68,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.screen,
     right: SPACING.screen,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
