@@ -4,7 +4,7 @@ import type { CvSnapshot, Experience, Language, Locale, SeekerProfile } from '..
 import { getCityName } from './cities';
 import { formatShortMonth } from './dateFormat';
 import { formatMinimumPay } from './pay';
-import { joinDetails } from './text';
+import { joinDetails, preventLineBreaks } from './text';
 import { getLocalDateTime } from './timeZone';
 import { getTradeName } from './trades';
 
@@ -25,7 +25,7 @@ export function formatExperiencePeriod(
 ): string {
   const start = `${formatMonth(start_month, t)} –`;
   const end = end_month ? formatMonth(end_month, t) : t('cv.present');
-  return [start, end].map((text) => text.replaceAll(' ', '\u00A0')).join(' ');
+  return [start, end].map(preventLineBreaks).join(' ');
 }
 
 /** "English · fluent". */

@@ -16,6 +16,7 @@ it.each([
   ['Elira Hoxha', 'EH'],
   ['ëndrra', 'Ë'],
   ['Bar & "Çajupi" sh.p.k.', 'BÇ'],
+  ['Transporti i Veriut', 'TV'],
   ['☕', ''],
 ])('abbreviates "%s" as "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

@@ -25,6 +25,10 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Short facts about one thing. Empty ones are omitted. */
 export type Details = readonly (string | undefined | false)[];
 
@@ -37,11 +41,15 @@ export function joinDetails(details: Details): string {
   return listDetails(details).join(' · ');
 }
 
-/** Returns the first letter or digit of the first two words of `name`, in upper case. */
+/** As in "Transporti i Veriut". */
+const LINKING_WORDS = ['i', 'e', 'të', 'së', 'dhe'];
+
+/** Returns the first letter or digit of the first two main words of `name`, in upper case. */
 export function getInitials(name: string): string {
   return name
     .normalize('NFC')
     .split(/\s+/)
+    .filter((word) => !LINKING_WORDS.includes(word))
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 2)
     .join('')

@@ -75,8 +75,10 @@ func formatDate(locale api.Locale, instant time.Time) string {
 	return strings.ReplaceAll(clock.FormatDate(instant, locale), " ", "\u00a0")
 }
 
+// getInitials skips Albanian linking words, as in "Transporti i Veriut".
 func getInitials(name string) string {
-	initials := lo.Map(strings.Fields(name), func(word string, _ int) string { return initialPattern.FindString(word) })
+	words := lo.Without(strings.Fields(name), "i", "e", "të", "së", "dhe")
+	initials := lo.Map(words, func(word string, _ int) string { return initialPattern.FindString(word) })
 	return strings.ToUpper(strings.Join(lo.Slice(lo.Compact(initials), 0, 2), ""))
 }
 

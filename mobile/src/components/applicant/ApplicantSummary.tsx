@@ -95,8 +95,14 @@ function CvHighlights({ cv }: { cv: CvSnapshot }): React.JSX.Element {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  texts: { flex: 1, gap: 2 },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
   experience: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
 });

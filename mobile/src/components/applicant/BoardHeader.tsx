@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Job, StatusCounts } from '../../api/schema';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { countApplicants } from '../../lib/stageChanges';
 import { HeaderIconButton, StackHeader, TextLink } from '../ui';
 
@@ -22,6 +23,7 @@ export function BoardHeader({
   onMenuPress,
 }: BoardHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
 
   if (!job) {
     return <StackHeader title={initialTitle ?? t('applicants.title')} />;
@@ -31,7 +33,7 @@ export function BoardHeader({
       title={job.title}
       details={[
         job.state !== 'open' && t(`employerJobs.state.${job.state}`),
-        counts && t('employerJobs.applicants', { count: countApplicants(counts) }),
+        counts && !isNarrow && t('employerJobs.applicants', { count: countApplicants(counts) }),
         counts && t('employerJobs.hired', { hiredCount: counts.hired, openings: job.openings }),
       ]}
       action={

@@ -66,7 +66,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSubtle,
   },
-  image: { flexGrow: 1, minHeight: 80 },
+  image: { flexGrow: 1, minHeight: 120 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.card },
   texts: { flex: 1 },
 }));

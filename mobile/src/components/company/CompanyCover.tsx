@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Company } from '../../api/schema';
@@ -8,7 +9,7 @@ import { MediaImage } from '../media/MediaImage';
 import { TradeCover } from '../media/TradeCover';
 
 const COVER_ASPECT_RATIO = 1.95;
-const LOGO_SIZE = 72;
+export const LOGO_SIZE = 72;
 
 export function useCompanyCoverHeight(): number {
   return useWindowDimensions().width / COVER_ASPECT_RATIO;
@@ -27,11 +28,16 @@ export function CompanyCover({ company }: { company: Company }): React.JSX.Eleme
           fallback={<TradeCover tradeId={company.trade_id} ownerId={company.id} />}
         />
       </View>
-      <View style={styles.logo}>
+      <LogoFrame>
         <CompanyLogo company={company} size={LOGO_SIZE} />
-      </View>
+      </LogoFrame>
     </View>
   );
+}
+
+/** Places a logo over the lower edge of the cover before it. */
+export function LogoFrame({ children }: { children: ReactNode }): React.JSX.Element {
+  return <View style={useStyles().logo}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({

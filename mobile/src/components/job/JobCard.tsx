@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import type { JobCard as JobCardData, MatchReason } from '../../api/schema';
 import { createStylesHook } from '../../hooks/useColors';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLocale } from '../../hooks/useLocale';
 import { formatJobAge, formatJobLocation } from '../../lib/jobFormat';
+import { joinDetails } from '../../lib/text';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
 import { CompanyLogo } from '../media/Avatars';
@@ -56,13 +58,7 @@ export const JobCard = memo(function JobCard({
               <DetailLine name={job.company.name} details={formatJobLocation(job, locale, t)} />
             </View>
           </View>
-          <View style={styles.payRow}>
-            <JobPay job={job} size="regular" />
-            <Text variant="caption" color="textMuted">
-              {formatJobAge(job, t)}
-            </Text>
-          </View>
-          <JobCardBadges job={job} />
+          <JobCardTerms job={job} />
         </View>
         {job.match_reason && (
           <Badge
@@ -85,26 +81,40 @@ export const JobCard = memo(function JobCard({
   );
 });
 
-/** The status or the reply badge takes the place of the benefits, so that the badges fit one row. */
-function JobCardBadges({ job }: { job: JobCardData }): React.JSX.Element {
+/** The pay, the age and the badges. A narrow card shows the type beside the age instead. */
+function JobCardTerms({ job }: { job: JobCardData }): React.JSX.Element {
   const { t } = useTranslation();
-
-  function renderHighlights(): React.JSX.Element {
-    if (job.application) {
-      return <ApplicationStatusBadge status={job.application.status} />;
-    }
-    if (job.company.replies_within_day) {
-      return <Badge tone="success" icon="flash" label={t('job.repliesInDay')} />;
-    }
-    return <BenefitBadges benefits={job.benefits.slice(0, MAX_BENEFIT_BADGES)} />;
-  }
+  const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const typeName = t(`terms.jobType.${job.type}`);
 
   return (
-    <BadgeGroup>
-      <Badge label={t(`terms.jobType.${job.type}`)} />
-      {renderHighlights()}
-    </BadgeGroup>
+    <>
+      <View style={!isNarrow && styles.payRow}>
+        <JobPay job={job} size="regular" />
+        <Text variant="caption" color="textMuted">
+          {joinDetails([isNarrow && typeName, formatJobAge(job, t)])}
+        </Text>
+      </View>
+      <BadgeGroup>
+        {!isNarrow && <Badge label={typeName} />}
+        <JobHighlights job={job} />
+      </BadgeGroup>
+    </>
   );
+}
+
+/** The status or the reply badge takes the place of the benefits, so that the badges fit one row. */
+function JobHighlights({ job }: { job: JobCardData }): React.JSX.Element {
+  const { t } = useTranslation();
+
+  if (job.application) {
+    return <ApplicationStatusBadge status={job.application.status} />;
+  }
+  if (job.company.replies_within_day) {
+    return <Badge tone="success" icon="flash" label={t('job.repliesInDay')} />;
+  }
+  return <BenefitBadges benefits={job.benefits.slice(0, MAX_BENEFIT_BADGES)} />;
 }
 
 export function JobCardSkeleton(): React.JSX.Element {

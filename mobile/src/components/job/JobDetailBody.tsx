@@ -10,7 +10,7 @@ import {
   formatJobLocation,
   getJobTitle,
 } from '../../lib/jobFormat';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, preventLineBreaks } from '../../lib/text';
 import { SPACING } from '../../theme';
 import { CompanyLogo } from '../media/Avatars';
 import { Badge, BadgeGroup, Card, Chevron, IconText, Section, Text } from '../ui';
@@ -37,6 +37,7 @@ export function JobDetailBody({
   const { t } = useTranslation();
   const locale = useLocale();
   const location = [job.area, formatJobLocation(job, locale, t)].filter(Boolean).join(', ');
+  const age = preventLineBreaks(formatJobAge(job, t) ?? '');
 
   return (
     <View style={styles.body}>
@@ -44,7 +45,7 @@ export function JobDetailBody({
         <Text role="heading" variant="title">
           {getJobTitle(job, t)}
         </Text>
-        <IconText icon="location-outline" text={joinDetails([location, formatJobAge(job, t)])} />
+        <IconText icon="location-outline" text={joinDetails([location, age])} />
       </View>
       <JobPay job={job} size="large" />
       <JobDetailBadges job={job} />
@@ -65,7 +66,7 @@ function JobDetailBadges({ job }: { job: PartialJob }): React.JSX.Element {
     <BadgeGroup>
       <Badge label={t(`terms.jobType.${job.type}`)} />
       {openings > 1 && <Badge label={t('job.openings', { count: openings })} />}
-      {job.negotiable && job.pay_min !== undefined && <Badge label={t('format.negotiable')} />}
+      {job.negotiable && job.pay_min !== undefined && <Badge label={t('job.payNegotiable')} />}
       <BenefitBadges benefits={job.benefits} />
       {closingNotice !== undefined && <Badge tone="warning" label={closingNotice} />}
     </BadgeGroup>

@@ -20,7 +20,7 @@ export function SaveJobButton({
   style,
 }: SaveJobButtonProps): React.JSX.Element {
   const { t } = useTranslation();
-  const inactiveColor = variant === 'plain' ? 'textMuted' : 'text';
+  const inactiveColor = variant === 'plain' || job.is_saved ? 'textMuted' : 'text';
 
   return (
     <IconButton

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexBasis: '40%', flexGrow: 1 },
   cover: { width: '100%', aspectRatio: 2 },
-  tileLabel: { flexGrow: 1, justifyContent: 'center', padding: 10 },
+  tileLabel: { padding: 10 },
 });

@@ -12,6 +12,7 @@ export const job = {
   closesInDays_other: 'Closes in {{count}} days',
   openings_one: '{{count}} opening',
   openings_other: '{{count}} openings',
+  payNegotiable: 'Pay negotiable',
   description: 'Description',
   requirements: 'Requirements',
   openUntil: 'Open until {{date}}',

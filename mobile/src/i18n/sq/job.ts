@@ -14,6 +14,7 @@ export const job: typeof en = {
   closesInDays_other: 'Mbyllet pas {{count}} ditësh',
   openings_one: '{{count}} vend',
   openings_other: '{{count}} vende',
+  payNegotiable: 'Paga me marrëveshje',
   description: 'Përshkrimi',
   requirements: 'Kërkesat',
   openUntil: 'E hapur deri më {{date}}',

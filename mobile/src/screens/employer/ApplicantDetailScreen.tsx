@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Application } from '../../api/schema';
-import { ApplicantSummary } from '../../components/applicant/ApplicantSummary';
 import { StageFooter } from '../../components/applicant/StageFooter';
 import { ApplicationStatusBadge } from '../../components/application/ApplicationStatusBadge';
 import { MessageApplicantButton } from '../../components/chat/MessageButtons';
@@ -22,6 +21,7 @@ import {
 import { useRecordApplicationView } from '../../data/applicants';
 import { useApplication } from '../../data/applications';
 import { useOpenJob } from '../../hooks/useOpenJob';
+import { getApplicantName } from '../../lib/applicantFormat';
 import { formatRelativeTime } from '../../lib/dateFormat';
 import type { RootScreenProps } from '../../navigation/routes';
 import { StageChangeSheets } from './StageChangeSheets';
@@ -36,7 +36,11 @@ export function ApplicantDetailScreen({
   return (
     <Screen>
       <StackHeader
-        title={applicationQuery.data?.seeker_name ?? t('applicants.detailTitle')}
+        title={
+          applicationQuery.data
+            ? getApplicantName(applicationQuery.data, t)
+            : t('applicants.detailTitle')
+        }
         action={
           applicationQuery.data && (
             <MessageApplicantButton application={applicationQuery.data} variant="header" />
@@ -91,7 +95,7 @@ function ApplicantDetail({ application }: { application: Application }): React.J
         {application.cv_snapshot ? (
           <CvCard cv={application.cv_snapshot} />
         ) : (
-          <MissingCvCard application={application} />
+          <MissingCvBanner application={application} />
         )}
         {application.note !== '' && (
           <Card>
@@ -108,17 +112,15 @@ function ApplicantDetail({ application }: { application: Application }): React.J
   );
 }
 
-function MissingCvCard({ application }: { application: Application }): React.JSX.Element {
+function MissingCvBanner({ application }: { application: Application }): React.JSX.Element {
   const { t } = useTranslation();
   const isUserDeleted = application.seeker_name === undefined;
+
   return (
-    <Card>
-      <ApplicantSummary application={application} trailing={null} />
-      <Banner
-        tone="neutral"
-        icon="information-circle"
-        message={t(isUserDeleted ? 'applicants.deleted' : 'applicants.withdrawn')}
-      />
-    </Card>
+    <Banner
+      tone="neutral"
+      icon="information-circle"
+      message={t(isUserDeleted ? 'applicants.deleted' : 'applicants.withdrawn')}
+    />
   );
 }

@@ -114,5 +114,5 @@ function MissingAlertState({ query }: { query: PaginatedQuery<AlertPage> }): Rea
 }
 
 const styles = StyleSheet.create({
-  count: { marginBottom: SPACING.md },
+  count: { marginTop: SPACING.sm, marginBottom: SPACING.md },
 });

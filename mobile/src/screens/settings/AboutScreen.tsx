@@ -9,6 +9,7 @@ import {
   ListRow,
   Screen,
   ScreenScrollView,
+  Section,
   StackHeader,
   Text,
 } from '../../components/ui';
@@ -61,25 +62,24 @@ export function AboutScreen(): React.JSX.Element {
             onPress={() => openLegalPage('terms')}
           />
         </ListGroup>
-        <Text role="heading" variant="label">
-          {t('settings.about.credits')}
-        </Text>
-        <ListGroup>
-          <ListRow
-            icon="map"
-            title={t('settings.about.cityData')}
-            subtitle={t('settings.about.cityDataSource')}
-            trailing={externalLinkIcon}
-            onPress={() => openUrl(GEONAMES_URL)}
-          />
-          <ListRow
-            icon="ribbon"
-            title={t('settings.about.cityDataLicense')}
-            subtitle="CC BY 4.0"
-            trailing={externalLinkIcon}
-            onPress={() => openUrl(GEONAMES_LICENSE_URL)}
-          />
-        </ListGroup>
+        <Section title={t('settings.about.credits')}>
+          <ListGroup>
+            <ListRow
+              icon="map"
+              title={t('settings.about.cityData')}
+              subtitle={t('settings.about.cityDataSource')}
+              trailing={externalLinkIcon}
+              onPress={() => openUrl(GEONAMES_URL)}
+            />
+            <ListRow
+              icon="ribbon"
+              title={t('settings.about.cityDataLicense')}
+              subtitle="CC BY 4.0"
+              trailing={externalLinkIcon}
+              onPress={() => openUrl(GEONAMES_LICENSE_URL)}
+            />
+          </ListGroup>
+        </Section>
       </ScreenScrollView>
     </Screen>
   );

@@ -146,6 +146,12 @@
   gap: 12px;
 }
 
+p > a {
+  font-weight: 600;
+  text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);
+  text-underline-offset: 0.2em;
+}
+
 @media (max-width: 23rem) {
   .queue-item .tile {
     display: none;

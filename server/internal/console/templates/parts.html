@@ -53,7 +53,7 @@
         {{with .Reason}}<span class="badge tone-warning">{{getReasonLabel .}}</span>{{end}}
       </p>
       {{with .Note}}<blockquote>{{.}}</blockquote>{{end}}
-      <p class="caption">{{.ModeratorEmail}} · {{formatTime .CreatedAt}}</p>
+      <p class="caption">{{.ModeratorEmail}} · <time>{{formatTime .CreatedAt}}</time></p>
     </div>
   </div>
   {{end}}

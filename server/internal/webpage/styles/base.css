@@ -90,6 +90,10 @@ a {
   color: var(--accent);
 }
 
+time {
+  white-space: nowrap;
+}
+
 button,
 input,
 select {
@@ -152,6 +156,7 @@ main {
 }
 
 .spread {
+  column-gap: 1.5rem;
   justify-content: space-between;
 }
 

@@ -23,6 +23,9 @@
 }
 
 .job-reply-time {
+  display: flex;
+  align-items: center;
+  gap: 0.25rem;
   color: var(--success);
 }
 
