@@ -53,7 +53,7 @@ test('a new employer posts a job and hires the seeker who applies', async ({
     await openApplicant(employerPage, TITLE, 'Elira Hoxha');
     await expect(employerPage.getByText(NOTE)).toBeVisible();
     await openInterviewForm(employerPage);
-    await employerPage.getByRole('button', { name: 'Move without a time' }).click();
+    await employerPage.getByRole('button', { name: 'Set the time later' }).click();
     await expect(employerPage.getByText('Elira Hoxha moved to interview')).toBeVisible();
   });
 

@@ -27,7 +27,7 @@ test('acceptance check 9: a move to interview updates My applications and notifi
 
   await openApplicant(employerPage, job.title, 'Elira Hoxha');
   await openInterviewForm(employerPage);
-  await employerPage.getByRole('button', { name: 'Move without a time' }).click();
+  await employerPage.getByRole('button', { name: 'Set the time later' }).click();
 
   await expect(applicationCard).toContainText('Interview');
   await expect(getNotification(seekerPage, 'You’ve got an interview')).toBeVisible();

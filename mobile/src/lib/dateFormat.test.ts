@@ -5,6 +5,7 @@ import {
   formatDayAndTime,
   formatMonthCount,
   formatRelativeTime,
+  formatRelativeTimeAfterVerb,
   formatShortMonth,
   formatWeekday,
 } from './dateFormat';
@@ -71,4 +72,11 @@ it.each([
   [36, '3 vjet'],
 ])('formats %d months as "%s"', (monthCount, expected) => {
   expect(formatMonthCount(monthCount, sq)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-09T12:00:00Z', '3 ditë më parë'],
+  ['2026-12-03T12:00:00Z', 'më 3 dhjetor 2026'],
+])('formats %s after a verb as "%s"', (instant, expected) => {
+  expect(formatRelativeTimeAfterVerb(instant, sq, NOW)).toBe(expected);
 });

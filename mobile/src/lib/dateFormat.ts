@@ -75,6 +75,16 @@ export function formatDay(instant: Instant, t: TFunction, now: Instant = Date.no
   }
 }
 
+/** Like `formatDay`, with the preposition that a date takes after a verb: "on 12 January". */
+export function formatDayAfterVerb(
+  instant: Instant,
+  t: TFunction,
+  now: Instant = Date.now(),
+): string {
+  const day = formatDay(instant, t, now);
+  return Math.abs(countCalendarDays(now, instant)) > 1 ? t('format.onDate', { date: day }) : day;
+}
+
 /** "today, 08:40" or "12 January, 10:30". */
 export function formatDayAndTime(
   instant: Instant,
@@ -105,6 +115,16 @@ export function formatRelativeTime(
     return formatDay(instant, t, now);
   }
   return t('format.timeAgo', { duration: t('format.days', { count: dayCount }) });
+}
+
+/** Like `formatRelativeTime`, for use after a verb: "3 days ago" or "on 12 January". */
+export function formatRelativeTimeAfterVerb(
+  instant: Instant,
+  t: TFunction,
+  now: Instant = Date.now(),
+): string {
+  const isDate = countCalendarDays(instant, now) > MAX_RELATIVE_DAYS;
+  return isDate ? formatDayAfterVerb(instant, t, now) : formatRelativeTime(instant, t, now);
 }
 
 /** The largest whole unit of `seconds`, from one minute up: "5 min", "2 h" or "1 day". */

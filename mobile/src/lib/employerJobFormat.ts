@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { EmployerJob, Locale } from '../api/schema';
 import { getCityName } from './cities';
-import { formatRelativeTime } from './dateFormat';
+import { formatRelativeTimeAfterVerb } from './dateFormat';
 import { joinDetails } from './text';
 import { countCalendarDays } from './timeZone';
 
@@ -14,7 +14,7 @@ export function getOwnJobTitle(job: { title: string }, t: TFunction): string {
 /** "Durres · 29 days left", "Edited yesterday" or "All openings filled". */
 export function formatJobStatus(job: EmployerJob, locale: Locale, t: TFunction): string {
   if (job.state === 'draft') {
-    return t('employerJobs.edited', { time: formatRelativeTime(job.updated_at, t) });
+    return t('employerJobs.edited', { time: formatRelativeTimeAfterVerb(job.updated_at, t) });
   }
   if (job.state === 'closed' && job.close_reason) {
     return t(`employerJobs.closeReason.${job.close_reason}`);

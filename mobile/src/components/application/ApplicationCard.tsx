@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Application, Interview } from '../../api/schema';
 import { getDisplayedJob, isPendingOnClosedJob } from '../../lib/applicationProgress';
-import { formatDay, formatRelativeTime } from '../../lib/dateFormat';
+import { formatDayAfterVerb, formatRelativeTime } from '../../lib/dateFormat';
 import { getDisplayedStatus } from '../../lib/interview';
 import { capitalizeText } from '../../lib/text';
-import { countCalendarDays } from '../../lib/timeZone';
 import { HEIGHT, SPACING } from '../../theme';
 import { InterviewRow } from '../interview/InterviewRow';
 import { JobSummary } from '../job/JobSummary';
@@ -53,7 +52,10 @@ export function ApplicationCard({
           />
         )}
         {status === 'applied' && application.viewed_at !== undefined && (
-          <IconText icon="eye-outline" text={formatCvOpened(application.viewed_at, t)} />
+          <IconText
+            icon="eye-outline"
+            text={t('application.cvOpened', { time: formatDayAfterVerb(application.viewed_at, t) })}
+          />
         )}
         {isPendingOnClosedJob(application) && (
           <IconText
@@ -76,14 +78,6 @@ export function ApplicationCardSkeleton(): React.JSX.Element {
       <StageBarSkeleton />
     </Card>
   );
-}
-
-/** A date takes a preposition in both languages, and "today" or "yesterday" takes none. */
-function formatCvOpened(viewedAt: string, t: TFunction): string {
-  const isDate = countCalendarDays(viewedAt, Date.now()) > 1;
-  return t(isDate ? 'application.cvOpenedOn' : 'application.cvOpened', {
-    time: formatDay(viewedAt, t),
-  });
 }
 
 const styles = StyleSheet.create({

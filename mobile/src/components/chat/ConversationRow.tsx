@@ -32,6 +32,7 @@ export function ConversationRow({
   const isUnread = unreadCount > 0;
   const body = interview ? formatInterviewPreview(interview, t) : lastEntry.body;
   const text = lastEntry.isHidden ? t('chat.hiddenMessage') : body.replace(/\s+/g, ' ');
+  const isOwnText = status !== undefined && !interview && !lastEntry.isHidden;
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -59,7 +60,7 @@ export function ConversationRow({
             numberOfLines={1}
             style={styles.preview}
           >
-            {status && !lastEntry.isHidden ? t('chat.inbox.ownPreview', { text }) : text}
+            {isOwnText ? t('chat.inbox.ownPreview', { text }) : text}
           </Text>
           {isUnread && (
             <Graphic

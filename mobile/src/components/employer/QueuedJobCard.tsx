@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSheet } from '../../hooks/useSheet';
-import { formatRelativeTime } from '../../lib/dateFormat';
+import { formatRelativeTimeAfterVerb } from '../../lib/dateFormat';
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
@@ -32,7 +32,7 @@ export function QueuedJobCard({
     <JobInputSummary
       jobId={jobId}
       input={input}
-      details={t('employerJobs.edited', { time: formatRelativeTime(item.createdAt, t) })}
+      details={t('employerJobs.edited', { time: formatRelativeTimeAfterVerb(item.createdAt, t) })}
     />
   );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatDayAndTime } from '../../lib/dateFormat';
+import { formatDayAfterVerb, formatTime } from '../../lib/dateFormat';
 import { getErrorMessage } from '../../lib/errorMessage';
 import { Banner } from './Banner';
 
@@ -25,7 +25,7 @@ export function StaleDataBanner({ query, style }: StaleDataBannerProps): React.J
   if (query.data === undefined || (isOnline && !query.isRefetchError)) {
     return null;
   }
-  const time = formatDayAndTime(query.dataUpdatedAt, t);
+  const time = `${formatDayAfterVerb(query.dataUpdatedAt, t)}, ${formatTime(query.dataUpdatedAt)}`;
   if (!isOnline) {
     return (
       <Banner

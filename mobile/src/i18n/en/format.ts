@@ -8,6 +8,7 @@ export const format = {
   today: 'today',
   yesterday: 'yesterday',
   tomorrow: 'tomorrow',
+  onDate: 'on {{date}}',
   timeAgo: '{{duration}} ago',
   seconds: '{{count}} s',
   minutes: '{{count}} min',

@@ -31,7 +31,7 @@ export const interview = {
     locationPlaceholder: 'Address or meeting point',
     locationRequired: 'Enter where the interview is.',
     send: 'Send invitation',
-    skip: 'Move without a time',
+    skip: 'Set the time later',
     sent: 'Invitation sent',
     nonexistentTime: 'The clocks jump from 02:00 to 03:00 that night. Choose another time.',
     tooDistant: 'Choose a date within a year.',

@@ -52,6 +52,6 @@ export const jobForm = {
     message: 'Candidates can apply for the next 30 days. You’ll find them under Your jobs.',
     waitingMessage: 'The job is saved on your phone. We’ll publish it when the connection is back.',
     goToJobs: 'Go to your jobs',
-    viewJob: 'View the job',
+    viewJob: 'View job',
   },
 };

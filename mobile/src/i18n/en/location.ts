@@ -6,7 +6,7 @@ export const location = {
   origin: {
     device: 'Distances are measured from where you are. Employers never see your location.',
     profile:
-      'Distances are measured from the centre of the city in your CV, {{city}}. Use your location to see what is closest to you. Employers never see it.',
+      'Distances are measured from the centre of {{city}}, the city on your CV. Use your location to see what is closest to you. Employers never see it.',
     none: 'Use your location or choose your city to see the jobs closest to you. Employers never see your location.',
   },
   permission: {
@@ -17,7 +17,7 @@ export const location = {
   allow: 'Allow',
   useMyLocation: 'Use my location',
   update: 'Update my location',
-  chooseCity: 'Choose my city in the CV',
+  chooseCity: 'Choose my city',
   locating: 'Locating…',
   denied: 'Zanat isn’t allowed to use your location.',
   blocked: 'Location is off for Zanat. Allow it in your phone’s settings.',

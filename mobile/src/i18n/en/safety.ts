@@ -30,7 +30,7 @@ export const safety = {
     seeker: 'Block this person',
     question: 'Block {{name}}?',
     companyEffect:
-      'Their jobs leave your feed, search and alerts. You can’t message each other or apply to them. You can undo this in Settings.',
+      'You won’t see their jobs or be able to apply, and you can’t message each other. You can undo this in Settings.',
     seekerEffect:
       'You can’t message each other, and they can’t apply to your jobs. You can undo this in Settings.',
     confirm: 'Block',

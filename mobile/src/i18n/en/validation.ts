@@ -5,8 +5,8 @@ export const validation = {
     invalidCharacters: 'Use digits only, like 69 123 4567.',
     foreign: 'Zanat works with Albanian numbers (+355) only.',
     notMobile: 'Enter a mobile number, like 69 123 4567.',
-    tooShort: 'That number is too short. It has 9 digits after +355.',
-    tooLong: 'That number is too long. It has 9 digits after +355.',
+    tooShort: 'That number is too short. It needs 9 digits after +355.',
+    tooLong: 'That number is too long. It needs 9 digits after +355.',
   },
   pay: {
     empty: 'Enter an amount.',

@@ -16,7 +16,7 @@ export const alerts: typeof en = {
   lastNotification: 'Njoftimi i fundit: {{time}}',
   delete: 'Fshi njoftimin për {{title}}',
   deleteTitle: 'Të fshihet ky njoftim?',
-  deleteMessage: 'Nuk do të lajmërohesh më për punët e reja te “{{title}}”.',
+  deleteMessage: 'Nuk do të lajmërohesh më për kërkimin “{{title}}”.',
   deleted: 'Njoftimi u fshi',
   loadFailed: 'Nuk i ngarkuam dot njoftimet',
   emptyTitle: 'Ende asnjë njoftim',

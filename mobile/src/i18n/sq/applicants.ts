@@ -6,7 +6,7 @@ export const applicants: typeof en = {
   detailTitle: 'Kandidati',
   loadFailed: 'Nuk i ngarkuam dot kandidatët',
   statusFilter: 'Faza',
-  new: 'Pa parë',
+  new: 'E re',
   firstJob: 'Puna e parë',
   select: 'Zgjidh',
   selectAll: 'Zgjidh të gjithë',
@@ -21,7 +21,7 @@ export const applicants: typeof en = {
   deleted: 'Ky person e ka fshirë llogarinë, bashkë me CV-në.',
   empty: {
     applied: 'Nuk ke aplikime për të parë',
-    shortlisted: 'Nuk ke përzgjedhur askënd',
+    shortlisted: 'Askush nuk është në listën e të përzgjedhurve',
     interview: 'Askush nuk është në fazën e intervistës',
     hired: 'Ende nuk ke punësuar askënd',
     rejected: 'Nuk ke refuzuar askënd',
@@ -37,18 +37,24 @@ export const applicants: typeof en = {
     rejected: 'Refuzo',
   },
   moved: {
-    shortlisted: 'Përzgjodhe: {{subject}}',
-    interview: 'Kalove në intervistë: {{subject}}',
-    hired: 'Punësove: {{subject}}',
-    rejected: 'Refuzove: {{subject}}',
+    shortlisted_one: '{{subject}} u përzgjodh',
+    shortlisted_other: '{{subject}} u përzgjodhën',
+    interview_one: '{{subject}} kaloi në intervistë',
+    interview_other: '{{subject}} kaluan në intervistë',
+    hired_one: '{{subject}} u punësua',
+    hired_other: '{{subject}} u punësuan',
+    rejected_one: '{{subject}} u refuzua',
+    rejected_other: '{{subject}} u refuzuan',
   },
   confirmation: {
     hired: {
-      title: 'Konfirmo punësimin: {{subject}}',
+      title_one: 'Të punësohet {{subject}}?',
+      title_other: 'Të punësohen {{subject}}?',
       message: 'Njoftimi dërgohet menjëherë. Puna mbyllet kur plotësohet vendi i fundit.',
     },
     rejected: {
-      title: 'Konfirmo refuzimin: {{subject}}',
+      title_one: 'Të refuzohet {{subject}}?',
+      title_other: 'Të refuzohen {{subject}}?',
       message:
         'Dërgojmë një njoftim, që askush të mos mbetet në pritje. Ky veprim nuk kthehet mbrapsht.',
     },

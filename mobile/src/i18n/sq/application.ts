@@ -4,7 +4,6 @@ export const application: typeof en = {
   title: 'Aplikimi yt',
   stageProgress: 'Hapi {{step}} nga {{total}}',
   cvOpened: 'Punëdhënësi e pa CV-në {{time}}',
-  cvOpenedOn: 'Punëdhënësi e pa CV-në më {{time}}',
   jobClosedTitle: 'Kjo punë u mbyll',
   jobClosedMessage: 'Punëdhënësi ende mund të të përgjigjet, por ndërkohë vazhdo kërkimin.',
   notSent: 'Nuk u dërgua',

@@ -24,6 +24,6 @@ export const auth: typeof en = {
     title: 'Çfarë po kërkon?',
     subtitle: 'Mund ta ndryshosh kurdo te Cilësimet.',
     seeker: { title: 'Kërkoj punë', description: 'Krijo CV-në një herë, apliko kudo' },
-    employer: { title: 'Kërkoj punonjës', description: 'Publiko një vend pune në një minutë' },
+    employer: { title: 'Kërkoj punonjës', description: 'Publiko një punë në një minutë' },
   },
 };

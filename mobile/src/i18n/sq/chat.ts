@@ -22,7 +22,7 @@ export const chat: typeof en = {
   message: 'Mesazh',
   messageRecipient: 'Dërgo mesazh: {{name}}',
   unnamedSeeker: 'Punëkërkues',
-  hiddenJob: 'Puna nuk është më e disponueshme',
+  hiddenJob: 'Punë e hequr',
   hiddenMessage: 'Mesazhi u hoq nga një moderator',
   openJob: 'Hap punën',
   openApplicant: 'Hap aplikimin',

@@ -9,9 +9,9 @@ export const employerJobs: typeof en = {
   filters: {
     label: 'Gjendja e punës',
     all: 'Të gjitha',
-    open: 'Hapur',
+    open: 'Të hapura',
     draft: 'Drafte',
-    closed: 'Mbyllur',
+    closed: 'Të mbyllura',
   },
   state: { draft: 'Draft', open: 'Hapur', closed: 'Mbyllur', hidden: 'Fshehur' },
   empty: {
@@ -28,8 +28,8 @@ export const employerJobs: typeof en = {
   closeReason: { manual: 'E mbylle vetë', filled: 'Vendet u plotësuan', expired: 'Ka skaduar' },
   applicants_one: '{{count}} kandidat',
   applicants_other: '{{count}} kandidatë',
-  newApplicants_one: '{{count}} pa parë',
-  newApplicants_other: '{{count}} pa parë',
+  newApplicants_one: '{{count}} i ri',
+  newApplicants_other: '{{count}} të rinj',
   views_one: '{{count}} shikim',
   views_other: '{{count}} shikime',
   hired: '{{hiredCount}}/{{openings}} punësuar',
@@ -50,7 +50,7 @@ export const employerJobs: typeof en = {
     notPublished: 'Nuk u publikua',
     edit: 'Ndrysho dhe ridërgo',
     discard: 'Hiqe',
-    discardTitle: 'Të hiqet ajo që nuk u dërgua?',
+    discardTitle: 'Të hiqet versioni i padërguar?',
     discardMessage: 'Ato që shkrove për “{{title}}” do të hiqen nga ky telefon.',
   },
   actionsFor: 'Veprime për {{title}}',
@@ -65,7 +65,7 @@ export const employerJobs: typeof en = {
   },
   close: {
     title: 'Të mbyllet kjo punë?',
-    message: 'Askush tjetër nuk mund të aplikojë. Kandidatët mbeten dhe mund ta rihapësh më vonë.',
+    message: 'Nuk do të pranojë më aplikime. Kandidatët mbeten dhe punën mund ta rihapësh më vonë.',
     done: 'Puna u mbyll',
   },
   delete: {

@@ -10,6 +10,7 @@ export const format: typeof en = {
   today: 'sot',
   yesterday: 'dje',
   tomorrow: 'nesër',
+  onDate: 'më {{date}}',
   timeAgo: '{{duration}} më parë',
   seconds: '{{count}} s',
   minutes: '{{count}} min',

@@ -33,7 +33,7 @@ export const interview: typeof en = {
     locationPlaceholder: 'Adresa ose pika e takimit',
     locationRequired: 'Shkruaj vendin e intervistës.',
     send: 'Dërgo ftesën',
-    skip: 'Kalo pa caktuar orë',
+    skip: 'Caktoje orën më vonë',
     sent: 'Ftesa u dërgua',
     nonexistentTime: 'Atë natë ora kalon nga 02:00 në 03:00. Zgjidh një orë tjetër.',
     tooDistant: 'Zgjidh një datë brenda një viti.',

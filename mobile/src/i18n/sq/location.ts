@@ -19,7 +19,7 @@ export const location: typeof en = {
   allow: 'Lejo',
   useMyLocation: 'Përdor vendndodhjen',
   update: 'Përditëso vendndodhjen',
-  chooseCity: 'Zgjidh qytetin te CV-ja',
+  chooseCity: 'Zgjidh qytetin',
   locating: 'Po të gjejmë…',
   denied: 'Zanat nuk ka leje të përdorë vendndodhjen tënde.',
   blocked: 'Vendndodhja është joaktive për Zanat. Lejoje te cilësimet e telefonit.',

@@ -20,7 +20,7 @@ export const media: typeof en = {
   uploading: {
     title: 'Ngarkimi po vazhdon',
     publishMessage:
-      'Puna publikohet sapo të mbarojë ngarkimi. Mund të vazhdosh ta përdorësh Zanat.',
+      'Puna publikohet sapo të mbarojë ngarkimi. Ndërkohë mund të përdorësh aplikacionin.',
     saveMessage: 'Do ta ruajmë sapo të mbarojë ngarkimi.',
   },
   failures: {

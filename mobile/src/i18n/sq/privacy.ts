@@ -22,7 +22,7 @@ export const privacy: typeof en = {
       },
       cv: {
         title: 'CV-në dhe foton',
-        detail: 'Edhe kopjet e shënimet që u ke dërguar punëdhënësve',
+        detail: 'Edhe kopjet dhe shënimet që u ke dërguar punëdhënësve',
       },
       activity: {
         title: 'Punët e ruajtura dhe njoftimet',

@@ -33,7 +33,7 @@ export const safety: typeof en = {
     seeker: 'Blloko këtë person',
     question: 'Të bllokohet {{name}}?',
     companyEffect:
-      'Punët e këtij biznesi nuk do të të dalin më në listë, në kërkim dhe në njoftime. Nuk do të mund të aplikosh apo të shkëmbeni mesazhe. Mund ta zhbllokosh te Cilësimet.',
+      'Punët e këtij biznesi nuk do të të dalin më në listë, në kërkim dhe në njoftime. Nuk do të mund të aplikosh apo të shkëmbesh mesazhe me të. Mund ta zhbllokosh te Cilësimet.',
     seekerEffect:
       'Nuk do të mund të shkëmbeni mesazhe dhe ky person nuk do të aplikojë dot në punët e tua. Mund ta zhbllokosh te Cilësimet.',
     confirm: 'Blloko',

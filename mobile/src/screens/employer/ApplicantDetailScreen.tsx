@@ -22,7 +22,7 @@ import { useRecordApplicationView } from '../../data/applicants';
 import { useApplication } from '../../data/applications';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { getApplicantName } from '../../lib/applicantFormat';
-import { formatRelativeTime } from '../../lib/dateFormat';
+import { formatRelativeTimeAfterVerb } from '../../lib/dateFormat';
 import type { RootScreenProps } from '../../navigation/routes';
 import { StageChangeSheets } from './StageChangeSheets';
 import { useStageChange } from './useStageChange';
@@ -83,7 +83,7 @@ function ApplicantDetail({ application }: { application: Application }): React.J
           <JobSummary
             job={application.job}
             details={t('applicants.applied', {
-              time: formatRelativeTime(application.created_at, t),
+              time: formatRelativeTimeAfterVerb(application.created_at, t),
             })}
             trailing={<ApplicationStatusBadge status={application.status} />}
           />

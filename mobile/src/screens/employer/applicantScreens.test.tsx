@@ -147,7 +147,7 @@ describe('ApplicantDetailScreen', () => {
     await pressButton('Change stage');
 
     await pressButton('Move to interview');
-    await pressButton('Move without a time');
+    await pressButton('Set the time later');
 
     await screen.findByText('Elira Hoxha moved to interview');
     expect(apiServer.listRequests(CHANGE_STAGE)).toMatchObject([{ body: { stage: 'interview' } }]);

@@ -41,7 +41,9 @@ export function useStageChange(onChanged?: () => void): StageChange {
     try {
       await changeStage.mutateAsync(request);
       const subject = describeApplicants(request.applications, t);
-      showToast(t(`applicants.moved.${request.stage}`, { subject }));
+      showToast(
+        t(`applicants.moved.${request.stage}`, { subject, count: request.applications.length }),
+      );
       playSuccessHaptic();
       onChanged?.();
     } catch (error) {
@@ -92,6 +94,7 @@ export function useStageChange(onChanged?: () => void): StageChange {
       ...confirmationSheet.sheetProps,
       title: t(`applicants.confirmation.${unconfirmedRequest.stage}.title`, {
         subject: describeApplicants(unconfirmedRequest.applications, t),
+        count: unconfirmedRequest.applications.length,
       }),
       message: t(`applicants.confirmation.${unconfirmedRequest.stage}.message`),
       confirmLabel: t(`applicants.moveTo.${unconfirmedRequest.stage}`),

@@ -95,7 +95,7 @@ describe('the employer', () => {
     await pressButton(/Declined/);
 
     expect(screen.getByLabelText('Location')).toHaveDisplayValue(interview.location);
-    expect(screen.queryByText('Move without a time')).toBeNull();
+    expect(screen.queryByText('Set the time later')).toBeNull();
   });
 });
 

@@ -7,7 +7,7 @@
     <div class="stack-small">
       <p class="cluster">
         <strong>{{getReasonLabel .Reason}}</strong>
-        {{if .ResolvedAt}}<span class="badge tone-neutral">Resolved</span>{{else}}<span class="badge tone-warning">Open</span>{{end}}
+        {{if .ResolvedAt}}<span class="badge tone-neutral">Resolved</span>{{else}}<span class="badge tone-warning">Open report</span>{{end}}
       </p>
       {{with .Note}}<p class="user-text">{{.}}</p>{{end}}
       <p class="caption">{{.ReporterName}} · {{formatAge .CreatedAt}}</p>
@@ -43,7 +43,7 @@
     {{template "monogram" .Name}}
     <div class="stack-small">
       <h2>{{.Name}} {{if .SuspendedAt}}<span class="badge tone-danger">Suspended</span>{{end}}</h2>
-      <p class="caption">Joined {{formatAge .CreatedAt}}<br>Reported {{formatCount .ReportCount "time"}} in all</p>
+      <p class="caption">Joined {{formatAge .CreatedAt}}<br>{{formatCount .ReportCount "report"}} in total</p>
     </div>
   </div>
   {{if .DeletedAt}}

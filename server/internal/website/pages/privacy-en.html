@@ -8,7 +8,7 @@
       question about it.</p>
     <p class="notice tone-accent">
       {{renderIcon "shield-checkmark"}}
-      We don’t sell your data or show ads, and we never show your phone number or position to another user.
+      We don’t sell your data or show ads, and we never show your phone number or location to another user.
     </p>
   </header>
   <section class="stack">
@@ -41,7 +41,7 @@
       </div>
       <div>
         <dt>Location</dt>
-        <dd>If you allow it, the app sends your position, rounded to about 100 m, to work out distances. We store it
+        <dd>If you allow it, the app sends your location, rounded to about 100 m, to work out distances. We store it
           only as the centre of a “near me” alert or as the map point of a job you post.</dd>
       </div>
       <div>
@@ -107,7 +107,7 @@
   <section class="stack">
     <h2>Cookies and logs</h2>
     <p>These pages set no cookies and load nothing from other companies. Zanat’s own logs hold no phone numbers,
-      codes, messages or positions.</p>
+      codes, messages or locations.</p>
   </section>
 </article>
 {{end}}

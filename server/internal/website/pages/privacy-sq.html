@@ -97,7 +97,7 @@
       <li>Numri, CV-ja dhe kopjet e saj, shënimet, të dhënat e biznesit, teksti i punëve, punët e ruajtura,
         njoftimet, aktiviteti dhe bllokimet fshihen menjëherë. Skedarët e fotove dhe të videove fshihen brenda një
         dite.</li>
-      <li>Mesazhet dhe historiku i aplikimeve mbeten si nga “Përdorues i fshirë”. Çfarë ke shkruar në një mesazh
+      <li>Mesazhet dhe historiku i aplikimeve mbeten me emrin “Përdorues i fshirë”. Çfarë ke shkruar në një mesazh
         mbetet aty.</li>
       <li>Raportimet mbeten deri në fund të afatit të tyre, pa emrin tënd.</li>
     </ul>
