@@ -90,7 +90,7 @@
 <p class="cluster">
   <span class="badge tone-neutral">{{translate (print "jobType." .Type)}}</span>
   {{if gt .Openings 1}}<span class="badge tone-neutral">{{translate "job.openings" .Openings}}</span>{{end}}
-  {{if and .Negotiable .PayMax}}<span class="badge tone-neutral">{{translate "negotiable"}}</span>{{end}}
+  {{if and .Negotiable .PayMax}}<span class="badge tone-neutral">{{translate "job.payNegotiable"}}</span>{{end}}
   {{range .Benefits}}
   <span class="badge tone-info">{{renderIcon (getBenefitIcon .)}}{{translate (print "benefit." .)}}</span>
   {{end}}
