@@ -51,7 +51,7 @@ func checkCanStart(ctx context.Context, queries *db.Queries, conversationJob db.
 		SeekerID: seekerID,
 	})
 	// A hire usually closes the job, and the hired seeker must still reach the employer.
-	isHired := err == nil && application.Stage == db.ApplicationStageHired
+	isHired := err == nil && application.Stage == db.ApplicationStatusHired
 	switch {
 	case session.GetUserID(ctx) == seekerID && !isHired:
 		return job.CheckOpenToSeeker(ctx, queries, conversationJob, seekerID)
