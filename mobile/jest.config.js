@@ -20,12 +20,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
-    // These cover the navigators and every module that reads `Platform`.
-    createProject('android', [
-      '<rootDir>/App.test.tsx',
-      '**/src/{components,native,navigation}/**/*.test.{ts,tsx}',
-      '**/JobDetailScreen.test.tsx',
-    ]),
+    // The other tests cover logic that is the same on both platforms.
+    createProject('android', ['**/*.test.tsx', '**/src/native/*.test.ts']),
   ],
   // The default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: '100%',
