@@ -41,7 +41,7 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
   const isSearching = searchQuery.isPending || searchQuery.isPlaceholderData;
   const resultCount = firstPage && formatResultCount(firstPage, t);
   // The empty state and the error state have actions of their own.
-  const isSummaryShown = isSearching || Boolean(firstPage?.items.length);
+  const isSummaryShown = searchQuery.isPending || Boolean(firstPage?.items.length);
   useAnnouncement(isSearching ? undefined : resultCount);
 
   const openResult = useCallback(
@@ -90,7 +90,7 @@ export function SearchResults({ filter, clearAction }: SearchResultsProps): Reac
             action={
               hasActiveAlert
                 ? undefined
-                : { label: t('alerts.create'), onPress: () => createAlert(filter) }
+                : { label: t('alerts.saveSearch'), onPress: () => createAlert(filter) }
             }
             secondaryAction={clearAction}
           />
