@@ -1112,7 +1112,7 @@ components:
 
     JobType: { type: string, enum: [full, part, seasonal] }
     JobState: { type: string, enum: [draft, open, closed, hidden] }
-    CloseReason: { type: string, enum: [manual, filled, expired] }
+    CloseReason: { type: string, enum: [manual, filled, expired, over_limit] }
     Benefit: { type: string, enum: [accommodation, meals, transport, insurance] }
     MatchReason: { type: string, enum: [nearby, desired_trade] }
     Pay: { type: integer, minimum: 10000, maximum: 2000000 }

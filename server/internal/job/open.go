@@ -62,6 +62,10 @@ func (s *Service) ReopenJob(ctx context.Context, request api.ReopenJobRequestObj
 }
 
 func startOpenPeriod(ctx context.Context, queries *db.Queries, job db.LockJobRow, now time.Time) error {
+	// The lock also orders this write and a rename, which both index the company's name.
+	if err := queries.LockCompany(ctx, job.CompanyID); err != nil {
+		return err
+	}
 	err := queries.OpenJob(ctx, db.OpenJobParams{
 		ID:          job.ID,
 		PublishedAt: computePublishedAt(job.PublishedAt, now),
@@ -78,12 +82,9 @@ func startOpenPeriod(ctx context.Context, queries *db.Queries, job db.LockJobRow
 	return apierror.New(api.ErrorCodeOpenJobLimitReached, "a company has at most %d open jobs", maxOpenJobsPerCompany)
 }
 
-// exceedsOpenJobLimit runs after a write that opened a job of companyID.
+// exceedsOpenJobLimit runs after a write that opened a job of companyID. The company must be locked,
+// or concurrent transactions would each count one job too few.
 func exceedsOpenJobLimit(ctx context.Context, queries *db.Queries, companyID uuid.UUID, now time.Time) (bool, error) {
-	// Without the lock, concurrent transactions would each count one job too few.
-	if err := queries.LockCompany(ctx, companyID); err != nil {
-		return false, err
-	}
 	openCount, err := queries.CountOpenJobs(ctx, db.CountOpenJobsParams{CompanyID: companyID, Now: now})
 	return openCount > maxOpenJobsPerCompany, err
 }

@@ -16,25 +16,39 @@ func RestoreHidden(ctx context.Context, queries *db.Queries, employerID uuid.UUI
 	if err != nil {
 		return err
 	}
+	// Filled jobs close first, so that they do not count toward the limit.
 	for _, jobID := range openJobIDs {
-		if err := closeIfFilledOrOverLimit(ctx, queries, jobID, now); err != nil {
+		if err := closeIfFilled(ctx, queries, jobID, now); err != nil {
+			return err
+		}
+	}
+	for _, jobID := range openJobIDs {
+		if err := closeIfOverLimit(ctx, queries, jobID, now); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func closeIfFilledOrOverLimit(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) error {
+func closeIfFilled(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) error {
 	job, err := queries.LockJob(ctx, db.LockJobParams{ID: jobID, Now: now})
 	if err != nil {
 		return err
 	}
 	hiredCount, err := queries.CountJobHires(ctx, job.ID)
-	if err != nil {
+	if err != nil || hiredCount < job.Openings {
 		return err
 	}
-	if hiredCount >= job.Openings {
-		return Close(ctx, queries, job, db.CloseReasonFilled, now)
+	return Close(ctx, queries, job, db.CloseReasonFilled, now)
+}
+
+func closeIfOverLimit(ctx context.Context, queries *db.Queries, jobID uuid.UUID, now time.Time) error {
+	job, err := queries.LockJob(ctx, db.LockJobParams{ID: jobID, Now: now})
+	if err != nil || job.State != db.JobStateOpen {
+		return err
+	}
+	if err := queries.LockCompany(ctx, job.CompanyID); err != nil {
+		return err
 	}
 	isOverLimit, err := exceedsOpenJobLimit(ctx, queries, job.CompanyID, now)
 	if err != nil || !isOverLimit {

@@ -79,12 +79,10 @@ func computePublishedAt(previous *time.Time, now time.Time) time.Time {
 	return now
 }
 
-// resolveCloseReason covers an expired job that the scheduled task has not closed yet. The API has
-// no value for db.CloseReasonOverLimit, so such a job is closed without a reason.
+// resolveCloseReason covers an expired job that the scheduled task has not closed yet.
 func resolveCloseReason(state db.JobState, storedReason *db.CloseReason) *api.CloseReason {
-	reason := lo.FromPtrOr(storedReason, db.CloseReasonExpired)
-	if state != db.JobStateClosed || reason == db.CloseReasonOverLimit {
+	if state != db.JobStateClosed {
 		return nil
 	}
-	return new(api.CloseReason(reason))
+	return new(api.CloseReason(lo.FromPtrOr(storedReason, db.CloseReasonExpired)))
 }

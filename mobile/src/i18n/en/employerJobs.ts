@@ -17,7 +17,12 @@ export const employerJobs = {
   daysLeft_other: '{{count}} days left',
   lastDay: 'Last day',
   edited: 'Edited {{time}}',
-  closeReason: { manual: 'Closed by you', filled: 'All openings filled', expired: 'Expired' },
+  closeReason: {
+    manual: 'Closed by you',
+    filled: 'All openings filled',
+    expired: 'Expired',
+    over_limit: 'Over the 50-job limit',
+  },
   applicants_one: '{{count}} applicant',
   applicants_other: '{{count}} applicants',
   newApplicants_one: '{{count}} new',

@@ -25,7 +25,12 @@ export const employerJobs: typeof en = {
   daysLeft_other: 'Edhe {{count}} ditë',
   lastDay: 'Dita e fundit',
   edited: 'Ndryshuar {{time}}',
-  closeReason: { manual: 'E mbylle vetë', filled: 'Vendet u plotësuan', expired: 'Ka skaduar' },
+  closeReason: {
+    manual: 'E mbylle vetë',
+    filled: 'Vendet u plotësuan',
+    expired: 'Ka skaduar',
+    over_limit: 'Mbi kufirin prej 50 punësh',
+  },
   applicants_one: '{{count}} kandidat',
   applicants_other: '{{count}} kandidatë',
   newApplicants_one: '{{count}} i ri',
