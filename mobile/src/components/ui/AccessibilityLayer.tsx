@@ -1,28 +1,6 @@
-import { useEffect, useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { create } from 'zustand';
 
-/** The ids of the open sheets, in the order in which they were opened. */
-const useSheetStackStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
-
-/** Keeps a sheet on the stack while `isOpen` is true. Returns the id for its AccessibilityLayer. */
-export function useSheetStackEntry(isOpen: boolean): string {
-  const sheetId = useId();
-
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
-    useSheetStackStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
-    return () => {
-      useSheetStackStore.setState(({ sheetIds }) => ({
-        sheetIds: sheetIds.filter((id) => id !== sheetId),
-      }));
-    };
-  }, [isOpen, sheetId]);
-
-  return sheetId;
-}
+import { useTopSheetId } from './sheetStack';
 
 interface AccessibilityLayerProps extends Omit<ViewProps, 'style'> {
   /** Undefined is the navigator, which is under every sheet. */
@@ -37,7 +15,7 @@ export function AccessibilityLayer({
   sheetId,
   ...viewProps
 }: AccessibilityLayerProps): React.JSX.Element {
-  const isCovered = useSheetStackStore(({ sheetIds }) => sheetIds.at(-1) !== sheetId);
+  const isCovered = useTopSheetId() !== sheetId;
   return (
     <View
       {...viewProps}

@@ -7,15 +7,15 @@ const SEPARATOR_WIDTH = 11;
 
 interface DetailListProps {
   details: Details;
-  /** The lines that one detail may take before it is truncated. */
-  maxLineCount?: number;
+  /** Wraps a detail that is longer than a line, instead of truncating it. */
+  isMultiline?: boolean;
 }
 
 /**
  * "Vlore · Seasonal · Meals" on as many lines as `details` need. Each detail starts with a
  * separator, and the first separator of each line lies outside the clipped container.
  */
-export function DetailList({ details, maxLineCount = 1 }: DetailListProps): React.JSX.Element {
+export function DetailList({ details, isMultiline = false }: DetailListProps): React.JSX.Element {
   return (
     <View style={styles.container}>
       <View style={styles.list}>
@@ -33,7 +33,7 @@ export function DetailList({ details, maxLineCount = 1 }: DetailListProps): Reac
             <Text
               variant="caption"
               color="textMuted"
-              numberOfLines={maxLineCount}
+              numberOfLines={isMultiline ? undefined : 1}
               style={styles.text}
             >
               {detail}

@@ -22,8 +22,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useColors';
 import { RADIUS, SPACING } from '../../theme';
-import { AccessibilityLayer, useSheetStackEntry } from './AccessibilityLayer';
+import { AccessibilityLayer } from './AccessibilityLayer';
 import { createSheetContainer } from './sheetContainer';
+import { useSheetStackEntry } from './sheetStack';
 
 const MAX_HEIGHT_RATIO = 0.92;
 

@@ -9,6 +9,7 @@ import { useColors } from '../../hooks/useColors';
 import { hideToast, useToastStore, type ToastTone } from '../../stores/toastStore';
 import { HEIGHT, RADIUS, SPACING, type IconName } from '../../theme';
 import { Icon } from './Icon';
+import { useTopSheetId } from './sheetStack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,6 +31,8 @@ export function ToastHost(): React.JSX.Element {
   const toast = useToastStore((state) => state.toast);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // At the bottom, the toast would cover a sheet's buttons.
+  const isAtTop = useTopSheetId() !== undefined;
 
   useEffect(() => {
     if (!toast) {
@@ -42,8 +45,12 @@ export function ToastHost(): React.JSX.Element {
 
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+      style={[
+        styles.host,
+        isAtTop ? { top: insets.top } : { bottom: insets.bottom + FOOTER_CLEARANCE },
+      ]}
     >
       {toast && (
         <Animated.View entering={FadeInDown} exiting={FadeOut}>

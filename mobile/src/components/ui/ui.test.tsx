@@ -1,4 +1,4 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { useController, useForm } from 'react-hook-form';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -96,6 +96,15 @@ describe('ToastHost', () => {
       'Job saved',
       { queue: true },
     );
+  });
+
+  it('dismisses the toast on a tap', async () => {
+    await renderScreen(() => null);
+    act(() => showToast('Job saved'));
+
+    fireEvent.press(screen.getByText('Job saved'));
+
+    expect(screen.queryByText('Job saved')).not.toBeOnTheScreen();
   });
 });
 
