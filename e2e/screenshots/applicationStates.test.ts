@@ -2,6 +2,7 @@ import assert from 'node:assert';
 
 import {
   applyToJob,
+  closeJob,
   createSeeker,
   getNotification,
   readData,
@@ -21,7 +22,7 @@ test('a refused application', async ({ server, startTour, t }) => {
   await tour.openUrl(`/j/${job.id}`);
   await tour.tapButton(t('apply.title'));
   await tour.fillField(t('apply.noteLabel'), 'Kam patentë prej pesë vjetësh.');
-  await employer.api.POST('/jobs/{job_id}/close', { params: { path: { job_id: job.id } } });
+  await closeJob(employer, job.id);
   await tour.tapButton(t('apply.submit'));
   await tour.waitForText(t('job.browseOpenJobs'));
   await tour.captureScreen('apply-refused');
@@ -41,6 +42,8 @@ test('a rate-limited application', async ({ server, startTour, t }) => {
   await tour.captureScreen('apply-rate-limited');
   await tour.tapButton(t('apply.viewApplications'));
   await tour.captureScreen('applications-rate-limited');
+  await tour.tapButton(t('application.cancel.action'));
+  await tour.captureSheet('application-cancellation');
 });
 
 test('a withdrawn application', async ({ server, startTour, t }) => {

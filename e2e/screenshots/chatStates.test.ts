@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { ClientFrame, Job, ServerEvent } from '../../mobile/src/api/schema';
 import {
   applyConsoleAction,
+  closeJob,
   createSeeker,
   readData,
   sendMessages,
@@ -92,7 +93,7 @@ test('a chat that cannot be started', async ({ server, startTour, t }) => {
   const { employer, job } = await publishTourJob(server, 'Shofer për shkollën');
   const tour = await startTour(await createSeeker(server));
   await tour.openUrl(`/j/${job.id}`);
-  await employer.api.POST('/jobs/{job_id}/close', { params: { path: { job_id: job.id } } });
+  await closeJob(employer, job.id);
   await tour.tapItem(t('chat.messageRecipient', { name: job.company.name }));
   await tour.waitForText(t('chat.unavailable'));
   await tour.captureScreen('chat-unavailable');

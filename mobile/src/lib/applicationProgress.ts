@@ -1,4 +1,4 @@
-import type { Application, JobCard } from '../api/schema';
+import type { Application, ApplicationStatus, JobCard } from '../api/schema';
 
 /** The stages of a successful application, in order. */
 export const PROGRESS_STAGES = ['applied', 'shortlisted', 'interview', 'hired'] as const;
@@ -27,7 +27,7 @@ export function isPendingOnClosedJob(application: Application): boolean {
   return isApplicationPending(application) && application.job.state !== 'open';
 }
 
-/** A hire usually closes the job. For the person hired, it keeps its colors and its chat. */
-export function getDisplayedJob({ job, status }: Application): JobCard {
-  return status === 'hired' && job.state === 'closed' ? { ...job, state: 'open' } : job;
+/** A hire usually closes the job, and the hired seeker can still write. */
+export function canMessageEmployer(job: JobCard, status: ApplicationStatus | undefined): boolean {
+  return job.state === 'open' || (job.state === 'closed' && status === 'hired');
 }

@@ -38,19 +38,26 @@ export function formatInterviewTime({ starts_at: startsAt }: Interview, t: TFunc
   return `${weekday} ${formatDate(startsAt, t)}, ${formatTime(startsAt)}`;
 }
 
-/** "Interview invitation: Tuesday, 10:30". A weekday names only a day of the coming week. */
-export function formatInterviewPreview(
+/** "Tuesday, 10:30", "today, 10:30", "12 January, 10:30" or "Cancelled". */
+export function formatShortInterviewTime(
   { starts_at: startsAt, status }: Interview,
   t: TFunction,
   nowMs = Date.now(),
 ): string {
   if (status === 'cancelled') {
-    return t('interview.preview', { time: t('interview.status.cancelled') });
+    return t('interview.status.cancelled');
   }
   const dayCount = countCalendarDays(nowMs, startsAt);
-  const time =
-    dayCount > 1 && dayCount < WEEK_DAYS
-      ? `${formatWeekday(startsAt, t)}, ${formatTime(startsAt)}`
-      : formatDayAndTime(startsAt, t, nowMs);
-  return t('interview.preview', { time });
+  return dayCount > 1 && dayCount < WEEK_DAYS
+    ? `${formatWeekday(startsAt, t)}, ${formatTime(startsAt)}`
+    : formatDayAndTime(startsAt, t, nowMs);
+}
+
+/** "Interview invitation: Tuesday, 10:30". */
+export function formatInterviewPreview(
+  interview: Interview,
+  t: TFunction,
+  nowMs = Date.now(),
+): string {
+  return t('interview.preview', { time: formatShortInterviewTime(interview, t, nowMs) });
 }

@@ -3,6 +3,7 @@ import { countCodePoints, getInitials, normalizeText } from './text';
 it.each([
   ['an emoji', '👍'],
   ['a decomposed ë', 'e\u0308'],
+  ['a letter after a zero-width space', '\u200B a'],
   ['a letter between spaces', ' a\n'],
 ])('counts %s as one code point', (_description, text) => {
   expect(countCodePoints(text)).toBe(1);

@@ -1,11 +1,17 @@
-/** Counts Unicode code points after NFC normalization and trimming, as the server does. */
-export function countCodePoints(text: string): number {
-  return Array.from(text.normalize('NFC').trim()).length;
+/** Soft hyphen, zero-width space, word joiner, direction marks and the BOM. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** Emoji sequences need these, so stored text keeps them. */
+const JOINERS = /\u200C|\u200D/g;
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+
+/** Prepares typed or pasted `text` for storage: NFC, trimmed and without invisible characters. */
+export function cleanText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim();
 }
 
-/** Soft hyphen, Arabic letter mark, zero-width characters, direction marks and the BOM. */
-const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-const COMBINING_MARKS = /[\u0300-\u036F]/g;
+export function countCodePoints(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
 
 /**
  * Folds `text` for comparison and parsing: lower case, no diacritics or invisible characters,
@@ -16,6 +22,7 @@ export function normalizeText(text: string): string {
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(JOINERS, '')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

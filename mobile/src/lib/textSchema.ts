@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-/** Text as the server validates it: normalized to NFC, trimmed and counted in code points. */
+import { cleanText } from './text';
+
+/** Cleaned text, whose length is counted in code points. */
 export function createTextSchema(maxLength: number, t: TFunction): z.ZodString {
-  return z.string().normalize('NFC').trim().max(maxLength, t('validation.tooLong', { maxLength }));
+  return z.string().overwrite(cleanText).max(maxLength, t('validation.tooLong', { maxLength }));
 }

@@ -50,7 +50,7 @@ func TestEveryActionIsAudited(t *testing.T) {
 	moderator.ApplyAction(t, db.ModeratorActionSuspendAccount, fixture.Seeker.ID)
 	moderator.ApplyAction(t, db.ModeratorActionReinstateAccount, fixture.Seeker.ID)
 
-	require.Equal(t, 9, strings.Count(moderator.GetPage(t, "/console/audit").Body, servertest.ModeratorEmail+" ·"))
+	require.Equal(t, 9, strings.Count(moderator.GetPage(t, "/console/audit").Body, servertest.ModeratorEmail+"&nbsp;·"))
 }
 
 func TestRepeatedActionIsAuditedOnce(t *testing.T) {

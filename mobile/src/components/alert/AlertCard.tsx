@@ -49,7 +49,7 @@ export function AlertCard({
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <DetailList details={details} maxLineCount={2} />
+            <DetailList details={details} isMultiline />
           </View>
         </Touchable>
         <Switch

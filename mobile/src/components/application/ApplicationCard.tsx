@@ -1,10 +1,9 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Application, Interview } from '../../api/schema';
-import { getDisplayedJob, isPendingOnClosedJob } from '../../lib/applicationProgress';
+import { isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { formatDayAfterVerb, formatRelativeTime } from '../../lib/dateFormat';
 import { getDisplayedStatus } from '../../lib/interview';
 import { capitalizeText } from '../../lib/text';
@@ -38,7 +37,7 @@ export function ApplicationCard({
     <Card isPadded={false}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <JobSummary
-          job={getDisplayedJob(application)}
+          job={job}
           companyName={job.company.name}
           details={age}
           trailing={<ApplicationStatusBadge status={status} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Application } from '../../api/schema';
-import { getDisplayedJob, isPendingOnClosedJob } from '../../lib/applicationProgress';
+import { canMessageEmployer, isPendingOnClosedJob } from '../../lib/applicationProgress';
 import { MessageEmployerButton } from '../chat/MessageButtons';
 import { JobWithCompany } from '../job/JobSummary';
 import { Banner, Card, Chevron, RowSkeleton, Skeleton, Text } from '../ui';
@@ -20,8 +20,7 @@ export function ApplicationOverview({
   onJobPress,
 }: ApplicationOverviewProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { status } = application;
-  const job = getDisplayedJob(application);
+  const { job, status } = application;
   const isJobHidden = job.state === 'hidden';
 
   return (
@@ -47,7 +46,7 @@ export function ApplicationOverview({
           )}
         </View>
         <StageBar application={application} />
-        {status === 'hired' && !isJobHidden && (
+        {status === 'hired' && canMessageEmployer(job, status) && (
           <MessageEmployerButton job={job} variant="labeled" />
         )}
       </Card>

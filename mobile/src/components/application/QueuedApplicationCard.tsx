@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSheet } from '../../hooks/useSheet';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { JobSummary } from '../job/JobSummary';
 import { WaitingStatus } from '../outbox/WaitingStatus';
-import { Banner, Button, Card, Text } from '../ui';
+import { Banner, Button, Card, ConfirmationSheet, Text } from '../ui';
 
 interface QueuedApplicationCardProps {
   item: OutboxItem<'application'>;
@@ -20,6 +21,7 @@ export function QueuedApplicationCard({
   onDismiss,
 }: QueuedApplicationCardProps): React.JSX.Element {
   const { t } = useTranslation();
+  const cancelSheet = useSheet();
   const { job, note } = item.payload;
   const summary = <JobSummary job={job} companyName={job.company.name} />;
 
@@ -28,6 +30,21 @@ export function QueuedApplicationCard({
       <Card>
         {summary}
         <WaitingStatus item={item} />
+        <Button
+          label={t('application.cancel.action')}
+          variant="secondary"
+          size="small"
+          onPress={cancelSheet.open}
+        />
+        <ConfirmationSheet
+          {...cancelSheet.sheetProps}
+          title={t('application.cancel.title')}
+          message={t('application.cancel.message')}
+          confirmLabel={t('application.cancel.confirm')}
+          cancelLabel={t('application.withdraw.cancel')}
+          isDestructive
+          onConfirm={onDismiss}
+        />
       </Card>
     );
   }

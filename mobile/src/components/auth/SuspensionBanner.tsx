@@ -14,7 +14,7 @@ export function SuspensionBanner(): React.JSX.Element {
       tone="danger"
       icon="ban"
       title={t('errors.account_suspended')}
-      message={t('safety.suspensionAppeal')}
+      message={t('safety.appeal')}
       action={{ label: t('privacy.pages.terms'), onPress: () => openLegalPage('terms') }}
     />
   );

@@ -1,10 +1,11 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/useColors';
 import { formatCounterpartName, formatInboxTime, type ChatHeading } from '../../lib/chat';
 import type { ChatEntry } from '../../lib/chatEntries';
-import { formatInterviewPreview } from '../../lib/interview';
+import { formatInterviewPreview, formatShortInterviewTime } from '../../lib/interview';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme';
 import { Graphic, Skeleton, Text, Touchable } from '../ui';
 import { ChatAvatar } from './ChatAvatar';
@@ -28,11 +29,8 @@ export function ConversationRow({
 }: ConversationRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, interview } = lastEntry;
+  const { status } = lastEntry;
   const isUnread = unreadCount > 0;
-  const body = interview ? formatInterviewPreview(interview, t) : lastEntry.body;
-  const text = lastEntry.isHidden ? t('chat.hiddenMessage') : body.replace(/\s+/g, ' ');
-  const isOwnText = status !== undefined && !interview && !lastEntry.isHidden;
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -60,7 +58,7 @@ export function ConversationRow({
             numberOfLines={1}
             style={styles.preview}
           >
-            {isOwnText ? t('chat.inbox.ownPreview', { text }) : text}
+            {formatPreview(lastEntry, t)}
           </Text>
           {isUnread && (
             <Graphic
@@ -80,6 +78,19 @@ export function ConversationRow({
       </View>
     </Touchable>
   );
+}
+
+function formatPreview({ isHidden, interview, body, status }: ChatEntry, t: TFunction): string {
+  if (isHidden) {
+    return t('chat.hiddenMessage');
+  }
+  if (interview) {
+    return status
+      ? t('interview.ownPreview', { time: formatShortInterviewTime(interview, t) })
+      : formatInterviewPreview(interview, t);
+  }
+  const text = body.replace(/\s+/g, ' ');
+  return status ? t('chat.inbox.ownPreview', { text }) : text;
 }
 
 export function ConversationRowSkeleton(): React.JSX.Element {

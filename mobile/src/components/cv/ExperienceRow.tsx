@@ -22,10 +22,11 @@ export function ExperienceRow({ experience, trailing }: ExperienceRowProps): Rea
     <View style={styles.row}>
       <IconTile icon="briefcase-outline" />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        <DetailList details={employer ? [employer, period] : [capitalizeText(period)]} />
+        <Text variant="bodyStrong">{title}</Text>
+        <DetailList
+          details={employer ? [employer, period] : [capitalizeText(period)]}
+          isMultiline
+        />
       </View>
       {trailing}
     </View>

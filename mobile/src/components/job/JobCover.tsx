@@ -7,7 +7,10 @@ import { RADIUS } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { TradeCover } from '../media/TradeCover';
 
-export type JobCoverFields = Pick<JobCard, 'id' | 'trade_id' | 'state' | 'cover_key'>;
+export type JobCoverFields = Pick<
+  JobCard,
+  'id' | 'trade_id' | 'state' | 'cover_key' | 'application'
+>;
 
 interface JobCoverProps {
   job: JobCoverFields;
@@ -19,15 +22,25 @@ interface JobCoverProps {
 /** The job's first photo or its trade's cover, greyed when the job is closed or hidden. */
 export function JobCover({ job, variant = 'card', style }: JobCoverProps): React.JSX.Element {
   const styles = useStyles();
-  const isGreyed = job.state === 'closed' || job.state === 'hidden';
+  // A hire usually closes the job, which keeps its colors for the person hired.
+  const isClosed = job.state === 'closed' && job.application?.status !== 'hired';
+  const isGreyed = isClosed || job.state === 'hidden';
+  const imageProps = { mediaKey: job.cover_key, isPrivate: hasPrivateMedia(job) };
+  const cardImage = (
+    <MediaImage
+      {...imageProps}
+      variant="card"
+      fallback={<TradeCover tradeId={job.trade_id} ownerId={job.id} />}
+    />
+  );
   return (
     <View aria-hidden style={[styles.cover, isGreyed && styles.greyed, style]}>
-      <MediaImage
-        mediaKey={job.cover_key}
-        variant={variant}
-        isPrivate={hasPrivateMedia(job)}
-        fallback={<TradeCover tradeId={job.trade_id} ownerId={job.id} />}
-      />
+      {/* Offline, the feed's card image is cached even when the square one is not. */}
+      {variant === 'card' ? (
+        cardImage
+      ) : (
+        <MediaImage {...imageProps} variant="square" fallback={cardImage} />
+      )}
     </View>
   );
 }

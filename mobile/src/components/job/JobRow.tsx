@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleBesideButton: { marginRight: SPACING.xl },
   saveButton: { position: 'absolute', top: 3, right: 2 },
-  skeletonLines: { flex: 1, justifyContent: 'space-around' },
+  skeletonLines: { flex: 1, gap: SPACING.md, justifyContent: 'space-around' },
 });

@@ -61,7 +61,7 @@ export function JobWithCompany({ job, trailing }: JobWithCompanyProps): React.JS
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { CityId } from '../../api/schema';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -8,6 +8,7 @@ import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { findCity } from '../../lib/cities';
 import { formatDistance } from '../../lib/numberFormat';
 import { computeDistanceKm, isNearCity, type Position } from '../../lib/position';
+import { SPACING } from '../../theme';
 import { Card, Chip, ChipGroup, Field, ListRow, TextLink, type FieldProps } from '../ui';
 import { MapPointPicker } from './MapPointPicker';
 import { StaticMap, STREET_SPAN_KM } from './StaticMap';
@@ -58,7 +59,7 @@ export function MapPointField({
       hint={t(permission === 'blocked' ? 'location.blocked' : 'location.point.hint')}
     >
       {value && (
-        <Card isPadded={false}>
+        <Card isPadded={false} style={styles.mapCard}>
           <StaticMap pin={value} spanKm={STREET_SPAN_KM} />
           <ListRow
             title={t('location.point.marked')}
@@ -96,3 +97,7 @@ export function MapPointField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  mapCard: { marginBottom: SPACING.xs },
+});

@@ -54,9 +54,18 @@ describe('JobThumbnail', () => {
     expect(getImageSource()).toEqual({ uri: `${MEDIA_URL}/bar.jpg?variant=square`, headers });
   });
 
-  it('shows the trade’s cover when the photo fails to load', async () => {
+  it('requests the card image when the square one fails to load', async () => {
     await renderThumbnail('open');
 
+    await fireEventAsync(screen.UNSAFE_getByType(Image), 'error');
+
+    expect(getImageSource()).toEqual({ uri: `${MEDIA_URL}/bar.jpg?variant=card` });
+  });
+
+  it('shows the trade’s cover when both images fail to load', async () => {
+    await renderThumbnail('open');
+
+    await fireEventAsync(screen.UNSAFE_getByType(Image), 'error');
     await fireEventAsync(screen.UNSAFE_getByType(Image), 'error');
 
     expect(screen.UNSAFE_queryByType(TradeCover)).not.toBeNull();

@@ -27,6 +27,12 @@ export const application = {
     withdrawn: 'You withdrew your application',
     job_closed: 'The job closed',
   },
+  cancel: {
+    action: 'Don’t send',
+    title: 'Remove this application?',
+    message: 'It hasn’t been sent yet. You can apply again while the job is open.',
+    confirm: 'Remove it',
+  },
   withdraw: {
     action: 'Withdraw application',
     title: 'Withdraw your application?',

@@ -3,6 +3,7 @@ export const auth = {
     title: 'Find work near you',
     subtitle: 'Sign in with your phone number. No password, and always free.',
     label: 'Phone number',
+    sendFailed: 'The code wasn’t sent',
     sendCode: 'Send code',
   },
   code: {
@@ -11,6 +12,7 @@ export const auth = {
     changeNumber: 'Change number',
     label: '6-digit code',
     checking: 'Checking the code',
+    checkFailed: 'We couldn’t check the code',
     resend: 'Send a new code',
     resendIn: 'You can ask for a new code in {{duration}}.',
     resent: 'We sent you a new code.',

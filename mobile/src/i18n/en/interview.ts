@@ -1,6 +1,7 @@
 export const interview = {
   invitation: 'Interview invitation',
   preview: 'Interview invitation: {{time}}',
+  ownPreview: 'Your invitation: {{time}}',
   schedule: 'Set a time',
   reschedule: 'Reschedule',
   status: {
@@ -29,7 +30,7 @@ export const interview = {
     timeZoneHint: 'Local time in Albania',
     location: 'Location',
     locationPlaceholder: 'Address or meeting point',
-    locationRequired: 'Enter where the interview is.',
+    locationRequired: 'Enter an address or meeting point.',
     send: 'Send invitation',
     skip: 'Set the time later',
     sent: 'Invitation sent',

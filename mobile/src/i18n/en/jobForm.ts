@@ -27,7 +27,7 @@ export const jobForm = {
   requirements: 'Requirements (optional)',
   requirementsPlaceholder: 'Experience, languages, licences. One on each line.',
   area: 'Area or street (optional)',
-  areaPlaceholder: 'Where in the city the work is',
+  areaPlaceholder: 'Neighbourhood or street name',
   openings: 'Openings',
   decreaseOpenings: 'One opening fewer',
   increaseOpenings: 'One more opening',

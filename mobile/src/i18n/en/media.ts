@@ -14,7 +14,7 @@ export const media = {
     uploaded: 'uploaded',
     failed: 'upload failed',
   },
-  dailyLimitReached: 'You’ve reached today’s limit of photos and videos. Try again tomorrow.',
+  dailyLimitReached: 'You’ve reached today’s upload limit. Try again tomorrow.',
   uploading: {
     title: 'Upload in progress',
     publishMessage: 'Your job goes live as soon as it finishes. You can keep using Zanat.',

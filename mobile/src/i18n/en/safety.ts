@@ -1,6 +1,6 @@
 export const safety = {
   neverPay: 'Never pay anyone to get a job.',
-  suspensionAppeal: 'If you think this is a mistake, write to the address in our terms.',
+  appeal: 'If you think this is a mistake, write to the address in our terms.',
   message: 'Message',
   shareMessage: 'Copy or share the text',
   report: {

@@ -26,6 +26,7 @@ export const search = {
     benefits: 'Benefits',
     radius: 'Near me',
     radiusNote: 'This filter needs your location.',
+    noResults: 'Continue with no results',
     show: 'Show jobs',
     showCount: 'Show {{jobCount}}',
   },

@@ -14,7 +14,7 @@ export const settings = {
     credits: 'Credits',
     cityData: 'City coordinates',
     cityDataSource: 'Adapted from GeoNames',
-    cityDataLicense: 'Licence of the coordinates',
+    cityDataLicense: 'Data licence',
   },
   signOut: {
     title: 'Sign out',

@@ -6,7 +6,7 @@ export const applicants: typeof en = {
   detailTitle: 'Kandidati',
   loadFailed: 'Nuk i ngarkuam dot kandidatët',
   statusFilter: 'Faza',
-  new: 'E re',
+  new: 'CV e re',
   firstJob: 'Puna e parë',
   select: 'Zgjidh',
   selectAll: 'Zgjidh të gjithë',

@@ -29,6 +29,12 @@ export const application: typeof en = {
     withdrawn: 'E tërhoqe aplikimin',
     job_closed: 'Puna u mbyll',
   },
+  cancel: {
+    action: 'Mos e dërgo',
+    title: 'Të hiqet ky aplikim?',
+    message: 'Nuk është dërguar ende. Mund të aplikosh përsëri për sa kohë puna është e hapur.',
+    confirm: 'Hiqe',
+  },
   withdraw: {
     action: 'Tërhiq aplikimin',
     title: 'Të tërhiqet aplikimi?',

@@ -5,6 +5,7 @@ export const auth: typeof en = {
     title: 'Gjej punë afër teje',
     subtitle: 'Hyr me numrin e telefonit. Pa fjalëkalim, gjithmonë\u00A0falas.',
     label: 'Numri i telefonit',
+    sendFailed: 'Kodi nuk u dërgua',
     sendCode: 'Dërgo kodin',
   },
   code: {
@@ -13,6 +14,7 @@ export const auth: typeof en = {
     changeNumber: 'Ndrysho numrin',
     label: 'Kodi me 6 shifra',
     checking: 'Po kontrollojmë kodin',
+    checkFailed: 'Nuk e kontrolluam dot kodin',
     resend: 'Dërgo kod të ri',
     resendIn: 'Mund të kërkosh një kod të ri pas {{duration}}.',
     resent: 'Të dërguam një kod të ri.',

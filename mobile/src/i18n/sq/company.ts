@@ -2,7 +2,7 @@ import type { company as en } from '../en/company';
 
 export const company: typeof en = {
   title: 'Biznesi',
-  joined: 'Në Zanat që nga {{month}}',
+  joined: 'U regjistrua në {{month}}',
   replyRate: 'Përgjigje',
   replyTime: 'Pritje',
   hiredHere: 'Punësime',

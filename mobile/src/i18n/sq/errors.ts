@@ -26,7 +26,7 @@ export const errors: typeof en = {
   method_not_allowed: 'Përditëso Zanat për ta bërë këtë.',
   no_connection: 'Kontrollo lidhjen dhe provo përsëri.',
   not_found: 'Nuk e gjetëm. Mund të jetë hequr.',
-  open_job_limit_reached: 'Ke tashmë 50 punë të hapura. Mbyll një më parë.',
+  open_job_limit_reached: 'Ke tashmë 50 punë të hapura. Mbyll fillimisht njërën.',
   open_jobs_exist: 'Ke punë të hapura. Mbylli më parë.',
   openings_filled: 'Të gjitha vendet janë plotësuar. Shto më parë një vend të lirë.',
   own_job: 'Këtë punë e ke publikuar vetë.',

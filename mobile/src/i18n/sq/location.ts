@@ -8,7 +8,7 @@ export const location: typeof en = {
   origin: {
     device: 'Distancat maten nga vendi ku je. Punëdhënësit nuk e shohin kurrë vendndodhjen tënde.',
     profile:
-      'Distancat maten nga qendra e qytetit në CV-në tënde ({{city}}). Përdor vendndodhjen që të shohësh çfarë ke më afër. Punëdhënësit nuk e shohin kurrë.',
+      'Distancat maten nga qendra e qytetit në CV-në tënde ({{city}}). Përdor vendndodhjen që të shohësh çfarë ke më afër. Punëdhënësit nuk e shohin kurrë ku je.',
     none: 'Përdor vendndodhjen ose zgjidh qytetin që të shohësh punët më të afërta. Punëdhënësit nuk e shohin kurrë vendndodhjen tënde.',
   },
   permission: {

@@ -43,7 +43,7 @@ export const privacy: typeof en = {
     openJobs: {
       title: 'Ke ende punë të hapura',
       message: 'Ato duhen mbyllur para se të fshihet llogaria. Mund t’i mbyllim të gjitha tani.',
-      confirm: 'Mbyll punët dhe fshije',
+      confirm: 'Mbylli dhe fshi llogarinë',
     },
     done: 'Llogaria jote u fshi',
   },

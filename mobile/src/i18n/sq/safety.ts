@@ -2,7 +2,7 @@ import type { safety as en } from '../en/safety';
 
 export const safety: typeof en = {
   neverPay: 'Mos paguaj kurrë për një punë.',
-  suspensionAppeal: 'Nëse mendon se është gabim, na shkruaj në adresën që gjen te kushtet.',
+  appeal: 'Nëse mendon se është gabim, na shkruaj në adresën që gjen te kushtet.',
   message: 'Mesazhi',
   shareMessage: 'Kopjo ose shpërndaj tekstin',
   report: {

@@ -60,7 +60,12 @@ export function PhoneForm(): React.JSX.Element {
           remainingSeconds={waitSeconds}
         />
       )}
-      {hasFailed && <ErrorBanner message={getErrorMessage(requestCode.error, t)} />}
+      {hasFailed && (
+        <ErrorBanner
+          title={t('auth.phone.sendFailed')}
+          message={getErrorMessage(requestCode.error, t)}
+        />
+      )}
       <Button
         label={hasFailed ? t('common.retry') : t('auth.phone.sendCode')}
         isSubmitting={requestCode.isPending}

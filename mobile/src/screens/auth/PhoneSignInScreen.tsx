@@ -78,7 +78,7 @@ export function PhoneSignInScreen(): React.JSX.Element {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 160, maxHeight: 450 },
+  illustration: { flexGrow: 1, minHeight: 112, maxHeight: 450 },
   panel: { gap: SPACING.lg, padding: SPACING.screen },
   brandRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   titles: { gap: SPACING.sm, marginTop: -SPACING.xs },

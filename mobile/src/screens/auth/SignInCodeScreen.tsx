@@ -97,6 +97,7 @@ export function SignInCodeScreen({
         {isRejected && <FieldError message={getErrorMessage(verifyCode.error, t)} />}
         {canRetry && (
           <ErrorBanner
+            title={t('auth.code.checkFailed')}
             message={getErrorMessage(verifyCode.error, t)}
             action={{ label: t('common.retry'), onPress: () => submitCode(code) }}
           />

@@ -85,7 +85,7 @@ describe('sending', () => {
     await sendMessage('Hello');
 
     expect(await screen.findByText(/^Waiting until/)).toBeOnTheScreen();
-    expect(screen.getByText(/limit of messages/)).toBeOnTheScreen();
+    expect(screen.getByText(/messaging limit/)).toBeOnTheScreen();
   });
 
   it('sends 2,000 emoji', async () => {

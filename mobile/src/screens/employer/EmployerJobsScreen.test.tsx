@@ -120,7 +120,7 @@ describe('job actions', () => {
   it('shows why a job is hidden', async () => {
     await renderJobs([buildEmployerJob({ state: 'hidden', hidden_reason: 'asks_for_money' })]);
 
-    expect(screen.getByText('It asks candidates for money.')).toBeOnTheScreen();
+    expect(screen.getByText(/^It asks candidates for money\./)).toBeOnTheScreen();
   });
 
   it('offers no way to bring a hidden job back', async () => {

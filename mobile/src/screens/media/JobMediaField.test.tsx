@@ -190,7 +190,7 @@ describe('uploading', () => {
 
     await pickAssets([VIDEO]);
 
-    expect(await screen.findByText(/today’s limit of photos and videos/)).toBeOnTheScreen();
+    expect(await screen.findByText(/today’s upload limit/)).toBeOnTheScreen();
   });
 
   it('uploads files picked offline when the connection returns', async () => {

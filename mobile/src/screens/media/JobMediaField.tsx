@@ -99,10 +99,10 @@ export function JobMediaField(): React.JSX.Element {
           {maxCount > 0 && <AddMediaTile isBusy={picker.isPicking} onPress={sourceSheet.open} />}
           {keys.length === 0 ? <MediaTileHint /> : keys.map(renderTile)}
         </MediaTileGrid>
-        {picker.failure && (
-          <PickFailureBanner failure={picker.failure} onDismiss={picker.dismissFailure} />
-        )}
       </Field>
+      {picker.failure && (
+        <PickFailureBanner failure={picker.failure} onDismiss={picker.dismissFailure} />
+      )}
       <ActionSheet
         {...sourceSheet.sheetProps}
         title={t('media.add')}

@@ -66,7 +66,7 @@ describe('JobDetailScreen', () => {
 
     await renderScreen(JobDetailScreen, { params, user: owner });
 
-    expect(await screen.findByText('It was found to be a scam.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^It was found to be a scam\./)).toBeOnTheScreen();
   });
 });
 

@@ -14,8 +14,14 @@ interface ShowResultsButtonProps {
 export function ShowResultsButton({ filter, onPress }: ShowResultsButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const firstPage = useJobSearch(filter).data?.pages[0];
-  const label = firstPage
-    ? t('search.filters.showCount', { jobCount: formatResultCount(firstPage, t) })
-    : t('search.filters.show');
-  return <Button label={label} onPress={onPress} />;
+
+  function formatLabel(): string {
+    if (!firstPage) {
+      return t('search.filters.show');
+    }
+    return firstPage.items.length === 0
+      ? t('search.filters.noResults')
+      : t('search.filters.showCount', { jobCount: formatResultCount(firstPage, t) });
+  }
+  return <Button label={formatLabel()} onPress={onPress} />;
 }

@@ -26,7 +26,7 @@ import { useApplication, useWithdrawApplication } from '../../data/applications'
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSheet } from '../../hooks/useSheet';
-import { getDisplayedJob, isApplicationPending } from '../../lib/applicationProgress';
+import { isApplicationPending } from '../../lib/applicationProgress';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { InterviewAnswer } from '../interview/InterviewAnswer';
@@ -36,14 +36,18 @@ export function ApplicationDetailScreen({
 }: RootScreenProps<'ApplicationDetail'>): React.JSX.Element {
   const { t } = useTranslation();
   const applicationQuery = useApplication(route.params.applicationId);
-  const job = applicationQuery.data && getDisplayedJob(applicationQuery.data);
+  const { job, status } = applicationQuery.data ?? {};
   useRefetchOnFocus(applicationQuery);
 
   return (
     <Screen>
       <StackHeader
         title={t('application.title')}
-        action={job?.state === 'open' && <MessageEmployerButton job={job} variant="header" />}
+        // A hired seeker has a larger button in the overview.
+        action={
+          job?.state === 'open' &&
+          status !== 'hired' && <MessageEmployerButton job={job} variant="header" />
+        }
       />
       <QueryState
         query={applicationQuery}

@@ -113,7 +113,7 @@ it('says why and until when a rate-limited application waits', async () => {
   await submitNote('');
 
   expect(await screen.findByText(/^Waiting until/)).toBeOnTheScreen();
-  expect(screen.getByText(/today’s limit of applications/)).toBeOnTheScreen();
+  expect(screen.getByText(/today’s application limit/)).toBeOnTheScreen();
 });
 
 it('keeps the application when an earlier job request answers after it', async () => {

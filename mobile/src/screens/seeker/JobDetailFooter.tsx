@@ -14,6 +14,7 @@ import { useQueuedApplication } from '../../data/applications';
 import { useProfile } from '../../data/profile';
 import { useToggleSavedJob } from '../../data/savedJobs';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { canMessageEmployer } from '../../lib/applicationProgress';
 import { formatWaitingLabel } from '../../lib/outboxFormat';
 
 export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element {
@@ -43,7 +44,7 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
       {(job.state === 'open' || job.is_saved) && (
         <SaveJobButton job={job} onToggle={toggleSavedJob} variant="secondary" />
       )}
-      {job.state === 'open' && (
+      {canMessageEmployer(job, job.application?.status) && (
         <MessageEmployerButton job={job} variant={hasRoomForLabel ? 'labeled' : 'regular'} />
       )}
       <ApplyAction job={job} />

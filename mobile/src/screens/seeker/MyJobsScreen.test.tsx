@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import {
@@ -47,6 +47,16 @@ describe('Applications', () => {
     await renderWithQueuedApplication();
 
     expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
+  });
+
+  it('removes a waiting application after a confirmation', async () => {
+    setOnline(apiServer, false);
+    await renderWithQueuedApplication();
+
+    await pressButton('Don’t send');
+    await pressButton('Remove it');
+
+    await waitFor(() => expect(screen.queryByText('Waiting for connection')).not.toBeOnTheScreen());
   });
 
   it('says that the job of an application was removed', async () => {

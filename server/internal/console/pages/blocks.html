@@ -13,13 +13,13 @@
       <div>
         <p><strong>{{.BlockerName}}</strong> blocked <strong>{{.BlockedName}}</strong></p>
         <p class="caption">
-          <a href="/console/jobs/{{.JobID}}">{{or .JobTitle "Deleted job"}}</a> · {{formatCount .MessageCount "message"}} ·
-          {{formatAge .BlockedAt}}
+          <a href="/console/jobs/{{.JobID}}">{{or .JobTitle "Deleted job"}}</a>&nbsp;· {{formatCount .MessageCount "message"}}&nbsp;·
+          <time>{{formatAge .BlockedAt}}</time>
         </p>
       </div>
     </div>
     {{if .ClosedAt}}
-    <p class="notice tone-neutral">{{renderIcon "lock-closed"}}Closed {{formatAge .ClosedAt}}</p>
+    <p class="notice tone-neutral">{{renderIcon "lock-closed"}}Closed <time>{{formatAge .ClosedAt}}</time></p>
     {{else}}
     {{template "action" buildActionForm $.Request "close_conversation" .ID}}
     {{end}}

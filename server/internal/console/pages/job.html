@@ -7,8 +7,8 @@
   <h1>{{template "title" .}}</h1>
   <p class="cluster muted">
     {{template "jobState" .Data}}
-    {{getTradeName $job.TradeID}} · {{with $job.Area}}{{.}}, {{end}}{{getCityName $job.CityID}} ·
-    published {{formatAge $job.PublishedAt}}
+    {{getTradeName $job.TradeID}}&nbsp;· {{with $job.Area}}{{.}}, {{end}}{{getCityName $job.CityID}}&nbsp;·
+    published <time>{{formatAge $job.PublishedAt}}</time>
   </p>
 </header>
 <div class="columns">

@@ -20,8 +20,8 @@
     <div class="stack-small grow">
       <h2>{{.Headline}}</h2>
       <p class="caption">
-        {{if eq .TargetKind "job"}}Job{{else}}Message{{end}}{{with .AuthorName}} from {{.}}{{end}} ·
-        first reported {{formatAge .FirstReportedAt}}
+        {{if eq .TargetKind "job"}}Job{{else}}Message{{end}}{{with .AuthorName}} from {{.}}{{end}}&nbsp;·
+        first reported <time>{{formatAge .FirstReportedAt}}</time>
       </p>
       <p class="cluster">
         <span class="badge {{if gt .ReportCount 1}}tone-danger{{else}}tone-neutral{{end}}">{{formatCount .ReportCount "report"}}</span>

@@ -10,7 +10,7 @@
   <article class="card list-item">
     <div class="row">
       {{template "monogram" .Name}}
-      <div><strong>{{.Name}}</strong><p class="caption">Suspended {{formatAge .SuspendedAt}}</p></div>
+      <div><strong>{{.Name}}</strong><p class="caption">Suspended <time>{{formatAge .SuspendedAt}}</time></p></div>
     </div>
     {{template "action" buildActionForm $.Request "reinstate_account" .ID}}
   </article>

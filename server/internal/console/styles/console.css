@@ -146,6 +146,10 @@
   gap: 12px;
 }
 
+.list-item > .row {
+  min-height: 50px;
+}
+
 p > a {
   font-weight: 600;
   text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);

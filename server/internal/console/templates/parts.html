@@ -44,7 +44,7 @@
     <span class="tile {{if $description.IsDestructive}}tone-danger{{else}}tone-success{{end}}">{{renderIcon $description.Icon}}</span>
     <div class="stack-small">
       <p>
-        <strong>{{$description.Result}}</strong> ·
+        <strong>{{$description.Result}}</strong>&nbsp;·
         {{if $description.PathPrefix}}
         <a href="{{$description.PathPrefix}}{{.TargetID}}">{{or .TargetName "Deleted job"}}</a>
         {{else}}
@@ -53,7 +53,7 @@
         {{with .Reason}}<span class="badge tone-warning">{{getReasonLabel .}}</span>{{end}}
       </p>
       {{with .Note}}<blockquote>{{.}}</blockquote>{{end}}
-      <p class="caption">{{.ModeratorEmail}} · <time>{{formatTime .CreatedAt}}</time></p>
+      <p class="caption">{{.ModeratorEmail}}&nbsp;· <time>{{formatTime .CreatedAt}}</time></p>
     </div>
   </div>
   {{end}}

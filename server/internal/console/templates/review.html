@@ -7,16 +7,16 @@
     <div class="stack-small">
       <p class="cluster">
         <strong>{{getReasonLabel .Reason}}</strong>
-        {{if .ResolvedAt}}<span class="badge tone-neutral">Resolved</span>{{else}}<span class="badge tone-warning">Open report</span>{{end}}
+        {{if .ResolvedAt}}<span class="badge tone-neutral">Resolved</span>{{else}}<span class="badge tone-warning">Unresolved</span>{{end}}
       </p>
       {{with .Note}}<p class="user-text">{{.}}</p>{{end}}
-      <p class="caption">{{.ReporterName}} · {{formatAge .CreatedAt}}</p>
+      <p class="caption">{{.ReporterName}}&nbsp;· <time>{{formatAge .CreatedAt}}</time></p>
       {{if eq .TargetKind "job"}}
       <details>
         <summary class="link">The job as it was reported{{renderIcon "chevron-forward"}}</summary>
         <blockquote class="stack-small">
           <strong>{{.Title}}</strong>
-          <p class="caption">{{or .AuthorName "Deleted user"}}{{with formatPay .PayMin .PayMax}} · {{.}} ALL{{end}}</p>
+          <p class="caption">{{or .AuthorName "Deleted user"}}{{with formatPay .PayMin .PayMax}}&nbsp;· {{.}} ALL{{end}}</p>
           <p class="user-text">{{.Body}}</p>
         </blockquote>
       </details>
@@ -43,11 +43,11 @@
     {{template "monogram" .Name}}
     <div class="stack-small">
       <h2>{{.Name}} {{if .SuspendedAt}}<span class="badge tone-danger">Suspended</span>{{end}}</h2>
-      <p class="caption">Joined {{formatAge .CreatedAt}}<br>{{formatCount .ReportCount "report"}} in total</p>
+      <p class="caption">Joined <time>{{formatAge .CreatedAt}}</time><br>{{formatCount .ReportCount "report"}} in total</p>
     </div>
   </div>
   {{if .DeletedAt}}
-  <p class="caption">This user deleted their account {{formatAge .DeletedAt}}.</p>
+  <p class="caption">This user deleted their account <time>{{formatAge .DeletedAt}}</time>.</p>
   {{else if .SuspendedAt}}
   {{template "action" buildActionForm $.Request "reinstate_account" .ID}}
   {{else}}

@@ -16,13 +16,13 @@
     <dl class="card">
       <div>
         <dt>Account</dt>
-        <dd>Your phone number, roles, language and notification settings, so that you can sign in. Until you delete
+        <dd>Your phone number, roles, language and notification settings, so that you can sign in. Kept until you delete
           the account. A sign-in lasts 90 days.</dd>
       </div>
       <div>
         <dt>CV</dt>
         <dd>What you enter: name, birth year, city, photo, experience, skills, languages and the work you want. Each
-          application keeps a copy of the CV and your note. Until you delete the account.</dd>
+          application keeps a copy of the CV and your note. Kept until you delete the account.</dd>
       </div>
       <div>
         <dt>Interviews</dt>
@@ -31,12 +31,12 @@
       </div>
       <div>
         <dt>Company and jobs</dt>
-        <dd>Their text, map points, photos and videos. Until you delete the account. We remove the location and
+        <dd>Their text, map points, photos and videos. Kept until you delete the account. We remove the location and
           other metadata from every file, and delete a file that nothing uses once it is 7 days old.</dd>
       </div>
       <div>
         <dt>Activity</dt>
-        <dd>The jobs you open, save and apply to, your alerts and the people you block. Until you delete the
+        <dd>The jobs you open, save and apply to, your alerts and the people you block. Kept until you delete the
           account. The last 60 days of activity set the order of your feed.</dd>
       </div>
       <div>

@@ -17,13 +17,13 @@
     <dl class="card">
       <div>
         <dt>Llogaria</dt>
-        <dd>Numrin e telefonit, rolet, gjuhën dhe cilësimet e njoftimeve, që të mund të hysh. Derisa të fshish
+        <dd>Numrin e telefonit, rolet, gjuhën dhe cilësimet e njoftimeve, që të mund të hysh. I ruajmë derisa të fshish
           llogarinë. Një hyrje vlen 90 ditë.</dd>
       </div>
       <div>
         <dt>CV-ja</dt>
         <dd>Ato që shkruan vetë: emrin, vitin e lindjes, qytetin, foton, përvojën, aftësitë, gjuhët dhe punën që
-          kërkon. Çdo aplikim mban një kopje të CV-së dhe shënimin tënd. Derisa të fshish llogarinë.</dd>
+          kërkon. Çdo aplikim mban një kopje të CV-së dhe shënimin tënd. I ruajmë derisa të fshish llogarinë.</dd>
       </div>
       <div>
         <dt>Intervistat</dt>
@@ -32,12 +32,12 @@
       </div>
       <div>
         <dt>Biznesi dhe punët</dt>
-        <dd>Tekstin, pikat në hartë, fotot dhe videot. Derisa të fshish llogarinë. Nga çdo skedar heqim vendndodhjen
+        <dd>Tekstin, pikat në hartë, fotot dhe videot. I ruajmë derisa të fshish llogarinë. Nga çdo skedar heqim vendndodhjen
           dhe të dhënat e tjera shoqëruese. Një skedar që nuk përdoret askund fshihet pasi mbush 7 ditë.</dd>
       </div>
       <div>
         <dt>Aktiviteti</dt>
-        <dd>Punët që hap, që ruan dhe ku aplikon, kërkimet e ruajtura si njoftime dhe personat që bllokon. Derisa të
+        <dd>Punët që hap, që ruan dhe ku aplikon, kërkimet e ruajtura si njoftime dhe personat që bllokon. I ruajmë derisa të
           fshish llogarinë. Aktiviteti i 60 ditëve të fundit përcakton renditjen e punëve për ty.</dd>
       </div>
       <div>
