@@ -23,7 +23,12 @@ CREATE INDEX jobs_city_idx ON jobs (city_id, trade_id, search_segment)
   INCLUDE (published_at, id, company_id, expires_at) WHERE state = 'open';
 CREATE INDEX jobs_pay_idx ON jobs (pay_max, search_segment)
   INCLUDE (published_at, id, company_id, expires_at) WHERE state = 'open';
-CREATE INDEX jobs_point_idx ON jobs (lat, lng, search_segment)
+CREATE INDEX jobs_type_idx ON jobs (type, search_segment)
+  INCLUDE (published_at, id, company_id, expires_at, benefits) WHERE state = 'open';
+-- A radius search reads a band of latitudes or of longitudes, whichever holds fewer jobs.
+CREATE INDEX jobs_lat_idx ON jobs (lat, lng, search_segment)
+  INCLUDE (published_at, id, company_id, expires_at) WHERE state = 'open';
+CREATE INDEX jobs_lng_idx ON jobs (lng, lat, search_segment)
   INCLUDE (published_at, id, company_id, expires_at) WHERE state = 'open';
 
 -- Splits a document as splitWords in internal/search splits a query: without diacritics, in lower
