@@ -17,7 +17,7 @@ async function saveSearchWithCityFilter(page: Page): Promise<void> {
   await page.getByRole('searchbox').fill('barista');
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('checkbox', { name: 'Tirana' }).click();
-  await page.getByRole('button', { name: 'Continue with no results' }).click();
+  await page.getByRole('button', { name: 'No jobs match these filters' }).click();
   await page.getByText('Save as alert').click();
 }
 

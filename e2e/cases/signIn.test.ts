@@ -11,7 +11,7 @@ import {
   type ServerProcess,
 } from '../harness';
 
-const LOCK_MESSAGE = /wrong 5 times\.\s+Try again in (9|10)\smin/;
+const LOCK_MESSAGE = /wrong code 5 times\.\s+Try again in (9|10)\smin/;
 
 async function enterFiveWrongCodes(page: Page, server: ServerProcess): Promise<void> {
   const code = await requestCodeInApp(page, server, generatePhoneNumber());

@@ -70,6 +70,8 @@ export const OVERLAY_COLORS = {
   translucent: 'rgba(13, 16, 22, 0.6)',
   transparent: 'rgba(13, 16, 22, 0)',
   opaque: '#000000',
+  lightTranslucent: 'rgba(255, 255, 255, 0.85)',
+  lightTransparent: 'rgba(255, 255, 255, 0)',
 } as const;
 
 export function getForegroundColor(colors: Colors, name: ForegroundName): string {

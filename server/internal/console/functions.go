@@ -31,6 +31,7 @@ func listFunctions(serverClock clock.Clock) template.FuncMap {
 		"getReasonLabel":    moderation.GetReasonLabel,
 		"getResultText":     getResultText,
 		"listReasons":       func() []db.ReportReason { return reportReasons },
+		"pluralizeNoun":     moderation.PluralizeNoun,
 		"parseReason":       func(reason string) db.ReportReason { return db.ReportReason(reason) },
 	}
 }

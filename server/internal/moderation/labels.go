@@ -15,8 +15,13 @@ func GetReasonLabel(reason db.ReportReason) string {
 
 // FormatCount returns count with the English singular or plural of noun, such as "2 reports".
 func FormatCount(count int, noun string) string {
+	return fmt.Sprintf("%d %s", count, PluralizeNoun(count, noun))
+}
+
+// PluralizeNoun returns the form of a regular English noun that goes with count.
+func PluralizeNoun(count int, noun string) string {
 	if count == 1 {
-		return "1 " + noun
+		return noun
 	}
-	return fmt.Sprintf("%d %ss", count, noun)
+	return noun + "s"
 }

@@ -42,7 +42,7 @@ export function ApplicantCard({
             onSchedule={() => stageControl.onStageSelect('interview')}
           />
           <StageButtons {...stageControl} size="small">
-            <MessageApplicantButton application={application} variant="small" />
+            <MessageApplicantButton application={application} variant="icon" />
           </StageButtons>
         </View>
       )}

@@ -67,6 +67,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentSubtle,
   },
   image: { flexGrow: 1, minHeight: 120 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.card },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.md,
+  },
   texts: { flex: 1 },
 }));

@@ -6,33 +6,34 @@ import { useSession } from '../../context/SessionContext';
 import type { ChatAddress, ChatHeading } from '../../lib/chat';
 import { Button, HeaderIconButton, IconButton } from '../ui';
 
-/** `small` and `regular` are the IconButton sizes. `labeled` shows a word beside the icon. */
-type MessageButtonVariant = 'header' | 'small' | 'regular' | 'labeled';
+interface MessageButtonAppearance {
+  /** `labeled` shows a word beside the icon. */
+  variant: 'header' | 'icon' | 'labeled';
+  size?: 'regular' | 'small';
+}
 
-interface MessageEmployerButtonProps {
+interface MessageEmployerButtonProps extends MessageButtonAppearance {
   job: JobCard;
-  variant: MessageButtonVariant;
 }
 
 export function MessageEmployerButton({
   job,
-  variant,
+  ...appearance
 }: MessageEmployerButtonProps): React.JSX.Element {
   const seekerId = useSession().user.id;
   const { name, logo_key: imageKey } = job.company;
   const heading = { name, imageKey, jobTitle: job.title, isCompany: true };
 
-  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} variant={variant} />;
+  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} {...appearance} />;
 }
 
-interface MessageApplicantButtonProps {
+interface MessageApplicantButtonProps extends MessageButtonAppearance {
   application: Application;
-  variant: MessageButtonVariant;
 }
 
 export function MessageApplicantButton({
   application,
-  variant,
+  ...appearance
 }: MessageApplicantButtonProps): React.JSX.Element | null {
   const { job, seeker_id: seekerId, seeker_name: name, cv_snapshot: cv } = application;
   const heading = { name, imageKey: cv?.photo_key, jobTitle: job.title, isCompany: false };
@@ -40,15 +41,18 @@ export function MessageApplicantButton({
   if (name === undefined || application.status === 'withdrawn') {
     return null;
   }
-  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} variant={variant} />;
+  return <MessageButton jobId={job.id} seekerId={seekerId} heading={heading} {...appearance} />;
 }
 
-interface MessageButtonProps extends ChatAddress {
+interface MessageButtonProps extends ChatAddress, MessageButtonAppearance {
   heading: ChatHeading;
-  variant: MessageButtonVariant;
 }
 
-function MessageButton({ variant, ...chatParams }: MessageButtonProps): React.JSX.Element {
+function MessageButton({
+  variant,
+  size = 'small',
+  ...chatParams
+}: MessageButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buttonProps = {
@@ -67,9 +71,10 @@ function MessageButton({ variant, ...chatParams }: MessageButtonProps): React.JS
           label={t('chat.message')}
           accessibilityLabel={buttonProps.label}
           variant="secondary"
+          size={size}
         />
       );
-    default:
-      return <IconButton {...buttonProps} variant="secondary" size={variant} />;
+    case 'icon':
+      return <IconButton {...buttonProps} variant="secondary" size={size} />;
   }
 }

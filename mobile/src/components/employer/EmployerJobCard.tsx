@@ -22,7 +22,7 @@ import {
   Touchable,
 } from '../ui';
 
-const THUMBNAIL_SIZE = 52;
+const THUMBNAIL_SIZE = 48;
 
 const TONE_BY_STATE: Record<JobState, ToneName> = {
   draft: 'warning',

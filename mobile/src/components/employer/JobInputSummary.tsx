@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOwnJobTitle } from '../../lib/employerJobFormat';
@@ -9,6 +10,7 @@ interface JobInputSummaryProps {
   jobId: string;
   input: QueuedJobInput;
   details: string;
+  trailing?: ReactNode;
 }
 
 /** A JobSummary of what the employer typed, which the server may not have yet. */
@@ -16,6 +18,7 @@ export function JobInputSummary({
   jobId,
   input,
   details,
+  trailing,
 }: JobInputSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
 
@@ -29,6 +32,7 @@ export function JobInputSummary({
         cover_key: getCoverKey(input.media_keys),
       }}
       details={details}
+      trailing={trailing}
     />
   );
 }

@@ -7,7 +7,7 @@ import { getOwnJobTitle } from '../../lib/employerJobFormat';
 import type { OutboxItem } from '../../outbox/types';
 import { SPACING } from '../../theme';
 import { WaitingStatus } from '../outbox/WaitingStatus';
-import { Banner, Button, Card, ConfirmationSheet, IconText } from '../ui';
+import { Banner, Button, Card, Chevron, ConfirmationSheet, IconText } from '../ui';
 import { JobInputSummary } from './JobInputSummary';
 
 interface QueuedJobCardProps {
@@ -32,6 +32,7 @@ export function QueuedJobCard({
     <JobInputSummary
       jobId={jobId}
       input={input}
+      trailing={!item.refusal && <Chevron />}
       details={t('employerJobs.edited', { time: formatRelativeTimeAfterVerb(item.createdAt, t) })}
     />
   );

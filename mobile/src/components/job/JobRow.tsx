@@ -14,7 +14,17 @@ import {
 import { formatPayRange } from '../../lib/pay';
 import { RADIUS, SPACING } from '../../theme';
 import { ApplicationStatusBadge } from '../application/ApplicationStatusBadge';
-import { Badge, BadgeGroup, Card, DetailLine, DetailList, Skeleton, Text, Touchable } from '../ui';
+import {
+  Badge,
+  BadgeGroup,
+  Card,
+  DetailLine,
+  DetailList,
+  IconText,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../ui';
 import type { JobItemProps } from './JobCard';
 import { JobThumbnail } from './JobCover';
 import { SaveJobButton } from './SaveJobButton';
@@ -59,7 +69,9 @@ export const JobRow = memo(function JobRow({
           ) : (
             <DetailLine name={companyName} details={location} />
           )}
-          {job.state !== 'hidden' && (
+          {job.state === 'hidden' ? (
+            <IconText icon="lock-closed-outline" text={t('errors.job_unavailable')} />
+          ) : (
             <>
               <Text variant="bodyStrong" color={color}>
                 {formatPayRange(job, t)}

@@ -6,7 +6,7 @@ export const apply = {
   notePlaceholder: 'Say why the job suits you and when you can start.',
   submit: 'Send application',
   sentTitle: 'Application sent',
-  sentMessage: '{{company}} has your CV. You’ll see in My jobs when they open it or reply.',
+  sentMessage: '{{company}} has your CV. Check My jobs to see when they open it or reply.',
   waitingMessage: 'Your application is saved on this phone. We’ll send it as soon as we can.',
   existingTitle: 'You’ve already applied',
   existingMessage: 'You can apply to each job once. This is where your application stands.',

@@ -16,7 +16,7 @@ export const auth = {
     resend: 'Send a new code',
     resendIn: 'You can ask for a new code in {{duration}}.',
     resent: 'We sent you a new code.',
-    locked: 'The code was wrong 5 times.',
+    locked: 'You entered the wrong code 5 times.',
   },
   rateLimited: 'Too many codes were requested.',
   retryIn: 'Try again in <bold>{{duration}}</bold>.',

@@ -47,7 +47,7 @@ export const employerJobs = {
     notPublished: 'Not published',
     edit: 'Edit and resend',
     discard: 'Discard',
-    discardTitle: 'Discard what wasn’t sent?',
+    discardTitle: 'Discard your unsent changes?',
     discardMessage: 'What you wrote for “{{title}}” will be removed from this phone.',
   },
   actionsFor: 'Options for {{title}}',

@@ -33,7 +33,7 @@ export const errors: Record<ApiErrorCode, string> = {
   photo_too_large: 'This photo is larger than 50 megapixels. Choose a smaller one.',
   rate_limited: 'Too many tries. Wait a little and try again.',
   service_unavailable: 'Zanat is unavailable right now. Try again in a moment.',
-  sign_in_locked: 'The code was wrong 5 times. Wait 10 minutes and try again.',
+  sign_in_locked: 'You entered the wrong code 5 times. Wait 10 minutes and try again.',
   sms_unavailable: 'We couldn’t send the SMS. Try again in a moment.',
   timeout: 'The connection is too slow. Try again.',
   unauthenticated: 'You’ve been signed out. Sign in again.',

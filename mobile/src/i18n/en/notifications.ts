@@ -6,7 +6,7 @@ export const notifications = {
   notNow: 'Not now',
   notAllowed: 'Zanat can’t show notifications on this phone until you allow them.',
   deliveryNote:
-    'Notifications arrive at once while Zanat is open. When it’s closed, your phone checks for them from time to time, so they can come later.',
+    'Notifications arrive right away while Zanat is open. When it’s closed, they may be delayed.',
   topics: {
     new_jobs: { title: 'New jobs', description: 'Jobs that match your alerts' },
     applications: {

@@ -26,7 +26,7 @@ export const search = {
     benefits: 'Benefits',
     radius: 'Near me',
     radiusNote: 'This filter needs your location.',
-    noResults: 'Continue with no results',
+    noResults: 'No jobs match these filters',
     show: 'Show jobs',
     showCount: 'Show {{jobCount}}',
   },

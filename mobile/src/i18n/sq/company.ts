@@ -3,9 +3,9 @@ import type { company as en } from '../en/company';
 export const company: typeof en = {
   title: 'Biznesi',
   joined: 'U regjistrua në {{month}}',
-  replyRate: 'Përgjigje',
-  replyTime: 'Pritje',
-  hiredHere: 'Punësime',
+  replyRate: 'Aplikime me përgjigje',
+  replyTime: 'Koha e përgjigjes',
+  hiredHere: 'Të punësuar këtu',
   openJobs: 'Punë të hapura',
   noOpenJobs: 'Për momentin nuk ka punë të hapura',
   editProfile: 'Ndrysho profilin',

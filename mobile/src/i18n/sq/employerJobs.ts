@@ -9,9 +9,9 @@ export const employerJobs: typeof en = {
   filters: {
     label: 'Gjendja e punës',
     all: 'Të gjitha',
-    open: 'Të hapura',
+    open: 'Hapur',
     draft: 'Drafte',
-    closed: 'Të mbyllura',
+    closed: 'Mbyllur',
   },
   state: { draft: 'Draft', open: 'Hapur', closed: 'Mbyllur', hidden: 'Fshehur' },
   empty: {

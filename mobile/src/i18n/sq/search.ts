@@ -28,7 +28,7 @@ export const search: typeof en = {
     benefits: 'Përfitime',
     radius: 'Afër meje',
     radiusNote: 'Ky filtër kërkon vendndodhjen.',
-    noResults: 'Vazhdo pa rezultate',
+    noResults: 'Asnjë punë me këta filtra',
     show: 'Shiko punët',
     showCount: 'Shiko {{jobCount}}',
   },

@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalNotice } from '../../components/auth/LegalNotice';
 import { Wordmark } from '../../components/auth/Wordmark';
@@ -15,11 +17,16 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLocale } from '../../hooks/useLocale';
 import { useSheet } from '../../hooks/useSheet';
 import { getPendingPhone } from '../../stores/signInStore';
-import { SPACING } from '../../theme';
+import { OVERLAY_COLORS, SPACING } from '../../theme';
 import { PhoneForm } from './PhoneForm';
 
 /** The space under the caret for an error and the button. */
 const KEYBOARD_CLEARANCE = 170;
+/** Keeps the dark status bar readable where a low window crops the sky out of the illustration. */
+const STATUS_BAR_GRADIENT = [
+  OVERLAY_COLORS.lightTranslucent,
+  OVERLAY_COLORS.lightTransparent,
+] as const;
 
 export function PhoneSignInScreen(): React.JSX.Element {
   const { t } = useTranslation();
@@ -27,6 +34,7 @@ export function PhoneSignInScreen(): React.JSX.Element {
   const locale = useLocale();
   const isFocused = useIsFocused();
   const paddingBottom = useBottomInset() + SPACING.xl;
+  const gradientHeight = useSafeAreaInsets().top * 2;
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const languageSheet = useSheet();
 
@@ -52,6 +60,10 @@ export function PhoneSignInScreen(): React.JSX.Element {
           accessibilityLabel=""
           contentPosition="bottom"
           style={styles.illustration}
+        />
+        <LinearGradient
+          colors={STATUS_BAR_GRADIENT}
+          style={[styles.gradient, { height: gradientHeight }]}
         />
         <View style={[styles.panel, { paddingBottom }]}>
           <View style={styles.brandRow}>
@@ -79,6 +91,7 @@ export function PhoneSignInScreen(): React.JSX.Element {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   illustration: { flexGrow: 1, minHeight: 112, maxHeight: 450 },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0 },
   panel: { gap: SPACING.lg, padding: SPACING.screen },
   brandRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   titles: { gap: SPACING.sm, marginTop: -SPACING.xs },

@@ -44,6 +44,6 @@ export function RoleChoiceScreen(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.screen, paddingTop: SPACING.xl },
-  cards: { flexGrow: 1, gap: SPACING.card, marginTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.screen },
+  cards: { flexGrow: 1, gap: SPACING.md, marginTop: SPACING.sm },
 });

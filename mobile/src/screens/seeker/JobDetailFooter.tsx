@@ -45,7 +45,11 @@ export function JobDetailFooter({ job }: { job: PartialJob }): React.JSX.Element
         <SaveJobButton job={job} onToggle={toggleSavedJob} variant="secondary" />
       )}
       {canMessageEmployer(job, job.application?.status) && (
-        <MessageEmployerButton job={job} variant={hasRoomForLabel ? 'labeled' : 'regular'} />
+        <MessageEmployerButton
+          job={job}
+          variant={hasRoomForLabel ? 'labeled' : 'icon'}
+          size="regular"
+        />
       )}
       <ApplyAction job={job} />
     </ScreenFooter>

@@ -13,7 +13,8 @@
       <div>
         <p><strong>{{.BlockerName}}</strong> blocked <strong>{{.BlockedName}}</strong></p>
         <p class="caption">
-          <a href="/console/jobs/{{.JobID}}">{{or .JobTitle "Deleted job"}}</a>&nbsp;· {{formatCount .MessageCount "message"}}&nbsp;·
+          <a href="/console/jobs/{{.JobID}}">{{or .JobTitle "Deleted job"}}</a>&nbsp;·
+          <span class="nowrap">{{formatCount .MessageCount "message"}}</span>&nbsp;·
           <time>{{formatAge .BlockedAt}}</time>
         </p>
       </div>

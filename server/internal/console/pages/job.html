@@ -7,8 +7,10 @@
   <h1>{{template "title" .}}</h1>
   <p class="cluster muted">
     {{template "jobState" .Data}}
-    {{getTradeName $job.TradeID}}&nbsp;· {{with $job.Area}}{{.}}, {{end}}{{getCityName $job.CityID}}&nbsp;·
-    published <time>{{formatAge $job.PublishedAt}}</time>
+    <span class="grow">
+      {{getTradeName $job.TradeID}}&nbsp;· {{with $job.Area}}{{.}}, {{end}}{{getCityName $job.CityID}}&nbsp;·
+      published <time>{{formatAge $job.PublishedAt}}</time>
+    </span>
   </p>
 </header>
 <div class="columns">

@@ -16,7 +16,7 @@
       {{range .Data.Context}}
       <div class="bubble stack-small {{if eq .SenderID $message.SenderID}}from-author{{end}} {{if eq .ID $message.ID}}reported{{end}}">
         <p class="cluster caption">
-          {{.SenderName}}&nbsp;· <time>{{formatTime .SentAt}}</time>
+          <span>{{.SenderName}}&nbsp;· <time>{{formatTime .SentAt}}</time></span>
           {{if eq .ID $message.ID}}<span class="badge tone-danger">{{renderIcon "flag"}}Reported</span>{{end}}
           {{if .HiddenAt}}<span class="badge tone-neutral">Hidden</span>{{end}}
         </p>

@@ -4,9 +4,9 @@
 {{with .Data}}
 <h1>{{template "title" .}}</h1>
 <div class="statistics">
-  <p class="card"><strong>{{.Counts.ReportCount}}</strong><span class="caption">Open reports</span></p>
-  <p class="card"><strong>{{.Counts.JobCount}}</strong><span class="caption">Jobs to review</span></p>
-  <p class="card"><strong>{{.Counts.MessageCount}}</strong><span class="caption">Messages to review</span></p>
+  <p class="card"><strong>{{.Counts.ReportCount}}</strong><span class="caption">Open {{pluralizeNoun .Counts.ReportCount "report"}}</span></p>
+  <p class="card"><strong>{{.Counts.JobCount}}</strong><span class="caption">{{pluralizeNoun .Counts.JobCount "Job"}} to review</span></p>
+  <p class="card"><strong>{{.Counts.MessageCount}}</strong><span class="caption">{{pluralizeNoun .Counts.MessageCount "Message"}} to review</span></p>
 </div>
 {{template "filters" .Filter}}
 <div class="stack">

@@ -150,6 +150,10 @@
   min-height: 50px;
 }
 
+.audit-entry .badge {
+  margin-left: 4px;
+}
+
 p > a {
   font-weight: 600;
   text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);

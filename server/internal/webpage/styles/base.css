@@ -90,7 +90,8 @@ a {
   color: var(--accent);
 }
 
-time {
+time,
+.nowrap {
   white-space: nowrap;
 }
 

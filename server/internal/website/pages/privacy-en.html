@@ -92,7 +92,7 @@
     <h2>When you delete your account</h2>
     <ul>
       <li>Your number, CV and its copies, notes, company details, job text, saved jobs, alerts, activity and blocks
-        are erased at once. Photo and video files follow within a day.</li>
+        are erased right away. Photo and video files follow within a day.</li>
       <li>Your messages and the record of your applications remain under the name “Deleted user”. Anything that you typed
         into a message stays in it.</li>
       <li>Reports remain for their year, without your name.</li>
