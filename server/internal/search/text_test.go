@@ -44,6 +44,7 @@ func TestQueryMatchesTitle(t *testing.T) {
 		{"kuzhinier", "Ndihmëskuzhiniere", true},
 		{"ndihmëskuzhinier", "Ndihmëse kuzhiniere", true},
 		{"barist", "Kryebarist/e", true},
+		{"kuzhiniere kryesore", "Kuzhinier kryesor", true},
 		{"punë si shofer", "Shofer furgoni", true},
 		{"truck driver", "Shofer kamioni", true},
 		{"magazinjer", "Magazinier", true},
