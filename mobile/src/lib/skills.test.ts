@@ -50,6 +50,12 @@ describe('suggestSkills', () => {
     expect(actual).not.toContain('Espresso');
   });
 
+  it('omits a skill that the CV has in the other language', () => {
+    const actual = suggestSkills({ skills: ['Ekspres'], draft: '' }, [BARISTA_TRADE_ID], i18n.t);
+
+    expect(actual).not.toContain('Espresso');
+  });
+
   it('searches every trade for the draft', () => {
     const actual = suggestSkills({ skills: [], draft: 'weld' }, [BARISTA_TRADE_ID], i18n.t);
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { TradeId } from '../api/schema';
+import { localeValues, type TradeId } from '../api/schema';
 import { countCodePoints, normalizeText } from './text';
 
 const MAX_SKILL_COUNT = 30;
@@ -68,10 +68,23 @@ export function suggestSkills(
     ...general,
     ...(query === '' ? [] : byTrade.flat()),
   ];
-  const ownKeys = skills.map(normalizeText);
+  const ownKeys = listSkillKeys(skills, t);
 
   return removeDuplicateSkills(candidates)
     .filter((skill) => normalizeText(skill).includes(query))
     .filter((skill) => !ownKeys.includes(normalizeText(skill)))
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** The normalized `skills`, with the other language's name of each that is also a suggestion. */
+function listSkillKeys(skills: string[], t: TFunction): string[] {
+  // Every language lists the same suggestions in the same order.
+  const keyLists = localeValues.map((lng) => {
+    const { general, byTrade } = t('skillSuggestions', { returnObjects: true, lng });
+    return [...general, ...byTrade.flat()].map(normalizeText);
+  });
+  return skills.map(normalizeText).flatMap((skillKey) => {
+    const index = Math.max(...keyLists.map((keys) => keys.indexOf(skillKey)));
+    return keyLists.map((keys) => keys[index] ?? skillKey);
+  });
 }
