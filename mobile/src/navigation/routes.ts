@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ApplicationStatus, Media } from '../api/schema';
+import type { ApplicationStatus, CompanySummary, Media } from '../api/schema';
 import type { ChatAddress, ChatHeading } from '../lib/chat';
 import type { ReportTarget } from '../lib/safetyTargets';
 
@@ -56,7 +56,8 @@ export type RootStackParamList = {
 
   JobDetail: { jobId: string };
   MediaViewer: { media: Media[]; initialIndex: number; isPrivate: boolean };
-  CompanyProfile: { companyId: string };
+  /** `company` is shown until the whole profile has loaded. */
+  CompanyProfile: { company: CompanySummary };
   /** `heading` is shown until the conversation is loaded, so a chat can be started offline. */
   Chat: ChatAddress & { heading?: ChatHeading };
   Report: ReportTarget;

@@ -1,19 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { CompanySummary } from '../../api/schema';
 import { RADIUS, SPACING } from '../../theme';
 import { JobRowSkeleton } from '../job/JobRow';
-import { CoverScreenSkeleton, Skeleton, type CoverHeaderControls } from '../ui';
+import { CompanyLogo } from '../media/Avatars';
+import { CoverScreenSkeleton, Skeleton, Text, type CoverHeaderControls } from '../ui';
 import { LOGO_SIZE, LogoFrame, useCompanyCoverHeight } from './CompanyCover';
 
-export function CompanySkeleton(headerControls: CoverHeaderControls): React.JSX.Element {
+interface CompanySkeletonProps extends CoverHeaderControls {
+  /** What a job already says about the company. */
+  company?: CompanySummary;
+}
+
+export function CompanySkeleton({
+  company,
+  ...headerControls
+}: CompanySkeletonProps): React.JSX.Element {
   return (
     <CoverScreenSkeleton {...headerControls} coverHeight={useCompanyCoverHeight()}>
       <View style={styles.logo}>
         <LogoFrame>
-          <Skeleton width={LOGO_SIZE} height={LOGO_SIZE} radius={RADIUS.sheet - SPACING.xs} />
+          {company ? (
+            <CompanyLogo company={company} size={LOGO_SIZE} />
+          ) : (
+            <Skeleton width={LOGO_SIZE} height={LOGO_SIZE} radius={RADIUS.sheet - SPACING.xs} />
+          )}
         </LogoFrame>
       </View>
-      <Skeleton width="50%" height={24} />
+      {company ? <Text variant="title">{company.name}</Text> : <Skeleton width="50%" height={28} />}
       <Skeleton width="60%" height={12} />
       <Skeleton width="45%" height={12} />
       <View style={styles.tiles}>

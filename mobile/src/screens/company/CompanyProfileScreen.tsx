@@ -10,10 +10,10 @@ export function CompanyProfileScreen({
   route,
 }: RootScreenProps<'CompanyProfile'>): React.JSX.Element {
   const { t } = useTranslation();
-  const companyQuery = useCompany(route.params.companyId);
+  const companyQuery = useCompany(route.params.company.id);
 
   if (companyQuery.isPending) {
-    return <CompanySkeleton />;
+    return <CompanySkeleton company={route.params.company} />;
   }
   if (!companyQuery.data || isUnavailableError(companyQuery.error)) {
     return (

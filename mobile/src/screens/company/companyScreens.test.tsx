@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../dev/testing/deferred';
 import { startFakeApiServer, type FakeApiServer } from '../../../dev/testing/fakeApiServer';
 import { buildCompany, buildJobCard, buildPage, buildUser } from '../../../dev/testing/fixtures';
 import { pressButton, typeText } from '../../../dev/testing/interactions';
@@ -90,9 +91,18 @@ describe('OwnCompanyScreen', () => {
 describe('CompanyProfileScreen', () => {
   async function renderProfile(company: Company) {
     apiServer.respondWith('GET /companies/{company_id}', company);
-    await renderScreen(CompanyProfileScreen, { params: { companyId: company.id } });
+    await renderScreen(CompanyProfileScreen, { params: { company: buildJobCard().company } });
     await screen.findByText('Kamarier/e');
   }
+
+  it('shows the name from the job while the profile loads', async () => {
+    const { company } = buildJobCard();
+    apiServer.handleRoute('GET /companies/{company_id}', () => createDeferred<Company>().promise);
+
+    await renderScreen(CompanyProfileScreen, { params: { company } });
+
+    expect(screen.getByRole('progressbar')).toHaveTextContent(new RegExp(company.name));
+  });
 
   it('shows the reply statistics', async () => {
     const statistics = { reply_rate: 0.917, median_reply_seconds: 86_400 };

@@ -98,9 +98,7 @@ function JobDetailContent({
           )}
           <JobDetailBody
             job={job}
-            onCompanyPress={() =>
-              navigation.navigate('CompanyProfile', { companyId: job.company.id })
-            }
+            onCompanyPress={() => navigation.navigate('CompanyProfile', { company: job.company })}
           >
             {jobQuery.data && <JobMap job={jobQuery.data} />}
             {jobQuery.data ? <JobFootnotes job={job} /> : <JobTextFallback query={jobQuery} />}
