@@ -60,13 +60,10 @@ export function HomeCityField({ control }: ProfileFieldProps): React.JSX.Element
   );
 }
 
-export function DesiredTradesField({
-  control,
-  isInitiallyCollapsed = false,
-}: ProfileFieldProps & { isInitiallyCollapsed?: boolean }): React.JSX.Element {
+export function DesiredTradesField({ control }: ProfileFieldProps): React.JSX.Element {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'desired_trades' });
-  const [isCollapsed, setIsCollapsed] = useState(isInitiallyCollapsed);
+  const [isCollapsed, setIsCollapsed] = useState(true);
   const options = listTradeOptions(useLocale());
   const hiddenCount = options.length - COLLAPSED_TRADE_COUNT;
 

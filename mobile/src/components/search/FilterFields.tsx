@@ -6,7 +6,6 @@ import { useSheet } from '../../hooks/useSheet';
 import { CITIES, getCityName } from '../../lib/cities';
 import type { FilterFormValues } from '../../lib/filterForm';
 import { listBenefitOptions, listJobTypeOptions } from '../../lib/jobOptions';
-import { getTradeName } from '../../lib/trades';
 import { MinimumPayField } from '../job/MinimumPayField';
 import {
   Chip,
@@ -15,8 +14,7 @@ import {
   Field,
   MultiCityPickerSheet,
   MultiSelectChips,
-  MultiTradePickerSheet,
-  SelectField,
+  MultiTradeField,
 } from '../ui';
 import { RadiusField } from './RadiusField';
 
@@ -33,7 +31,13 @@ export function FilterFields({ control }: FilterFieldsProps): React.JSX.Element 
 
   return (
     <>
-      <TradesField control={control} />
+      <Controller
+        control={control}
+        name="trade_ids"
+        render={({ field: { value, onChange } }) => (
+          <MultiTradeField label={t('search.filters.trades')} values={value} onChange={onChange} />
+        )}
+      />
       <CitiesField control={control} />
       <MinimumPayField
         control={control}
@@ -66,25 +70,6 @@ export function FilterFields({ control }: FilterFieldsProps): React.JSX.Element 
           <RadiusField value={value} onChange={onChange} />
         )}
       />
-    </>
-  );
-}
-
-function TradesField({ control }: FilterFieldsProps): React.JSX.Element {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const picker = useSheet();
-  const { value: tradeIds, onChange } = useController({ control, name: 'trade_ids' }).field;
-
-  return (
-    <>
-      <SelectField
-        label={t('search.filters.trades')}
-        value={tradeIds.map((tradeId) => getTradeName(tradeId, locale)).join(', ')}
-        placeholder={t('common.all')}
-        onPress={picker.open}
-      />
-      <MultiTradePickerSheet {...picker.sheetProps} values={tradeIds} onChange={onChange} />
     </>
   );
 }

@@ -42,16 +42,39 @@ export function TradeField({ value, onChange, ...fieldProps }: TradeFieldProps):
   );
 }
 
-interface MultiTradePickerSheetProps extends SheetVisibilityProps {
+interface MultiTradeSelectionProps {
   values: readonly TradeId[];
   onChange: (tradeIds: TradeId[]) => void;
 }
 
-export function MultiTradePickerSheet({
+/** A SelectField for any number of trades. None selected means all. */
+export function MultiTradeField({
+  values,
+  onChange,
+  ...fieldProps
+}: FieldProps & MultiTradeSelectionProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const picker = useSheet();
+
+  return (
+    <>
+      <SelectField
+        {...fieldProps}
+        value={values.map((tradeId) => getTradeName(tradeId, locale)).join(', ')}
+        placeholder={t('common.all')}
+        onPress={picker.open}
+      />
+      <MultiTradePickerSheet {...picker.sheetProps} values={values} onChange={onChange} />
+    </>
+  );
+}
+
+function MultiTradePickerSheet({
   values,
   onChange,
   ...visibilityProps
-}: MultiTradePickerSheetProps): React.JSX.Element {
+}: SheetVisibilityProps & MultiTradeSelectionProps): React.JSX.Element {
   const { t } = useTranslation();
   const locale = useLocale();
   return (

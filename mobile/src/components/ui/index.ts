@@ -50,4 +50,4 @@ export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
-export { MultiTradePickerSheet, TradeField } from './TradePicker';
+export { MultiTradeField, TradeField } from './TradePicker';

@@ -74,7 +74,7 @@ export function ProfileSetupScreen(): React.JSX.Element {
       <PhotoField control={control} name="photo_key" purpose="cvPhoto" />
       <FullNameField control={control} />
       <HomeCityField control={control} />
-      <DesiredTradesField control={control} isInitiallyCollapsed />
+      <DesiredTradesField control={control} />
       <DesiredTypesField control={control} />
       <Text variant="caption" color="textMuted">
         {t('profile.setup.hint')}

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DesiredTradesField, DesiredTypesField } from '../../components/cv/ProfileFields';
+import { DesiredTypesField } from '../../components/cv/ProfileFields';
 import { MinimumPayField } from '../../components/job/MinimumPayField';
+import { MultiTradeField } from '../../components/ui';
 import { useInitialProfile } from '../../data/profile';
 import {
   applyProfileDetails,
@@ -32,7 +33,17 @@ export function JobPreferencesEditorScreen(): React.JSX.Element {
         editor.saveProfile(applyProfileDetails(profile, details)),
       )}
     >
-      <DesiredTradesField control={control} />
+      <Controller
+        control={control}
+        name="desired_trades"
+        render={({ field: { value, onChange } }) => (
+          <MultiTradeField
+            label={t('profile.preferences.trades')}
+            values={value}
+            onChange={onChange}
+          />
+        )}
+      />
       <DesiredTypesField control={control} />
       <MinimumPayField
         control={control}
