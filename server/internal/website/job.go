@@ -23,6 +23,8 @@ type jobPage struct {
 
 	URL       string
 	CoverPath string
+	// ThumbnailPath is the image of a link preview.
+	ThumbnailPath string
 	// Summary is the line under the title in a link preview.
 	Summary string
 	Posting jsonObject
@@ -43,17 +45,18 @@ func (w website) showJob(writer http.ResponseWriter, request *http.Request) erro
 	return w.site.Render(writer, request, http.StatusOK, "job", jobPage{
 		GetPublishedJobRow: job,
 		URL:                w.Settings.BuildURL("/j/" + job.ID.String()),
-		CoverPath:          getCoverPath(job),
+		CoverPath:          getCoverPath(job, "full"),
+		ThumbnailPath:      getCoverPath(job, "card"),
 		Summary:            buildSummary(job, webpage.NegotiateLocale(request)),
 		Posting:            buildJobPosting(job),
 	})
 }
 
-func getCoverPath(job db.GetPublishedJobRow) string {
+func getCoverPath(job db.GetPublishedJobRow, variant string) string {
 	if job.CoverKey == "" {
 		return webpage.GetTradeCoverPath(job.TradeID, job.ID)
 	}
-	return "/media/" + job.CoverKey + "?variant=card"
+	return "/media/" + job.CoverKey + "?variant=" + variant
 }
 
 func buildSummary(job db.GetPublishedJobRow, locale api.Locale) string {

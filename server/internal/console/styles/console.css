@@ -154,7 +154,7 @@
   margin-left: 4px;
 }
 
-p > a {
+p a {
   font-weight: 600;
   text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);
   text-underline-offset: 0.2em;

@@ -8,7 +8,7 @@
 <meta property="og:url" content="{{.Data.URL}}">
 <meta property="og:title" content="{{.Data.Title}}">
 <meta property="og:description" content="{{.Data.Summary}}">
-<meta property="og:image" content="{{.Settings.BuildURL .Data.CoverPath}}">
+<meta property="og:image" content="{{.Settings.BuildURL .Data.ThumbnailPath}}">
 <meta name="twitter:card" content="summary_large_image">
 {{if eq .Data.State "open"}}
 <script type="application/ld+json">{{.Data.Posting}}</script>
@@ -32,7 +32,7 @@
       <div class="stack-small">
         <h1>{{.Title}}</h1>
         <p class="muted">
-          {{renderIcon "location-outline"}} {{with .Area}}{{.}}, {{end}}{{getCityName .CityID}} · {{formatDate .PublishedAt}}
+          {{renderIcon "location-outline"}} {{with .Area}}{{.}}, {{end}}{{getCityName .CityID}} · {{translate "job.published" (formatDate .PublishedAt)}}
         </p>
       </div>
       {{template "pay" .}}

@@ -10,6 +10,12 @@
   font-size: 0.8125rem;
 }
 
+.footer .caption {
+  margin-top: 8px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+}
+
 .document,
 .deletion {
   max-width: 44rem;
