@@ -9,7 +9,6 @@ import { describeFilter } from '../../lib/searchFormat';
 import { HEIGHT, SPACING } from '../../theme';
 import {
   Card,
-  DetailList,
   Divider,
   ICON_TILE_SIZE,
   IconButton,
@@ -49,7 +48,9 @@ export function AlertCard({
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <DetailList details={details} isMultiline />
+            <Text variant="caption" color="textMuted">
+              {details.join('\u00A0· ')}
+            </Text>
           </View>
         </Touchable>
         <Switch

@@ -35,13 +35,14 @@ export interface JobActionSheetsProps {
 export function JobActionSheets(props: JobActionSheetsProps): React.JSX.Element {
   const { job, openSheet, isSubmitting, onDismiss } = props;
   const { t } = useTranslation();
+  const title = getOwnJobTitle(job, t);
 
   return (
     <>
       <ActionSheet
         isOpen={openSheet === 'menu'}
         onClose={onDismiss}
-        title={getOwnJobTitle(job, t)}
+        title={title}
         actions={JOB_ACTIONS_BY_STATE[job.state].map((action) => ({
           label: t(`employerJobs.actions.${action}`),
           icon: ICON_BY_ACTION[action],
@@ -53,7 +54,7 @@ export function JobActionSheets(props: JobActionSheetsProps): React.JSX.Element 
         isOpen={openSheet === 'close'}
         onClose={onDismiss}
         title={t('employerJobs.close.title')}
-        message={t('employerJobs.close.message')}
+        message={t('employerJobs.close.message', { title })}
         confirmLabel={t('employerJobs.actions.close')}
         isSubmitting={isSubmitting}
         onConfirm={props.onConfirmClose}
@@ -62,7 +63,7 @@ export function JobActionSheets(props: JobActionSheetsProps): React.JSX.Element 
         isOpen={openSheet === 'delete'}
         onClose={onDismiss}
         title={t('employerJobs.delete.title')}
-        message={t('employerJobs.delete.message')}
+        message={t('employerJobs.delete.message', { title })}
         confirmLabel={t('employerJobs.actions.delete')}
         isDestructive
         isSubmitting={isSubmitting}

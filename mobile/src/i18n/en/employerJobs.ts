@@ -62,12 +62,13 @@ export const employerJobs = {
   },
   close: {
     title: 'Close this job?',
-    message: 'No one else can apply. You keep its applicants, and you can reopen it later.',
+    message:
+      'No one else can apply to “{{title}}”. You keep its applicants, and you can reopen it later.',
     done: 'Job closed',
   },
   delete: {
     title: 'Delete this draft?',
-    message: 'You can’t get it back afterwards.',
+    message: 'You can’t get “{{title}}” back afterwards.',
     done: 'Draft deleted',
   },
   reopen: {

@@ -17,7 +17,7 @@ export const media = {
   dailyLimitReached: 'You’ve reached today’s upload limit. Try again tomorrow.',
   uploading: {
     title: 'Upload in progress',
-    publishMessage: 'Your job goes live as soon as it finishes. You can keep using Zanat.',
+    publishMessage: 'Your job goes live as soon as the upload finishes. You can keep using Zanat.',
     saveMessage: 'We’ll save this as soon as the upload finishes.',
   },
   failures: {

@@ -3,9 +3,9 @@ import type { company as en } from '../en/company';
 export const company: typeof en = {
   title: 'Biznesi',
   joined: 'U regjistrua në {{month}}',
-  replyRate: 'Aplikime me përgjigje',
+  replyRate: 'Shkalla e përgjigjes',
   replyTime: 'Koha e përgjigjes',
-  hiredHere: 'Të punësuar këtu',
+  hiredHere: 'Punësime',
   openJobs: 'Punë të hapura',
   noOpenJobs: 'Për momentin nuk ka punë të hapura',
   editProfile: 'Ndrysho profilin',

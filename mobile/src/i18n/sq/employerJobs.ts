@@ -70,12 +70,13 @@ export const employerJobs: typeof en = {
   },
   close: {
     title: 'Të mbyllet kjo punë?',
-    message: 'Nuk do të pranojë më aplikime. Kandidatët mbeten dhe punën mund ta rihapësh më vonë.',
+    message:
+      'Puna “{{title}}” nuk do të pranojë më aplikime. Kandidatët mbeten dhe punën mund ta rihapësh më vonë.',
     done: 'Puna u mbyll',
   },
   delete: {
     title: 'Të fshihet ky draft?',
-    message: 'Pasi ta fshish, nuk e kthen dot.',
+    message: 'Drafti “{{title}}” fshihet përgjithmonë.',
     done: 'Drafti u fshi',
   },
   reopen: {

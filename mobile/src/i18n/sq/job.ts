@@ -24,7 +24,7 @@ export const job: typeof en = {
   browseOpenJobs: 'Shiko punë të tjera',
   ownJob: 'Kjo është puna jote, siç e shohin punëkërkuesit.',
   ownHiddenJob: 'Punëkërkuesit nuk e shohin këtë punë.',
-  seekerRoleRequired: 'Për të aplikuar, kalo te punëkërkuesi nga Cilësimet.',
+  seekerRoleRequired: 'Për të aplikuar, zgjidh “Vazhdo si punëkërkues” te Cilësimet.',
   loadFailed: 'Nuk e ngarkuam dot këtë punë',
   detailsFailed: 'Nuk e ngarkuam dot përshkrimin',
 };

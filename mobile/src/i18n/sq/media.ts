@@ -8,7 +8,7 @@ export const media: typeof en = {
   chooseFromLibrary: 'Zgjidh nga galeria',
   capture: { photo: 'Bëj një foto', video: 'Regjistro një video' },
   coverBadge: 'Ballina',
-  useAsCover: 'Vendose në ballinë',
+  useAsCover: 'Përdore si ballinë',
   tile: { cover: 'Fotoja e ballinës', photo: 'Fotoja {{number}}', video: 'Videoja' },
   status: {
     waiting: 'në pritje të lidhjes',

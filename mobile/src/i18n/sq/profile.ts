@@ -72,7 +72,7 @@ export const profile: typeof en = {
   },
   languages: {
     edit: 'Ndrysho gjuhët',
-    empty: 'Shto gjuhët që flet. Hotelet dhe call center-at i shohin të parat.',
+    empty: 'Shto gjuhët që flet. Kërkohen shumë në hotele dhe call center.',
     add: 'Shto një gjuhë',
   },
 };

@@ -3,8 +3,8 @@ import type { settings as en } from '../en/settings';
 export const settings: typeof en = {
   title: 'Cilësimet',
   switchTo: {
-    seeker: { title: 'Kalo te punëkërkuesi', description: 'Kërko punë me të njëjtën llogari' },
-    employer: { title: 'Kalo te punëdhënësi', description: 'Publiko punë me të njëjtën llogari' },
+    seeker: { title: 'Vazhdo si punëkërkues', description: 'Kërko punë me të njëjtën llogari' },
+    employer: { title: 'Vazhdo si punëdhënës', description: 'Publiko punë me të njëjtën llogari' },
   },
   language: 'Gjuha',
   appearance: { title: 'Pamja', system: 'Si telefoni', light: 'E çelët', dark: 'E errët' },

@@ -211,7 +211,7 @@ describe('uploading', () => {
 
     await pressButton('Publish');
 
-    expect(await screen.findByText(/goes live as soon as it finishes/)).toBeOnTheScreen();
+    expect(await screen.findByText(/goes live as soon as the upload finishes/)).toBeOnTheScreen();
   });
 
   it('shows why a job was not published when its upload fails', async () => {

@@ -15,13 +15,11 @@ export function ShowResultsButton({ filter, onPress }: ShowResultsButtonProps): 
   const { t } = useTranslation();
   const firstPage = useJobSearch(filter).data?.pages[0];
 
-  function formatLabel(): string {
-    if (!firstPage) {
-      return t('search.filters.show');
-    }
-    return firstPage.items.length === 0
-      ? t('search.filters.noResults')
-      : t('search.filters.showCount', { jobCount: formatResultCount(firstPage, t) });
+  if (firstPage?.items.length === 0) {
+    return <Button label={t('search.filters.noResults')} variant="secondary" onPress={onPress} />;
   }
-  return <Button label={formatLabel()} onPress={onPress} />;
+  const label = firstPage
+    ? t('search.filters.showCount', { jobCount: formatResultCount(firstPage, t) })
+    : t('search.filters.show');
+  return <Button label={label} onPress={onPress} />;
 }
