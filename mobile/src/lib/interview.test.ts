@@ -17,7 +17,7 @@ it.each([
 ])('previews an invitation on %s with "%s"', (today, expected) => {
   const actual = formatInterviewPreview(interview, sq, Date.parse(today));
 
-  expect(actual).toBe(`Ftesë për intervistë: ${expected}`);
+  expect(actual).toBe(`Intervistë: ${expected}`);
 });
 
 it('offers no answer after the interview started', () => {

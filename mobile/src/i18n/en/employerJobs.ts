@@ -63,7 +63,7 @@ export const employerJobs = {
   close: {
     title: 'Close this job?',
     message:
-      'No one else can apply to “{{title}}”. You keep its applicants, and you can reopen it later.',
+      'No one else will be able to apply to “{{title}}”. You keep its applicants, and you can reopen it later.',
     done: 'Job closed',
   },
   delete: {

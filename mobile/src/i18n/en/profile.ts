@@ -29,7 +29,7 @@ export const profile = {
   preferences: {
     title: 'The work I want',
     edit: 'Edit the work I want',
-    empty: 'Tell us the work and salary you want, and we’ll show matching jobs first.',
+    empty: 'Tell us the work and the pay you want, and we’ll show matching jobs first.',
     trades: 'What work are you looking for?',
     moreTrades: '+{{hiddenCount}} more',
     types: 'Job type',

@@ -39,7 +39,7 @@ export const application: typeof en = {
     action: 'Tërhiq aplikimin',
     title: 'Të tërhiqet aplikimi?',
     message:
-      '{{company}} nuk do ta shohë më CV-në tënde dhe nuk mund të aplikosh përsëri për këtë punë.',
+      '{{company}} nuk do ta shohë më CV-në tënde. Nuk do të mund të aplikosh përsëri për këtë punë.',
     confirm: 'Tërhiqe',
     cancel: 'Mbaje',
     done: 'Aplikimi u tërhoq',

@@ -16,7 +16,7 @@ export const company: typeof en = {
   },
   form: {
     setupTitle: 'Biznesi yt',
-    editTitle: 'Ndrysho biznesin',
+    editTitle: 'Ndrysho profilin',
     introduction: 'Kandidatët i shohin këto të dhëna në çdo punë që publikon.',
     name: 'Emri i biznesit',
     namePlaceholder: 'Emri që ke në tabelë',

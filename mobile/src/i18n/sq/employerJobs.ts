@@ -5,7 +5,7 @@ export const employerJobs: typeof en = {
   loadFailed: 'Nuk i ngarkuam dot punët e tua',
   untitled: 'Punë pa titull',
   postJob: 'Publiko një punë',
-  tiles: { applied: 'Për t’u parë', interview: 'Intervista', open: 'Të hapura' },
+  tiles: { applied: 'Në pritje', interview: 'Intervista', open: 'Të hapura' },
   filters: {
     label: 'Gjendja e punës',
     all: 'Të gjitha',
@@ -37,7 +37,7 @@ export const employerJobs: typeof en = {
   newApplicants_other: '{{count}} të rinj',
   views_one: '{{count}} shikim',
   views_other: '{{count}} shikime',
-  hired: '{{hiredCount}}/{{openings}} punësuar',
+  hired: 'Punësime: {{hiredCount}}/{{openings}}',
   finishDraft: 'Plotësoje dhe publikoje',
   expiryNotice: 'Kjo punë mbyllet së shpejti. Kërkon ende?',
   renew: 'Rinovoje për 30 ditë',

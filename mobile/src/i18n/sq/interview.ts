@@ -2,7 +2,7 @@ import type { interview as en } from '../en/interview';
 
 export const interview: typeof en = {
   invitation: 'Ftesë për intervistë',
-  preview: 'Ftesë për intervistë: {{time}}',
+  preview: 'Intervistë: {{time}}',
   ownPreview: 'Ftesa jote: {{time}}',
   schedule: 'Cakto orën',
   reschedule: 'Ndrysho orën',

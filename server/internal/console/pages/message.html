@@ -12,7 +12,7 @@
 <div class="columns">
   <div class="stack-large">
     <section class="card stack" aria-label="Conversation">
-      <p class="caption">{{renderIcon "lock-closed"}} You see the reported message and up to 10 on each side.</p>
+      <p class="caption">{{renderIcon "lock-closed"}} You can see the reported message, with up to 10 messages before it and 10 after.</p>
       {{range .Data.Context}}
       <div class="bubble stack-small {{if eq .SenderID $message.SenderID}}from-author{{end}} {{if eq .ID $message.ID}}reported{{end}}">
         <p class="cluster caption">

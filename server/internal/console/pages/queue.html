@@ -4,7 +4,7 @@
 {{with .Data}}
 <h1>{{template "title" .}}</h1>
 <div class="statistics">
-  <p class="card"><strong>{{.Counts.ReportCount}}</strong><span class="caption">Open {{pluralizeNoun .Counts.ReportCount "report"}}</span></p>
+  <p class="card"><strong>{{.Counts.ReportCount}}</strong><span class="caption">Unresolved {{pluralizeNoun .Counts.ReportCount "report"}}</span></p>
   <p class="card"><strong>{{.Counts.JobCount}}</strong><span class="caption">{{pluralizeNoun .Counts.JobCount "Job"}} to review</span></p>
   <p class="card"><strong>{{.Counts.MessageCount}}</strong><span class="caption">{{pluralizeNoun .Counts.MessageCount "Message"}} to review</span></p>
 </div>
@@ -43,7 +43,7 @@
   <div class="field">
     <label for="status">Status</label>
     <select id="status" name="status">
-      <option value="">Open</option>
+      <option value="">Unresolved</option>
       <option value="resolved" {{if eq .Status "resolved"}}selected{{end}}>Resolved</option>
     </select>
   </div>
