@@ -84,7 +84,7 @@
         you withdraw. If you message them, they see your name and photo.</li>
       <li><strong>Anyone</strong> can see a published job and its company, also on the web.</li>
       <li><strong>Moderators</strong> see a report and the names of the people in it. In a chat they read only the
-        reported message and the 10 messages before it and the 10 after. The reported person is not told who reported them.</li>
+        reported message, the 10 before it and the 10 after. The reported person is not told who reported them.</li>
       <li><strong>The SMS provider</strong> receives your number and the code, to deliver it.</li>
     </ul>
   </section>
