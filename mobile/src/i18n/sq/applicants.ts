@@ -17,7 +17,7 @@ export const applicants: typeof en = {
   changeStage: 'Ndrysho fazën',
   applied: 'Aplikoi {{time}}',
   note: 'Shënimi i kandidatit',
-  withdrawn: 'Ky kandidat e tërhoqi aplikimin, ndaj CV-ja nuk shihet më.',
+  withdrawn: 'Ky person e tërhoqi aplikimin, ndaj CV-ja nuk shihet më.',
   deleted: 'Ky person e ka fshirë llogarinë, bashkë me CV-në.',
   empty: {
     applied: 'Nuk ke aplikime për të parë',

@@ -10,7 +10,7 @@ export const chat: typeof en = {
     emptyTitle: 'Ende asnjë mesazh',
     empty: {
       seeker: {
-        message: 'Hap një punë dhe pyete punëdhënësin për çfarë të duhet.',
+        message: 'Zgjidh një punë dhe pyete punëdhënësin për çfarë të duhet.',
         action: 'Shiko punët',
       },
       employer: {

@@ -5,7 +5,11 @@ export const employerJobs: typeof en = {
   loadFailed: 'Nuk i ngarkuam dot punët e tua',
   untitled: 'Punë pa titull',
   postJob: 'Publiko një punë',
-  tiles: { applied: 'Në pritje', interview: 'Intervista', open: 'Të hapura' },
+  tiles: {
+    applied: 'Kandidatë në\u00A0pritje',
+    interview: 'Intervista',
+    open: 'Punë të\u00A0hapura',
+  },
   filters: {
     label: 'Gjendja e punës',
     all: 'Të gjitha',

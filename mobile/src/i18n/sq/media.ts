@@ -42,5 +42,5 @@ export const media: typeof en = {
   playVideo: 'Luaj videon',
   workplacePhoto: 'Foto e vendit të punës',
   photoFailed: 'Nuk e hapëm dot këtë foto',
-  videoFailed: 'Nuk e luajtëm dot këtë video',
+  videoFailed: 'Nuk e hapëm dot këtë video',
 };

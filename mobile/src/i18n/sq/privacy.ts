@@ -3,10 +3,10 @@ import type { privacy as en } from '../en/privacy';
 export const privacy: typeof en = {
   pages: { privacy: 'Politika e privatësisë', terms: 'Kushtet e përdorimit' },
   notice: {
-    introduction: 'Duke vazhduar pranon',
+    introduction: 'Duke vazhduar, pranon',
     terms: 'Kushtet',
     conjunction: 'dhe',
-    privacy: 'Privatësinë',
+    privacy: 'Politikën e privatësisë',
   },
   export: { title: 'Shkarko të dhënat e mia', fileName: 'Zanat-te-dhenat-e-mia.json' },
   deletion: {

@@ -161,6 +161,10 @@ p a {
 }
 
 @media (max-width: 23rem) {
+  .statistics .card {
+    padding-inline: 8px;
+  }
+
   .queue-item .tile {
     display: none;
   }
